@@ -1,0 +1,9 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+// `*.test.ts` runs here, in Node. `*.test.tsx` needs React Native and runs under jest-expo.
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
+  test: { include: ['**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+});
