@@ -1,0 +1,56 @@
+import type { Runner } from 'graphile-worker';
+import type { Context, Outside } from './context.ts';
+import { connect, exclusively, migrateDatabase } from './db/connect.ts';
+import { FEATURES } from './features.ts';
+import { createApi, type Api } from './http/api.ts';
+import { migrateJobs, startJobRunner } from './jobs/runner.ts';
+import type { Sweep } from './jobs/sweeps.ts';
+import { createLog, type Logger } from './log.ts';
+import type { Settings } from './settings.ts';
+
+export interface Server {
+  api: Api;
+  context: Context;
+  /** All due work, in the order in which one feeds the next. */
+  sweeps: Sweep[];
+  /** Opens the port and gives its address. */
+  listen(): Promise<string>;
+  startJobs(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Migrates the database and builds the server around the outside services it is handed. */
+export async function createServer(
+  settings: Settings,
+  outside: Outside,
+  log: Logger = createLog(settings.LOG_LEVEL)
+): Promise<Server> {
+  const { db, pool } = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
+  const context: Context = { ...outside, settings, log, db, pool };
+
+  await exclusively(pool, 'migrations', async () => {
+    await migrateJobs(context);
+    await migrateDatabase(db);
+  });
+
+  const api = await createApi(context);
+  for (const feature of FEATURES) await feature.routes?.(api, context);
+
+  const sweeps = FEATURES.flatMap((feature) => feature.sweeps ?? []);
+  let runner: Runner | undefined;
+
+  return {
+    api,
+    context,
+    sweeps,
+    listen: () => api.listen({ host: settings.HOST, port: settings.PORT }),
+    async startJobs() {
+      runner = await startJobRunner(context, sweeps);
+    },
+    async close() {
+      await api.close();
+      await runner?.stop();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { account } from './account/account.routes.ts';
+import { articles } from './articles/articles.routes.ts';
+import { auth } from './auth/auth.routes.ts';
+import type { Feature } from './feature.ts';
+import { feed } from './feed/feed.routes.ts';
+import { friends } from './friends/friends.routes.ts';
+import { health } from './health/health.routes.ts';
+import { identify } from './identify/identify.routes.ts';
+import { imports } from './imports/imports.routes.ts';
+import { leaving } from './leaving/leaving.routes.ts';
+import { media } from './media/media.routes.ts';
+import { places } from './places/places.routes.ts';
+import { planner } from './planner/planner.routes.ts';
+import { position } from './position/position.routes.ts';
+import { push } from './push/push.routes.ts';
+import { quakes } from './quakes/quakes.routes.ts';
+import { ratings } from './ratings/ratings.routes.ts';
+import { roads } from './roads/roads.routes.ts';
+import { sync } from './sync/sync.routes.ts';
+import { tracking } from './tracking/tracking.routes.ts';
+import { warnings } from './warnings/warnings.routes.ts';
+
+/** Push comes last, so that one round of sweeps also delivers what the others queued. */
+export const FEATURES: Feature[] = [
+  health,
+  account,
+  auth,
+  places,
+  articles,
+  sync,
+  roads,
+  friends,
+  position,
+  ratings,
+  media,
+  feed,
+  leaving,
+  quakes,
+  warnings,
+  tracking,
+  planner,
+  imports,
+  identify,
+  push,
+];

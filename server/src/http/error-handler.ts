@@ -1,0 +1,21 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from './refusal.ts';
+
+const CODES: Record<number, string> = { 413: 'too_large', 415: 'unsupported_type' };
+const MAX_MESSAGE_LENGTH = 500;
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): void {
+  const message = error.message.slice(0, MAX_MESSAGE_LENGTH);
+  if (error instanceof Refusal) {
+    reply.status(error.status).send({ code: error.code, message });
+  } else if (error.statusCode && error.statusCode < 500) {
+    reply.status(error.statusCode).send({ code: CODES[error.statusCode] ?? 'invalid', message });
+  } else {
+    request.log.error({ err: error }, 'request failed');
+    reply.status(500).send({ code: 'server_error', message: 'The server failed. Try again.' });
+  }
+}

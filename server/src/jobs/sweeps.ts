@@ -1,0 +1,33 @@
+import { SECOND_MS } from '@varda/core/clock';
+import type { Context } from '../context.ts';
+import { exclusively, type Db } from '../db/connect.ts';
+import { addJob, recordSweepRun } from './jobs.repo.ts';
+
+/**
+ * Due work: it reads stored deadlines and does whatever is due at `now`. Running it twice or late
+ * is harmless, so the job runner only has to trigger it.
+ */
+export interface Sweep {
+  /** In snake_case. */
+  name: string;
+  everyMinutes: 1 | 5 | 10 | 30;
+  run(context: Context, now: Date): Promise<void>;
+}
+
+export function runSweep(context: Context, sweep: Sweep): Promise<void> {
+  return exclusively(context.pool, `sweep:${sweep.name}`, async () => {
+    const now = context.clock.now();
+    await sweep.run(context, now);
+    await recordSweepRun(context.db, sweep.name, now);
+  });
+}
+
+/**
+ * Triggers a sweep after `delayMs`, ahead of its regular turn. Given a transaction, the trigger
+ * commits or rolls back with it. Triggers for the same second merge.
+ */
+export function wakeSweep(db: Db, name: string, delayMs = 0): Promise<void> {
+  if (delayMs <= 0) return addJob(db, name, name, new Date());
+  const second = Math.ceil((Date.now() + delayMs) / SECOND_MS);
+  return addJob(db, name, `${name}:${second}`, new Date(second * SECOND_MS));
+}

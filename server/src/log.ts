@@ -1,0 +1,23 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Settings } from './settings.ts';
+
+export type { Logger };
+
+// Addresses, query parameters and error details can hold tokens, codes and positions, so the log
+// gets only a request's route pattern and an error's message and stack.
+
+function describeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+function describeError(thrown: unknown): object {
+  const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+  if (!(error instanceof Error)) return { type: typeof error };
+  return { type: error.name, message: error.message, stack: error.stack };
+}
+
+export function createLog(level: Settings['LOG_LEVEL'], destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { req: describeRequest, err: describeError } }, destination);
+}
