@@ -1,0 +1,5 @@
+import type { AlertProvider } from '@/services/push/alert-provider';
+
+export function createBrowserAlerts(): AlertProvider {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationProvider } from '@/services/position/location-provider';
+
+export function createBrowserLocation(): LocationProvider {
+  return {};
+}

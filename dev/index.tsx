@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { Root } from '@/root';
+import { createApp } from '@/services/create-app';
+import { createBrowser } from './app/browser';
+import { followDevLink } from './app/dev-link';
+
+const app = createApp(createBrowser());
+
+void followDevLink(app).then(() => {
+  void app.start();
+  registerRootComponent(() => <Root app={app} />);
+});

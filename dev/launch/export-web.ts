@@ -1,0 +1,3 @@
+import { runExpo } from '../../scripts/expo-cli.ts';
+
+await runExpo('dev', ['export', '--platform', 'web']);

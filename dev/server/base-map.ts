@@ -1,0 +1,3 @@
+import type { Server } from '@varda/server/create-server';
+
+export function addBaseMap(_server: Server): void {}

@@ -1,0 +1,74 @@
+import { fileURLToPath } from 'node:url';
+import type { Outside } from '@varda/server/context';
+import { createServer, type Server } from '@varda/server/create-server';
+import type { Logger } from '@varda/server/log';
+import { readSettings, type Environment } from '@varda/server/settings';
+import { addBaseMap } from './base-map.ts';
+import { addConsole } from './console.ts';
+import { devDatabaseUrl, ensureDatabase } from './databases.ts';
+import { createDevClock } from './dev-clock.ts';
+import { createDevMetOffice } from './dev-met-office.ts';
+import { addDevPosition } from './dev-position.ts';
+import { createDevSocialVerifier } from './dev-social-verifier.ts';
+import { prepareDevValues } from './dev-values.ts';
+import { createMailbox } from './mailbox.ts';
+import { devModel } from './model/dev-model.ts';
+import { addPushLog } from './push-log.ts';
+import { addSampleMails } from './sample-mails.ts';
+import { addTestLogins } from './test-logins.ts';
+
+/** Settings that need no .env. The mail and model addresses go unused, as both have stand-ins. */
+export function devEnvironment(given: Environment): Environment {
+  return {
+    DATABASE_URL: devDatabaseUrl,
+    PUBLIC_URL: `http://127.0.0.1:${given.PORT || 4000}`,
+    LOG_LEVEL: 'warn',
+    REQUESTS_PER_MINUTE: '10000000',
+    AUTH_SECRET: 'only-for-development-0123456789-abcdef',
+    SMTP_URL: 'smtp://127.0.0.1:1025',
+    MAIL_FROM: 'Varða <varda@example.test>',
+    IMPORT_DOMAIN: 'import.varda.test',
+    MEDIA_DIR: fileURLToPath(new URL('../../.cache/media', import.meta.url)),
+    MODEL_URL: 'http://127.0.0.1:8080/v1',
+    MODEL_NAME: 'stand-in',
+    ...given,
+  };
+}
+
+/** The real server around stand-ins, with the dev routes. `replaced` swaps single stand-ins. */
+export async function createDevServer(
+  environment: Environment,
+  replaced: Partial<Outside> = {},
+  log?: Logger
+): Promise<Server> {
+  const settings = readSettings(devEnvironment(environment));
+  await ensureDatabase(settings.DATABASE_URL);
+
+  const clock = createDevClock();
+  const mailbox = createMailbox();
+  const metOffice = createDevMetOffice();
+  const socialVerifier = createDevSocialVerifier();
+  const outside: Outside = {
+    clock: clock.service,
+    mailer: mailbox.service,
+    metOffice: metOffice.service,
+    socialVerifier: socialVerifier.service,
+    model: devModel,
+    ...replaced,
+  };
+  const server = await createServer(settings, outside, log);
+
+  await prepareDevValues(server.context);
+  for (const standIn of [clock, mailbox, metOffice, socialVerifier]) await standIn.attach(server);
+  for (const add of [
+    addTestLogins,
+    addPushLog,
+    addDevPosition,
+    addSampleMails,
+    addBaseMap,
+    addConsole,
+  ]) {
+    add(server);
+  }
+  return server;
+}

@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const UNKNOWN_DATABASE = '3D000';
+
+export const devDatabaseUrl: string =
+  process.env.DATABASE_URL || `postgres://${userInfo().username}@127.0.0.1:5432/varda`;
+
+function withDatabase(url: string, name: string): string {
+  return Object.assign(new URL(url), { pathname: `/${name}` }).href;
+}
+
+async function runOnce(url: string, statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 5000 });
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Creates the database if it is missing. If PostgreSQL can't be used, says in one line what to do. */
+export async function ensureDatabase(url: string): Promise<void> {
+  const { host, pathname } = new URL(url);
+  const name = pg.escapeIdentifier(decodeURIComponent(pathname.slice(1)));
+  await runOnce(url, 'select')
+    .catch((error: pg.DatabaseError) => {
+      if (error.code !== UNKNOWN_DATABASE) throw error;
+      return runOnce(
+        withDatabase(url, 'postgres'),
+        `create database ${name} template template0 encoding 'UTF8'`
+      );
+    })
+    .catch((error: pg.DatabaseError) => {
+      throw new Error(
+        `Can't use PostgreSQL at ${host} (${error.message || error.code}): start it, or set DATABASE_URL to postgres://user:password@host:5432/varda.`
+      );
+    });
+}
+
+export interface ScratchDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** A new, empty database beside the dev one, for a test or a benchmark. */
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const name = `varda_scratch_${randomBytes(6).toString('hex')}`;
+  const url = withDatabase(devDatabaseUrl, name);
+  await ensureDatabase(url);
+  return {
+    url,
+    drop: () => runOnce(withDatabase(url, 'postgres'), `drop database ${name} with (force)`),
+  };
+}

@@ -1,0 +1,4 @@
+import { runUntilSignalled } from '@varda/server/process';
+import { startDevServer } from './start.ts';
+
+runUntilSignalled(() => startDevServer(process.env));

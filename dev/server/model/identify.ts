@@ -1,0 +1,3 @@
+export function identify(_input: unknown): unknown {
+  return null;
+}

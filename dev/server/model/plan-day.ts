@@ -1,0 +1,3 @@
+export function planDay(_input: unknown): unknown {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function readBooking(_input: unknown): unknown {
+  return null;
+}

@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+// Uniwind reads its paths relative to the working directory.
+const fromRoot = (file) => path.relative(process.cwd(), path.join(__dirname, file));
+
+/** The one Metro set-up, for the production project and for the one in dev/. */
+module.exports = function metroConfigFor(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  config.resolver.assetExts.push('wasm');
+  return withUniwindConfig(config, {
+    cssEntryFile: fromRoot('src/global.css'),
+    dtsFile: fromRoot('src/uniwind-types.d.ts'),
+    extraThemes: ['black'],
+  });
+};

@@ -1,0 +1,36 @@
+import { BottomSheetProvider } from '@swmansion/react-native-bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAlertNavigation } from '@/hooks/use-alert-navigation';
+import { useApp } from '@/hooks/use-app';
+import { usePalette } from '@/hooks/use-palette';
+import { useSignInOnExpiry } from '@/hooks/use-sign-in-on-expiry';
+import { ConfirmDialog } from './confirm-dialog';
+import { Toast } from './toast';
+
+export function MainStack(): ReactNode {
+  const { background } = usePalette();
+  const onboarded = useStore(useApp().preferences.state, (chosen) => chosen.onboarded);
+  useSignInOnExpiry();
+  useAlertNavigation();
+
+  return (
+    <View testID="app" className="flex-1">
+      <BottomSheetProvider>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
+          <Stack.Protected guard={onboarded}>
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!onboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </BottomSheetProvider>
+      <ConfirmDialog />
+      <Toast />
+    </View>
+  );
+}

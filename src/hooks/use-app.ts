@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { App } from '@/services/create-app';
+
+export const AppContext = createContext<App | null>(null);
+
+export function useApp(): App {
+  const app = use(AppContext);
+  if (!app) throw new Error('useApp needs the Root component above it');
+  return app;
+}

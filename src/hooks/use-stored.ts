@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useUser } from './use-user';
+
+/** Reads from SQLite, and again after each write to one of `topics`. */
+export function useStored<T>(
+  key: readonly unknown[],
+  topics: readonly string[],
+  read: () => Promise<T>
+): UseQueryResult<T> {
+  const userId = useUser()?.id;
+  return useQuery({
+    queryKey: [...key, { userId }],
+    queryFn: read,
+    meta: { topics },
+    staleTime: Infinity,
+    // A kept copy would show a form the values from before its last save.
+    gcTime: 0,
+  });
+}

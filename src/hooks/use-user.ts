@@ -1,0 +1,8 @@
+import type { User } from '@varda/core/account/user';
+import { useStore } from 'zustand';
+import { useApp } from './use-app';
+
+/** Null for a guest. */
+export function useUser(): User | null {
+  return useStore(useApp().session.state, ({ user }) => user);
+}

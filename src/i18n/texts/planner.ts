@@ -1,0 +1,3 @@
+import { defineTexts } from '../define-texts';
+
+export const planner = defineTexts({ en: {}, de: {}, is: {} });

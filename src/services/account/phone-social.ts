@@ -1,0 +1,5 @@
+import type { SocialProvider } from './social-provider';
+
+export function createPhoneSocial(): SocialProvider {
+  return {};
+}

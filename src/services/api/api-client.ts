@@ -1,0 +1,71 @@
+import { errorReplySchema } from '@varda/core/errors';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+
+/** The server was not reached, or its answer never arrived. The request may have been applied. */
+export class NoConnection extends Error {}
+
+/** Our server answered with an error. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string
+  ) {
+    super(message);
+  }
+}
+
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export interface CallOptions<Reply> extends Pick<
+  AxiosRequestConfig,
+  'params' | 'signal' | 'timeout' | 'onUploadProgress'
+> {
+  body?: unknown;
+  /** Checks the reply. Without it the reply is dropped. */
+  reply?: z.ZodType<Reply>;
+}
+
+export interface ApiClient {
+  call<Reply = void>(method: Method, path: string, options?: CallOptions<Reply>): Promise<Reply>;
+}
+
+export interface Credentials {
+  token(): string | null;
+  /** Called with the token that the server answered 401 to. */
+  refused(token: string): void;
+}
+
+const TIMEOUT_MS = 20_000;
+
+function explain(error: unknown): unknown {
+  if (isCancel(error) || !isAxiosError(error)) return error;
+  const reply = errorReplySchema.safeParse(error.response?.data);
+  // An answer in any other shape comes from a proxy or a hotel's login page, not from us.
+  if (!error.response || !reply.success) return new NoConnection(error.message);
+  return new ApiError(error.response.status, reply.data.code, reply.data.message);
+}
+
+export function createApiClient(baseURL: string, credentials: Credentials): ApiClient {
+  const http = create({ baseURL, timeout: TIMEOUT_MS, allowAbsoluteUrls: false });
+
+  return {
+    async call<Reply>(method: Method, url: string, options: CallOptions<Reply> = {}) {
+      const { body, reply, ...rest } = options;
+      const token = credentials.token();
+      const headers = {
+        Authorization: token && `Bearer ${token}`,
+        ...(body === undefined && { 'Content-Type': false }),
+      };
+      try {
+        const { data } = await http.request({ method, url, data: body, headers, ...rest });
+        return reply?.parse(data) as Reply;
+      } catch (thrown) {
+        const error = explain(thrown);
+        if (token && error instanceof ApiError && error.status === 401) credentials.refused(token);
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { createAccount, type Account } from './account/account.service';
+import { createFeed, type Feed } from './feed/feed.service';
+import type { Foundation } from './foundation';
+import { createFriends, type Friends } from './friends/friends.service';
+import { createImports, type Imports } from './imports/imports.service';
+import { createJournal, type Journal } from './journal/journal.service';
+import { createPacks, type Packs } from './maps/packs.service';
+import { createPhotos, type Photos } from './photos/photos.service';
+import { createPlaces, type Places } from './places/places.service';
+import { createPlanner, type Planner } from './planner/planner.service';
+import { createPosition, type Position } from './position/position.service';
+import { createPush, type PushService } from './push/push.service';
+import { createRatings, type Ratings } from './ratings/ratings.service';
+import { createArticles, type Articles } from './safety/articles.service';
+import { createQuakes, type Quakes } from './safety/quakes.service';
+import { createWarnings, type Warnings } from './safety/warnings.service';
+import { createSync, type Sync } from './sync/sync.service';
+import { createTracking, type Tracking } from './tracking/tracking.service';
+import { createTrips, type Trips } from './trips/trips.service';
+
+export interface Features {
+  sync: Sync;
+  account: Account;
+  position: Position;
+  places: Places;
+  packs: Packs;
+  push: PushService;
+  trips: Trips;
+  friends: Friends;
+  feed: Feed;
+  ratings: Ratings;
+  photos: Photos;
+  quakes: Quakes;
+  warnings: Warnings;
+  articles: Articles;
+  tracking: Tracking;
+  planner: Planner;
+  imports: Imports;
+  journal: Journal;
+}
+
+/** Builds the services, each from the foundation and the ones before it. */
+export function createFeatures(foundation: Foundation): Features {
+  const sync = createSync(foundation);
+  const synced = { ...foundation, sync };
+  const account = createAccount(synced);
+  const position = createPosition(synced);
+  const places = createPlaces(synced);
+
+  const located = { ...synced, account, position, places };
+  const packs = createPacks(located);
+  const push = createPush(located);
+  const photos = createPhotos(located);
+
+  const equipped = { ...located, packs, push, photos };
+  const trips = createTrips(equipped);
+  const friends = createFriends(equipped);
+
+  const shared = { sync, account, position, places, packs, push, photos, trips, friends };
+  const needs = { ...foundation, ...shared };
+  return {
+    ...shared,
+    feed: createFeed(needs),
+    ratings: createRatings(needs),
+    quakes: createQuakes(needs),
+    warnings: createWarnings(needs),
+    articles: createArticles(needs),
+    tracking: createTracking(needs),
+    planner: createPlanner(needs),
+    imports: createImports(needs),
+    journal: createJournal(needs),
+  };
+}

@@ -1,0 +1,1 @@
+export type MapProvider = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { MapProvider } from './map-provider';
+
+export function createPhoneMaps(): MapProvider {
+  return {};
+}

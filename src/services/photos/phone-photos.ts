@@ -1,0 +1,5 @@
+import type { PhotoProvider } from './photo-provider';
+
+export function createPhonePhotos(): PhotoProvider {
+  return {};
+}

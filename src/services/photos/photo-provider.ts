@@ -1,0 +1,1 @@
+export type PhotoProvider = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { LocationProvider } from './location-provider';
+
+export function createPhoneLocation(): LocationProvider {
+  return {};
+}

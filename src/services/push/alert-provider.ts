@@ -1,0 +1,1 @@
+export type AlertProvider = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { AlertProvider } from './alert-provider';
+
+export function createPhoneAlerts(): AlertProvider {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Foundation, Startable } from '@/services/foundation';
+
+export type Sync = Startable;
+
+export function createSync(_needs: Foundation): Sync {
+  return {};
+}

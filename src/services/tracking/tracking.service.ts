@@ -1,0 +1,7 @@
+import type { Foundation, Startable } from '@/services/foundation';
+
+export type Tracking = Startable;
+
+export function createTracking(_needs: Foundation): Tracking {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Foundation, Startable } from '@/services/foundation';
+
+export type Trips = Startable;
+
+export function createTrips(_needs: Foundation): Trips {
+  return {};
+}

@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import { extname, join } from 'node:path';
+import type { Browser, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { Point } from '@varda/core/geo';
+import which from 'which';
+import { ROOT } from '../../scripts/expo-cli.ts';
+
+export const WEB_EXPORT = join(ROOT, 'dev/dist');
+
+/** No server listens here: as on a phone, the app's own files are there with the network off. */
+export const APP_ORIGIN = 'http://localhost:8099';
+
+export const chromiumOptions: LaunchOptions = {
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome'].flatMap(
+      (name) => which.sync(name, { nothrow: true }) ?? []
+    )[0],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    '--disable-features=LocalNetworkAccessChecks',
+  ],
+};
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** Grants location and puts the phone there. */
+  at?: Point;
+}
+
+/** A phone-sized browser with storage of its own, holding the dev entry's web export. */
+export async function openBrowserPhone(
+  browser: Browser,
+  apiUrl: string,
+  { at, ...options }: PhoneOptions = {}
+) {
+  const context = await browser.newContext({
+    baseURL: APP_ORIGIN,
+    viewport: { width: 360, height: 740 },
+    locale: 'en-GB',
+    reducedMotion: 'reduce',
+    ...(at && {
+      permissions: ['geolocation'],
+      geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
+    }),
+    ...options,
+  });
+  await context.addInitScript(
+    ([origin, url]) => location.origin === origin && localStorage.setItem('varda.dev.api', url),
+    [APP_ORIGIN, apiUrl]
+  );
+  await context.route(`${APP_ORIGIN}/**`, (route) => {
+    const file = join(WEB_EXPORT, decodeURIComponent(new URL(route.request().url()).pathname));
+    return route.fulfill({
+      path: extname(file) && existsSync(file) ? file : join(WEB_EXPORT, 'index.html'),
+    });
+  });
+  return context.newPage();
+}

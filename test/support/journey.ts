@@ -1,0 +1,78 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import type { Point } from '@varda/core/geo';
+import { APP_ORIGIN, openBrowserPhone, type PhoneOptions } from './browser.ts';
+import { startServerProcess, type ServerProcess } from './server-process.ts';
+
+interface Opening extends PhoneOptions {
+  /** A traveller from `server.signIn()`, a guest (the default), or someone yet to be onboarded. */
+  as?: { email: string } | 'guest' | 'newcomer';
+  path?: string;
+}
+
+const handovers = new WeakMap<Page, string[]>();
+
+export const test = base.extend<
+  { openApp(opening?: Opening): Promise<Page> },
+  { server: ServerProcess }
+>({
+  /** One server and database for all the journeys of a worker. Its clock only moves forward. */
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startServerProcess();
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** Opens the app on a new phone. A console error or a call to another host fails the journey. */
+  async openApp({ browser, server }, provide) {
+    const pages: Page[] = [];
+    const faults: string[] = [];
+
+    await provide(async ({ as = 'guest', path = '/', ...options } = {}) => {
+      const page = await openBrowserPhone(browser, server.url, options);
+      pages.push(page);
+      handovers.set(page, []);
+      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        const text = message.text();
+        if (text.startsWith('handover: ')) handedOver(page).push(text.replace('handover: ', ''));
+        // Chromium itself logs each refused or failed request.
+        if (message.type() === 'error' && !text.startsWith('Failed to load resource'))
+          faults.push(text);
+      });
+      page.on('request', (request) => {
+        if (/^https?:\/\/(?!localhost|127\.0\.0\.1)/.test(request.url()))
+          faults.push(request.url());
+      });
+
+      const url = new URL(path, APP_ORIGIN);
+      if (as !== 'newcomer') url.searchParams.set('as', as === 'guest' ? as : as.email);
+      await page.goto(url.href);
+      await page.getByTestId('app').waitFor();
+      return page;
+    });
+
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+/** The addresses and texts that the app has passed to other apps. */
+export function handedOver(page: Page) {
+  return handovers.get(page) ?? [];
+}
+
+export function moveTo(page: Page, { lat, lng }: Point, accuracy = 10) {
+  return page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
+
+export { expect };
