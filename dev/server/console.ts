@@ -1,3 +1,21 @@
+import { readFile } from 'node:fs/promises';
 import type { Server } from '@varda/server/create-server';
+import { APP_PORT } from './app-url.ts';
+import { OPEN } from './stand-in.ts';
 
-export function addConsole(_server: Server): void {}
+const FILES = [
+  { path: '/dev', name: 'index.html', type: 'text/html' },
+  { path: '/dev/console.css', name: 'console.css', type: 'text/css' },
+  { path: '/dev/console.js', name: 'console.js', type: 'text/javascript' },
+];
+
+export function addConsole({ api }: Server): void {
+  for (const { path, name, type } of FILES) {
+    api.get(path, OPEN, async (_request, reply) => {
+      const text = await readFile(new URL(`../console/${name}`, import.meta.url), 'utf8');
+      // The API's own policy asks for HTTPS, which a dev server on the local network lacks.
+      reply.header('content-security-policy', "default-src 'self'; img-src data:");
+      return reply.type(`${type}; charset=utf-8`).send(text.replaceAll('{{appPort}}', APP_PORT));
+    });
+  }
+}

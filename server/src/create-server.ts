@@ -2,6 +2,7 @@ import type { Runner } from 'graphile-worker';
 import type { Context, Outside } from './context.ts';
 import { connect, exclusively, migrateDatabase } from './db/connect.ts';
 import { FEATURES } from './features.ts';
+import { addHealthRoute } from './health/health.routes.ts';
 import { createApi, type Api } from './http/api.ts';
 import { migrateJobs, startJobRunner } from './jobs/runner.ts';
 import type { Sweep } from './jobs/sweeps.ts';
@@ -37,6 +38,7 @@ export async function createServer(
   for (const feature of FEATURES) await feature.routes?.(api, context);
 
   const sweeps = FEATURES.flatMap((feature) => feature.sweeps ?? []);
+  addHealthRoute(api, context, sweeps);
   let runner: Runner | undefined;
 
   return {

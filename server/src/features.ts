@@ -4,7 +4,6 @@ import { auth } from './auth/auth.routes.ts';
 import type { Feature } from './feature.ts';
 import { feed } from './feed/feed.routes.ts';
 import { friends } from './friends/friends.routes.ts';
-import { health } from './health/health.routes.ts';
 import { identify } from './identify/identify.routes.ts';
 import { imports } from './imports/imports.routes.ts';
 import { leaving } from './leaving/leaving.routes.ts';
@@ -22,7 +21,6 @@ import { warnings } from './warnings/warnings.routes.ts';
 
 /** Push comes last, so that one round of sweeps also delivers what the others queued. */
 export const FEATURES: Feature[] = [
-  health,
   account,
   auth,
   places,

@@ -16,7 +16,10 @@ export function connect(url: string, poolSize: number, log: Logger): { db: Db; p
     max: poolSize,
     connectionTimeoutMillis: 10_000,
   });
-  const report = (err: Error): void => log.warn({ err }, 'database connection lost');
+  // Without a listener, a connection that breaks would end the process.
+  const report = (err: Error): void => {
+    if (!pool.ending) log.warn({ reason: err.message }, 'database connection lost');
+  };
   pool.on('error', report);
   pool.on('connect', (client) => client.on('error', report));
   return { db: drizzle(pool, { casing: 'snake_case' }), pool };

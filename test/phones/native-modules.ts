@@ -1,0 +1,43 @@
+import 'react-native-gesture-handler/jestSetup';
+import { jest } from '@jest/globals';
+
+// The native side of the libraries that jest-expo doesn't cover. A test of one library's behaviour
+// replaces its entry with a `jest.mock` of its own.
+
+process.env.EXPO_PUBLIC_API_URL = 'https://api.varda.test';
+process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock')
+);
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: () => crypto.randomUUID(),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    AFTER_FIRST_UNLOCK: 0,
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, secret) => void keychain.set(key, secret)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const { all, run, script } = await jest
+      .requireActual('../support/device/sql.ts')
+      .openMemorySql();
+    return { getAllAsync: all, runAsync: run, execAsync: script };
+  },
+}));
