@@ -31,15 +31,15 @@ export async function exclusively<T>(
   name: string,
   work: () => Promise<T>
 ): Promise<T> {
-  const client = await pool.connect();
+  // A connection of its own: those who wait must not use up the pool that the work needs.
+  const client = new pg.Client(pool.options);
+  client.on('error', (error) => pool.emit('error', error));
+  await client.connect();
   try {
     await client.query('select pg_advisory_lock(hashtext($1))', [name]);
     return await work();
   } finally {
-    await client.query('select pg_advisory_unlock_all()').then(
-      () => client.release(),
-      (error: Error) => client.release(error)
-    );
+    await client.end();
   }
 }
 

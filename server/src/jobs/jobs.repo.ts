@@ -14,9 +14,9 @@ export async function lastSweepRuns(db: Db): Promise<Map<string, Date>> {
   return new Map(rows.map((row) => [row.name, row.succeededAt]));
 }
 
-/** Jobs with the same key merge into one, and the jobs of one task run one at a time. */
+/** Waiting jobs with the same key merge into one. */
 export async function addJob(db: Db, task: string, key: string, runAt: Date): Promise<void> {
-  await db.execute(sql`select from graphile_worker.add_job(${task}::text, queue_name => ${task}::text,
+  await db.execute(sql`select from graphile_worker.add_job(${task}::text,
     run_at => ${runAt}::timestamptz, job_key => ${key}::text, job_key_mode => 'preserve_run_at',
     max_attempts => 3)`);
 }

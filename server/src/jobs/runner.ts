@@ -2,7 +2,8 @@ import { Logger, parseCronItems, run, runMigrations, type Runner } from 'graphil
 import type { Context } from '../context.ts';
 import { runSweep, type Sweep } from './sweeps.ts';
 
-const CONCURRENT_SWEEPS = 4;
+/** More than there are sweeps that wait on other servers, so those can't hold up an alarm. */
+const CONCURRENT_SWEEPS = 6;
 
 function runnerLog({ log }: Context): Logger {
   return new Logger(() => (level, message) => {
@@ -14,14 +15,28 @@ export function migrateJobs(context: Context): Promise<void> {
   return runMigrations({ pgPool: context.pool, logger: runnerLog(context) });
 }
 
-async function runAsJob(context: Context, sweep: Sweep): Promise<void> {
-  try {
-    await runSweep(context, sweep);
-  } catch (err) {
-    context.log.error({ err, sweep: sweep.name }, 'sweep failed');
-    // The runner stores and prints what a job throws, and a query's error lists its parameters.
-    throw new Error(`${sweep.name} failed`);
-  }
+/** A sweep takes one worker at most: a trigger that finds it running asks for another round. */
+function taskOf(context: Context, sweep: Sweep): () => Promise<void> {
+  let running = false;
+  let wanted = false;
+
+  return async () => {
+    wanted = true;
+    if (running) return;
+    running = true;
+    try {
+      while (wanted) {
+        wanted = false;
+        await runSweep(context, sweep);
+      }
+    } catch (err) {
+      context.log.error({ err, sweep: sweep.name }, 'sweep failed');
+      // The runner stores and prints what a job throws, and a query's error lists its parameters.
+      throw new Error(`${sweep.name} failed`);
+    } finally {
+      running = false;
+    }
+  };
 }
 
 export function startJobRunner(context: Context, sweeps: Sweep[]): Promise<Runner> {
@@ -31,7 +46,7 @@ export function startJobRunner(context: Context, sweeps: Sweep[]): Promise<Runne
     concurrency: CONCURRENT_SWEEPS,
     pollInterval: 1000,
     noHandleSignals: true,
-    taskList: Object.fromEntries(sweeps.map((each) => [each.name, () => runAsJob(context, each)])),
+    taskList: Object.fromEntries(sweeps.map((each) => [each.name, taskOf(context, each)])),
     parsedCronItems: parseCronItems(
       sweeps.map(({ name, everyMinutes }) => ({
         task: name,
