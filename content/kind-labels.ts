@@ -1,0 +1,68 @@
+import type { Language, LocalText } from '@varda/core/language';
+import type { Kind } from './kinds.ts';
+
+export const KIND_LABELS: Record<Kind, Record<Language, string>> = {
+  town: { en: 'Town', de: 'Ort', is: 'Þéttbýli' },
+  waterfall: { en: 'Waterfall', de: 'Wasserfall', is: 'Foss' },
+  spa: { en: 'Geothermal baths', de: 'Thermalbad', is: 'Baðlón' },
+  swimming_pool: { en: 'Swimming pool', de: 'Schwimmbad', is: 'Sundlaug' },
+  hot_pool: { en: 'Unattended warm pool', de: 'Unbeaufsichtigtes warmes Becken', is: 'Laug án eftirlits' },
+  hot_spring: { en: 'Hot spring', de: 'Heiße Quelle', is: 'Hver' },
+  geyser: { en: 'Geyser', de: 'Geysir', is: 'Goshver' },
+  geothermal_area: { en: 'Geothermal area', de: 'Geothermalgebiet', is: 'Hverasvæði' },
+  spring: { en: 'Spring', de: 'Quelle', is: 'Lind' },
+  trail: { en: 'Walking trail', de: 'Wanderweg', is: 'Gönguleið' },
+  viewpoint: { en: 'Viewpoint', de: 'Aussichtspunkt', is: 'Útsýnisstaður' },
+  wildlife: { en: 'Wildlife lookout', de: 'Platz zur Tierbeobachtung', is: 'Staður til að skoða dýralíf' },
+  beach: { en: 'Beach', de: 'Strand', is: 'Fjara' },
+  canyon: { en: 'Gorge', de: 'Schlucht', is: 'Gljúfur' },
+  cliff: { en: 'Cliff', de: 'Klippe', is: 'Bjarg' },
+  crater: { en: 'Crater', de: 'Krater', is: 'Gígur' },
+  glacier_lagoon: { en: 'Glacier lagoon', de: 'Gletscherlagune', is: 'Jökullón' },
+  rock: { en: 'Rock formation', de: 'Felsformation', is: 'Klettamyndun' },
+  cave: { en: 'Cave', de: 'Höhle', is: 'Hellir' },
+  fjord: { en: 'Fjord', de: 'Fjord', is: 'Fjörður' },
+  forest: { en: 'Woodland', de: 'Wald', is: 'Skógur' },
+  glacier: { en: 'Glacier', de: 'Gletscher', is: 'Jökull' },
+  island: { en: 'Island', de: 'Insel', is: 'Eyja' },
+  lake: { en: 'Lake', de: 'See', is: 'Stöðuvatn' },
+  lava_field: { en: 'Lava field', de: 'Lavafeld', is: 'Hraun' },
+  mountain: { en: 'Mountain', de: 'Berg', is: 'Fjall' },
+  nature_area: { en: 'Natural area', de: 'Naturgebiet', is: 'Náttúrusvæði' },
+  valley: { en: 'Valley', de: 'Tal', is: 'Dalur' },
+  volcano: { en: 'Volcano', de: 'Vulkan', is: 'Eldstöð' },
+  lighthouse: { en: 'Lighthouse', de: 'Leuchtturm', is: 'Viti' },
+  park: { en: 'Park', de: 'Park', is: 'Almenningsgarður' },
+  museum: { en: 'Museum', de: 'Museum', is: 'Safn' },
+  gallery: { en: 'Art gallery', de: 'Kunstgalerie', is: 'Sýningarsalur' },
+  attraction: { en: 'Sight', de: 'Sehenswürdigkeit', is: 'Áhugaverður staður' },
+  building: { en: 'Notable building', de: 'Bekanntes Gebäude', is: 'Þekkt bygging' },
+  church: { en: 'Church', de: 'Kirche', is: 'Kirkja' },
+  historic: { en: 'Historic site', de: 'Historische Stätte', is: 'Sögustaður' },
+  monument: { en: 'Monument', de: 'Denkmal', is: 'Minnisvarði' },
+  tour: { en: 'Starting point for tours', de: 'Startpunkt für Touren', is: 'Upphafsstaður skipulagðra ferða' },
+  restaurant: { en: 'Restaurant', de: 'Restaurant', is: 'Veitingastaður' },
+  cafe: { en: 'Café', de: 'Café', is: 'Kaffihús' },
+  bakery: { en: 'Bakery', de: 'Bäckerei', is: 'Bakarí' },
+  fast_food: { en: 'Snack bar', de: 'Imbiss', is: 'Skyndibitastaður' },
+  bar: { en: 'Bar', de: 'Bar', is: 'Bar' },
+  hotel: { en: 'Hotel', de: 'Hotel', is: 'Hótel' },
+  guesthouse: { en: 'Guesthouse', de: 'Gästehaus', is: 'Gistiheimili' },
+  hostel: { en: 'Hostel', de: 'Hostel', is: 'Farfuglaheimili' },
+  self_catering: { en: 'Holiday accommodation', de: 'Ferienunterkunft', is: 'Orlofsgisting' },
+  campsite: { en: 'Campsite', de: 'Campingplatz', is: 'Tjaldsvæði' },
+  mountain_hut: { en: 'Mountain hut', de: 'Berghütte', is: 'Fjallaskáli' },
+  fuel: { en: 'Fuel station', de: 'Tankstelle', is: 'Bensínstöð' },
+  grocery: { en: 'Food shop', de: 'Lebensmittelgeschäft', is: 'Matvöruverslun' },
+  pharmacy: { en: 'Pharmacy', de: 'Apotheke', is: 'Apótek' },
+  health: { en: 'Medical centre', de: 'Medizinische Einrichtung', is: 'Heilbrigðisstofnun' },
+  airport: { en: 'Airport', de: 'Flughafen', is: 'Flugvöllur' },
+  ferry_terminal: { en: 'Ferry terminal', de: 'Fähranleger', is: 'Ferjuhöfn' },
+};
+
+/** Returns undefined if `kind` is not a catalogue kind; curators may store any string. */
+export function getKindLabel(kind: string | undefined): LocalText | undefined {
+  return kind !== undefined && Object.hasOwn(KIND_LABELS, kind)
+    ? KIND_LABELS[kind as Kind]
+    : undefined;
+}
