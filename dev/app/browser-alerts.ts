@@ -1,5 +1,6 @@
+import type { Clock } from '@varda/core/clock';
 import type { AlertProvider } from '@/services/push/alert-provider';
 
-export function createBrowserAlerts(): AlertProvider {
-  return {};
+export function createBrowserAlerts(_clock: Clock): AlertProvider {
+  return { requestPermission: async () => true };
 }

@@ -26,16 +26,17 @@ async function openDatabase(): Promise<Sql> {
 }
 
 export function createBrowser(): Device {
+  const clock = createBrowserClock();
   return {
     ...expoBasics,
     apiUrl,
     openDatabase,
     secrets,
-    clock: createBrowserClock(),
+    clock,
     handover: browserHandover,
-    location: createBrowserLocation(),
+    location: createBrowserLocation(clock),
     maps: createBrowserMaps(),
-    alerts: createBrowserAlerts(),
+    alerts: createBrowserAlerts(clock),
     social: createBrowserSocial(),
     photos: createBrowserPhotos(),
   };

@@ -41,3 +41,24 @@ jest.mock('expo-sqlite', () => ({
     return { getAllAsync: all, runAsync: run, execAsync: script };
   },
 }));
+
+jest.mock('expo-location', () => {
+  const undetermined = { granted: false, canAskAgain: true };
+  return {
+    ...jest.requireActual<object>('expo-location'),
+    getForegroundPermissionsAsync: jest.fn(async () => undetermined),
+    getBackgroundPermissionsAsync: jest.fn(async () => undetermined),
+    hasServicesEnabledAsync: jest.fn(async () => true),
+    getCurrentPositionAsync: jest.fn(),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+    watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
+    startLocationUpdatesAsync: jest.fn(),
+    startGeofencingAsync: jest.fn(),
+  };
+});
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  isTaskRegisteredAsync: jest.fn(async () => true),
+  unregisterTaskAsync: jest.fn(),
+}));

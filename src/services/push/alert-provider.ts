@@ -1,1 +1,4 @@
-export type AlertProvider = Record<string, never>;
+export interface AlertProvider {
+  /** Resolves with whether notifications are permitted. */
+  requestPermission(): Promise<boolean>;
+}

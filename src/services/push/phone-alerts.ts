@@ -1,5 +1,11 @@
+import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import type { AlertProvider } from './alert-provider';
 
 export function createPhoneAlerts(): AlertProvider {
-  return {};
+  return {
+    async requestPermission() {
+      const { authorizationStatus } = await notifee.requestPermission();
+      return authorizationStatus === AuthorizationStatus.AUTHORIZED;
+    },
+  };
 }

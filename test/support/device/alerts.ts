@@ -1,3 +1,3 @@
 export function createMemoryAlerts() {
-  return {};
+  return { requestPermission: async () => true };
 }
