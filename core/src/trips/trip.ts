@@ -3,40 +3,50 @@ import { idSchema, instantSchema, typedText, wallDateSchema, wallTimeSchema } fr
 import { latSchema, lngSchema } from '../geo.ts';
 import { placeIdSchema } from '../places/place.ts';
 import { vehicleSchema } from '../roads/route.ts';
+import { isValidDateRange, MAX_DAY_COUNT } from './date-range.ts';
 
-export const tripSchema = z.object({
-  id: idSchema,
-  title: typedText(80).min(1),
-  startDate: wallDateSchema,
-  endDate: wallDateSchema,
-  vehicle: vehicleSchema,
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
-});
+const END_DATE_ISSUE = {
+  path: ['endDate'],
+  error: `endDate must be 0 to ${MAX_DAY_COUNT - 1} days after the start date`,
+};
+
+export const tripSchema = z
+  .object({
+    id: idSchema,
+    title: typedText(80).min(1),
+    startDate: wallDateSchema,
+    endDate: wallDateSchema,
+    vehicle: vehicleSchema,
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+  })
+  .refine(isValidDateRange, END_DATE_ISSUE);
 export type Trip = z.infer<typeof tripSchema>;
 
 export const ITEM_KINDS = ['place', 'hotel', 'car_rental', 'tour', 'note', 'drive'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
-export const planItemSchema = z.object({
-  id: idSchema,
-  tripId: idSchema,
-  date: wallDateSchema,
-  /** A hotel's check-out day, or the day a rental is returned. */
-  endDate: wallDateSchema.nullable(),
-  startTime: wallTimeSchema.nullable(),
-  endTime: wallTimeSchema.nullable(),
-  kind: z.enum(ITEM_KINDS),
-  title: typedText(200).min(1),
-  note: typedText(2000).nullable(),
-  placeId: placeIdSchema.nullable(),
-  lat: latSchema.nullable(),
-  lng: lngSchema.nullable(),
-  address: typedText(300).nullable(),
-  bookingRef: typedText(100).nullable(),
-  driveMinutesFromPrev: z.int().min(0).max(10_000).nullable(),
-  sortIndex: z.int(),
-  source: z.enum(['manual', 'ai', 'import']),
-  updatedAt: instantSchema,
-});
+export const planItemSchema = z
+  .object({
+    id: idSchema,
+    tripId: idSchema,
+    date: wallDateSchema,
+    /** Check-out date of a hotel, return date of a rental, or last date of a multi-day tour. */
+    endDate: wallDateSchema.nullable(),
+    startTime: wallTimeSchema.nullable(),
+    endTime: wallTimeSchema.nullable(),
+    kind: z.enum(ITEM_KINDS),
+    title: typedText(200).min(1),
+    note: typedText(2000).nullable(),
+    placeId: placeIdSchema.nullable(),
+    lat: latSchema.nullable(),
+    lng: lngSchema.nullable(),
+    address: typedText(300).nullable(),
+    bookingRef: typedText(100).nullable(),
+    driveMinutesFromPrev: z.int().min(0).max(10_000).nullable(),
+    sortIndex: z.int(),
+    source: z.enum(['manual', 'ai', 'import']),
+    updatedAt: instantSchema,
+  })
+  .refine(({ date, endDate }) => endDate === null || isValidDateRange({ startDate: date, endDate }), END_DATE_ISSUE);
 export type PlanItem = z.infer<typeof planItemSchema>;

@@ -1,0 +1,90 @@
+import type { TripDetails } from '@varda/core/trips/forms';
+import { createItem, shiftItem, type Item, type ItemDraft } from '@varda/core/trips/items';
+import type { Itinerary } from '@varda/core/trips/itinerary';
+import { insertItems, moveToIndex, reorderAfterEdit } from '@varda/core/trips/order';
+import { rescheduleItems } from '@varda/core/trips/reschedule';
+import { daysBetween } from '@varda/core/wall-time';
+import { ApiError } from '@/services/api/api-client';
+import type { Foundation } from '@/services/foundation';
+import type { LocalEdit } from '@/services/sync/records';
+import type { Sync } from '@/services/sync/sync.service';
+
+/** Each method is one SQLite transaction and works offline. */
+export interface TripEditor {
+  /** Resolves with the id of the new trip. */
+  createTrip(details: TripDetails, drafts?: readonly ItemDraft[]): Promise<string>;
+  updateTrip(tripId: string, changes: Partial<TripDetails>): Promise<void>;
+  deleteTrip(tripId: string): Promise<void>;
+  /** A draft with an `id` replaces the item with that id, which makes a retry idempotent. */
+  addItems(tripId: string, drafts: readonly ItemDraft[]): Promise<void>;
+  updateItem(itemId: string, changes: Partial<ItemDraft>): Promise<void>;
+  moveItemToIndex(itemId: string, targetIndex: number): Promise<void>;
+  /** Shifts `endDate` by the same number of days. */
+  moveItemToDate(itemId: string, date: string): Promise<void>;
+  deleteItem(itemId: string): Promise<void>;
+  /** Undoes `deleteItem`. */
+  restoreItem(item: Item): Promise<void>;
+}
+
+export async function findItinerary(sync: Sync, tripId: string): Promise<Itinerary | null> {
+  const [trip, items] = await Promise.all([
+    sync.get('trip', tripId),
+    sync.list('planItem', tripId),
+  ]);
+  return trip && { trip, items };
+}
+
+function toItemEdits(items: readonly Item[]): LocalEdit[] {
+  return items.map((item) => ({ kind: 'planItem', put: item }));
+}
+
+export function createTripEditor({ sync, device, clock }: Foundation & { sync: Sync }): TripEditor {
+  async function requireItinerary(tripId: string): Promise<Itinerary> {
+    const itinerary = await findItinerary(sync, tripId);
+    if (!itinerary) throw new ApiError(404, 'not_found', `tripId ${tripId} does not exist`);
+    return itinerary;
+  }
+
+  async function editItem(
+    itemId: string,
+    getUpdates: (item: Item, items: readonly Item[]) => Item[]
+  ): Promise<void> {
+    const item = await sync.get('planItem', itemId);
+    if (!item) throw new ApiError(404, 'not_found', `itemId ${itemId} does not exist`);
+    await sync.edit(toItemEdits(getUpdates(item, await sync.list('planItem', item.tripId))));
+  }
+
+  function createItems(tripId: string, drafts: readonly ItemDraft[]): Item[] {
+    return drafts.map((draft) => createItem(draft, draft.id ?? device.newId(), tripId));
+  }
+
+  return {
+    async createTrip(details, drafts = []) {
+      const trip = { ...details, id: device.newId(), createdAt: clock.now().toISOString() };
+      const items = insertItems(createItems(trip.id, drafts), []);
+      await sync.edit([{ kind: 'trip', put: trip }, ...toItemEdits(items)]);
+      return trip.id;
+    },
+    async updateTrip(tripId, changes) {
+      const { trip, items } = await requireItinerary(tripId);
+      const updatedTrip = { ...trip, ...changes };
+      const updatedItems = rescheduleItems(trip, updatedTrip, items);
+      await sync.edit([{ kind: 'trip', put: updatedTrip }, ...toItemEdits(updatedItems)]);
+    },
+    deleteTrip: (tripId) => sync.remove('trip', tripId),
+    async addItems(tripId, drafts) {
+      const { items } = await requireItinerary(tripId);
+      await sync.edit(toItemEdits(insertItems(createItems(tripId, drafts), items)));
+    },
+    updateItem: (itemId, changes) =>
+      editItem(itemId, (item, items) => reorderAfterEdit(item, { ...item, ...changes }, items)),
+    moveItemToIndex: (itemId, targetIndex) =>
+      editItem(itemId, (item, items) => moveToIndex(item, targetIndex, items)),
+    moveItemToDate: (itemId, date) =>
+      editItem(itemId, (item, items) =>
+        reorderAfterEdit(item, shiftItem(item, daysBetween(item.date, date)), items)
+      ),
+    deleteItem: (itemId) => sync.remove('planItem', itemId),
+    restoreItem: (item) => sync.put('planItem', item),
+  };
+}
