@@ -1,0 +1,78 @@
+import { ICELAND, isInside, type Point } from '@varda/core/geo';
+import {
+  ACCESS_LEVEL,
+  ACCESS_LEVELS,
+  getAccessLevel,
+  type AccessLevel,
+} from '@varda/core/roads/access-level';
+import type { NoRouteReason, Route, RouteRequest, Vehicle } from '@varda/core/roads/route';
+import type { RoadSection } from '@varda/core/roads/section';
+import { createSnapper, MAX_GAP_KM, type Snap } from '@varda/core/roads/snap';
+import { createArcs } from '@varda/core/roads/traversal';
+import { Refusal } from '../http/refusal.ts';
+import { createPathFinder } from './path-finder.ts';
+import { toRouteResponse } from './route-response.ts';
+
+export interface Router {
+  /** Throws a 422 `Refusal` whose code is a `NoRouteReason` if no route exists. */
+  findRoute(request: Required<RouteRequest>): Route;
+}
+
+/**
+ * A point within `ADJACENT_GAP_KM` of a restricted road is not served by a permitted road more than
+ * `DISTANT_GAP_KM` away, which usually lies across a river or a fjord.
+ */
+const ADJACENT_GAP_KM = 1;
+const DISTANT_GAP_KM = 5;
+
+function createNoRouteError(
+  parameter: 'from' | 'to',
+  reason: NoRouteReason,
+  { vehicle, date }: Required<RouteRequest>
+): Refusal {
+  const messages: Record<NoRouteReason, string> = {
+    outside_iceland: 'is outside Iceland',
+    no_road_nearby: `has no road within ${MAX_GAP_KM} km`,
+    needs_4x4: `is only on F-roads, highland roads, fords or tracks: vehicle ${vehicle} must be 4x4`,
+    out_of_season: `is only on roads that are out of season on date ${date}`,
+    not_connected: 'has no road connection to "from"',
+  };
+  return new Refusal(422, reason, `"${parameter}" ${messages[reason]}.`);
+}
+
+export function createRouter(sections: RoadSection[]): Router {
+  const snapPoint = createSnapper(sections);
+  const findPath = createPathFinder(createArcs(sections));
+
+  function findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[] {
+    if (!isInside(point, ICELAND)) return [];
+    const snaps = snapPoint(point, accessLevel);
+    const isDistant = snaps.length > 0 && snaps[0].gapKm > DISTANT_GAP_KM;
+    if (isDistant && snapPoint(point, ACCESS_LEVEL.highland)[0].gapKm < ADJACENT_GAP_KM) return [];
+    return snaps;
+  }
+
+  function getNoRouteReason(point: Point, vehicle: Vehicle): NoRouteReason {
+    if (!isInside(point, ICELAND)) return 'outside_iceland';
+    const requiredLevel = ACCESS_LEVELS.find((level) => findUsableSnaps(point, level).length > 0);
+    if (requiredLevel === undefined) return 'no_road_nearby';
+    const needs4x4 = requiredLevel === ACCESS_LEVEL.highland && vehicle === '2wd';
+    return needs4x4 ? 'needs_4x4' : 'out_of_season';
+  }
+
+  function findRoute(request: Required<RouteRequest>): Route {
+    const accessLevel = getAccessLevel(request.vehicle, request.date);
+    const [origins, destinations] = (['from', 'to'] as const).map((parameter) => {
+      const snaps = findUsableSnaps(request[parameter], accessLevel);
+      if (snaps.length > 0) return snaps;
+      const reason = getNoRouteReason(request[parameter], request.vehicle);
+      throw createNoRouteError(parameter, reason, request);
+    });
+
+    const path = findPath(origins, destinations, accessLevel);
+    if (path.length === 0) throw createNoRouteError('to', 'not_connected', request);
+    return toRouteResponse(path, origins[0], destinations[0]);
+  }
+
+  return { findRoute };
+}
