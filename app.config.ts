@@ -1,6 +1,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { getGoogleSignInPlugins } from './plugins/google-sign-in';
 import { PERMISSION_TEXTS } from './plugins/permission-texts';
 
 for (const name of ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_MAPBOX_TOKEN']) {
@@ -52,6 +53,7 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-apple-authentication',
+    ...getGoogleSignInPlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     'expo-background-task',
     '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],

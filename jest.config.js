@@ -22,7 +22,10 @@ function projectFor(platform) {
     preset,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
-    setupFiles: ['<rootDir>/test/phones/native-modules.ts'],
+    setupFiles: [
+      '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+      '<rootDir>/test/phones/native-modules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/phones/theme.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/phones/no-styles.json' },
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },

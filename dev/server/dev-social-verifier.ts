@@ -1,6 +1,24 @@
+import { hash } from 'node:crypto';
+import { SOCIAL_METHODS } from '@varda/core/account/sign-in';
 import type { SocialVerifier } from '@varda/server/auth/social-verifier';
 import type { StandIn } from './stand-in.ts';
 
+/** Fakes Apple and Google. It accepts any `idToken` of the form `<email> <raw nonce>`. */
 export function createDevSocialVerifier(): StandIn<SocialVerifier> {
-  return { service: {}, attach() {} };
+  return {
+    service: {
+      methods: [...SOCIAL_METHODS],
+      async verifyIdToken({ idToken }) {
+        const [email, nonce] = idToken.split(' ');
+        if (!nonce) return null;
+        return {
+          sub: hash('sha256', email),
+          email,
+          email_verified: true,
+          nonce: hash('sha256', nonce),
+        };
+      },
+    },
+    attach() {},
+  };
 }

@@ -1,8 +1,14 @@
-import { router } from 'expo-router';
+import { openSignIn } from '@/stores/sign-in-store';
 import { useApp } from './use-app';
 
-/** Runs an action at once for a traveller, and leads a guest to Sign in first. */
+/**
+ * Returns a function that runs `action` immediately for a signed-in user. For a guest, or a user
+ * with no display name yet, it opens Sign in and runs `action` once that is completed.
+ */
 export function useSignInGate(): (action?: () => void) => void {
   const { session } = useApp();
-  return (action) => (session.state.getState().user ? action?.() : router.push('/sign-in'));
+  return (action) => {
+    if (session.state.getState().user?.displayName) action?.();
+    else openSignIn(action);
+  };
 }

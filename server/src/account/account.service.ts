@@ -1,12 +1,13 @@
-import { randomBytes } from 'node:crypto';
+import type { ProfileChange } from '@varda/core/account/profile';
 import type { User } from '@varda/core/account/user';
 import { fold } from '@varda/core/fold';
 import type { Context } from '../context.ts';
 import { notFound } from '../http/refusal.ts';
-import { findOrInsertUser, findUser } from './account.repo.ts';
+import { findUser, findUserByEmail, insertUserIfNew, updateUser } from './account.repo.ts';
 import type { UserRow } from './account.tables.ts';
 
-function toUser({ settings }: Context, row: UserRow): User {
+function toUser({ settings }: Context, row: UserRow | undefined): User {
+  if (!row) throw notFound('user');
   return {
     id: row.id,
     email: row.email,
@@ -27,9 +28,7 @@ function toUser({ settings }: Context, row: UserRow): User {
 }
 
 export async function readUser(context: Context, userId: string): Promise<User> {
-  const row = await findUser(context.db, userId);
-  if (!row) throw notFound('user');
-  return toUser(context, row);
+  return toUser(context, await findUser(context.db, userId));
 }
 
 export async function ensureUser(
@@ -37,12 +36,18 @@ export async function ensureUser(
   email: string,
   displayName: string
 ): Promise<User> {
-  const row = await findOrInsertUser(context.db, {
-    email,
-    displayName,
-    searchName: fold(displayName),
-    importKey: randomBytes(8).toString('hex'),
-    createdAt: context.clock.now(),
-  });
+  const { db, clock } = context;
+  const searchName = fold(displayName);
+  await insertUserIfNew(db, { email, displayName, searchName, createdAt: clock.now() });
+  return toUser(context, await findUserByEmail(db, email));
+}
+
+export async function updateProfile(
+  context: Context,
+  userId: string,
+  change: ProfileChange
+): Promise<User> {
+  const searchName = change.displayName && fold(change.displayName);
+  const row = await updateUser(context.db, userId, { ...change, searchName }, context.clock.now());
   return toUser(context, row);
 }

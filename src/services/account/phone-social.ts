@@ -1,5 +1,0 @@
-import type { SocialProvider } from './social-provider';
-
-export function createPhoneSocial(): SocialProvider {
-  return {};
-}
