@@ -1,0 +1,81 @@
+import { minutesOfTime } from '../wall-time.ts';
+import { MINUTES_PER_DAY } from './daylight.ts';
+import type { RoutedEntry } from './days.ts';
+import { isOvernight, type Item } from './items.ts';
+
+/** Times are minutes since the day's midnight, and null if no earlier entry has a time. */
+export interface ScheduledEntry extends RoutedEntry {
+  /** The entry's own start time, or else a projection from drives and typical visit durations. */
+  expectedStart: number | null;
+  /** The entry's own end time. Exceeds 1,440 for an overnight item. */
+  fixedEnd: number | null;
+  /** The latest departure from the previous stop that meets the entry's deadline. */
+  latestDeparture: number | null;
+  /** The delay that remains even if every visit without an `endTime` takes no time. */
+  lateMinutes: number;
+}
+
+interface TimeConstraints {
+  /** The entry's leg starts no earlier than this. */
+  departure?: number | null;
+  /** The entry's leg must end by this. */
+  deadline?: number | null;
+  /** The entry starts no earlier than this. */
+  earliestStart?: number | null;
+  end?: number | null;
+}
+
+function getTimeConstraints({ item, phase, startTime, endTime }: RoutedEntry): TimeConstraints {
+  const start = startTime ? minutesOfTime(startTime) : null;
+  const end = endTime ? minutesOfTime(endTime) + (isOvernight(item) ? MINUTES_PER_DAY : 0) : null;
+  // A check-out time is an upper bound and a note takes no time, so neither delays later entries.
+  if (phase === 'check_out' || item.kind === 'note') return {};
+  if (phase === 'check_in') return { earliestStart: start };
+  if (item.kind === 'drive') return { departure: start, deadline: end };
+  return { deadline: start, end };
+}
+
+interface Timing {
+  arrival: number | null;
+  start: number | null;
+}
+
+function propagateTimes(
+  entries: readonly RoutedEntry[],
+  getVisitMinutes: (item: Item) => number
+): Timing[] {
+  let time: number | null = null;
+  return entries.map((entry) => {
+    const { departure, deadline, earliestStart, end } = getTimeConstraints(entry);
+    if (departure != null) time = Math.max(time ?? 0, departure);
+    const arrival = time === null ? null : time + (entry.leg?.minutes ?? 0);
+    const start =
+      earliestStart != null ? Math.max(arrival ?? 0, earliestStart) : (deadline ?? arrival);
+    time = end ?? (start === null ? null : start + getVisitMinutes(entry.item));
+    return { arrival, start };
+  });
+}
+
+/** Propagates the fixed times of a day through its drives and visits. */
+export function scheduleEntries(
+  entries: readonly RoutedEntry[],
+  getVisitMinutes: (item: Item) => number
+): ScheduledEntry[] {
+  const typicalTimings = propagateTimes(entries, getVisitMinutes);
+  const earliestTimings = propagateTimes(entries, () => 0);
+
+  return entries.map((entry, index) => {
+    const { deadline, end } = getTimeConstraints(entry);
+    const times = { expectedStart: typicalTimings[index].start, fixedEnd: end ?? null };
+    if (deadline == null || !entry.leg?.minutes) {
+      return { ...entry, ...times, latestDeparture: null, lateMinutes: 0 };
+    }
+    const earliestArrival = earliestTimings[index].arrival ?? deadline;
+    return {
+      ...entry,
+      ...times,
+      latestDeparture: deadline - entry.leg.minutes,
+      lateMinutes: Math.max(0, earliestArrival - deadline),
+    };
+  });
+}
