@@ -49,28 +49,29 @@ function toTimeProperties(item: Item): Properties {
   return { dtstart: toUtcTime(start), dtend: end > start ? toUtcTime(end) : null };
 }
 
-function toEventProperties(item: Item, description: string): Properties {
+function toEventProperties(item: Item, bookingRefLabel: string): Properties {
   const point = getItemPoint(item);
+  const bookingLine = item.bookingRef && `${bookingRefLabel}: ${item.bookingRef}`;
   return {
     uid: item.id,
     summary: item.title,
     ...toTimeProperties(item),
     location: item.address ?? (point && `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`),
     geo: point && [point.lat, point.lng],
-    description,
+    description: [bookingLine, item.note].filter(Boolean).join('\n'),
   };
 }
 
 /** Serializes a trip as iCalendar, with one event for the trip and one per item. */
 export function createCalendarFile(
   { trip, items }: Itinerary,
-  describeItem: (item: Item) => string,
+  bookingRefLabel: string,
   now: Date
 ): CalendarFile {
   const calendar = createComponent('vcalendar', { version: '2.0', prodid: '-//Varda//Trips//EN' });
   const events = [
     { uid: trip.id, summary: trip.title, ...toAllDayProperties(trip.startDate, trip.endDate) },
-    ...items.map((item) => toEventProperties(item, describeItem(item))),
+    ...items.map((item) => toEventProperties(item, bookingRefLabel)),
   ];
   for (const event of events) {
     calendar.addSubcomponent(createComponent('vevent', { ...event, dtstamp: toUtcTime(now) }));

@@ -71,7 +71,11 @@ function insertRentalReturn(entries: DayEntry[], rental: Item): DayEntry[] {
     .map(({ item, startTime }) => ({ kind: item.kind, startTime }));
   const index =
     minIndex + findInsertionIndex({ kind: rental.kind, startTime: rental.endTime }, candidates);
-  return [...entries.slice(0, index), createDerivedEntry(rental, 'return'), ...entries.slice(index)];
+  return [
+    ...entries.slice(0, index),
+    createDerivedEntry(rental, 'return'),
+    ...entries.slice(index),
+  ];
 }
 
 /** Of overlapping `hotels`, only the first (the latest check-in) is a stop. */

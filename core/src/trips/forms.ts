@@ -48,7 +48,12 @@ const itemInputSchema = z.object({
 });
 
 /** For other kinds, an `endTime` before `startTime` means the next day. */
-function hasValidEnd({ kind, dates, startTime, endTime }: z.output<typeof itemInputSchema>): boolean {
+function hasValidEnd({
+  kind,
+  dates,
+  startTime,
+  endTime,
+}: z.output<typeof itemInputSchema>): boolean {
   if (!isSingleDay(dates)) return true;
   if (kind === 'car_rental') return !startTime || !endTime || endTime >= startTime;
   return kind !== 'hotel';

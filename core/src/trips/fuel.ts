@@ -56,7 +56,8 @@ export function findLongestFuelGap<Station extends Point>(
   let openGap = findOpenGap(previousLegs, stations);
   let longestGap: FuelGap<Station> = EMPTY_GAP;
   for (const leg of legs) {
-    const gaps = leg.status === 'routed' ? listRouteGaps(leg.route, stations, openGap) : [EMPTY_GAP];
+    const gaps =
+      leg.status === 'routed' ? listRouteGaps(leg.route, stations, openGap) : [EMPTY_GAP];
     for (const gap of gaps) {
       if (gap.km > longestGap.km) longestGap = gap;
     }

@@ -7,8 +7,7 @@ export type LegRequest = Required<RouteRequest>;
 
 /** A cacheable response of `POST /route`. */
 export type LegResult =
-  | { status: 'routed'; route: Route }
-  | { status: 'no_route'; reason: NoRouteReason };
+  { status: 'routed'; route: Route } | { status: 'no_route'; reason: NoRouteReason };
 
 /** Cached results by leg key. */
 export type LegResults = ReadonlyMap<string, LegResult>;

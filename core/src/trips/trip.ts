@@ -48,5 +48,8 @@ export const planItemSchema = z
     source: z.enum(['manual', 'ai', 'import']),
     updatedAt: instantSchema,
   })
-  .refine(({ date, endDate }) => endDate === null || isValidDateRange({ startDate: date, endDate }), END_DATE_ISSUE);
+  .refine(
+    ({ date, endDate }) => endDate === null || isValidDateRange({ startDate: date, endDate }),
+    END_DATE_ISSUE
+  );
 export type PlanItem = z.infer<typeof planItemSchema>;

@@ -45,7 +45,13 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
   const { format } = useWording();
   const grid = use(GridContext);
   if (!date || !grid) return null;
-  const { selected, highlighted, disabled, dotCount = 0, description } = grid.getDayState(date.dateString);
+  const {
+    selected,
+    highlighted,
+    disabled,
+    dotCount = 0,
+    description,
+  } = grid.getDayState(date.dateString);
 
   return (
     <Pressable

@@ -1,4 +1,9 @@
-import { countDays, includesDate, MAX_DAY_COUNT, type DateRange } from '@varda/core/trips/date-range';
+import {
+  countDays,
+  includesDate,
+  MAX_DAY_COUNT,
+  type DateRange,
+} from '@varda/core/trips/date-range';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWording } from '@/hooks/use-wording';
@@ -37,7 +42,8 @@ export function RangeGrid({
 
   function getDayState(date: string): DayState {
     const highlighted = Boolean(value && includesDate(value, date));
-    const exceedsMaxDays = anchorDate !== null && countDays({ startDate: anchorDate, endDate: date }) > maxDays;
+    const exceedsMaxDays =
+      anchorDate !== null && countDays({ startDate: anchorDate, endDate: date }) > maxDays;
     return {
       highlighted,
       selected: date === value?.startDate || date === value?.endDate,

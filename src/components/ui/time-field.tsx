@@ -122,7 +122,11 @@ export function TimeField({ value, onChange, optional, ...labelling }: Props): R
           onPress={(option) => (hour ? submitTime(`${hour}:${option}`) : onChange(`12:${option}`))}
         />
         {optional && (
-          <Button variant="outline" label={t('trips.picker.noTime')} onPress={() => submitTime('')} />
+          <Button
+            variant="outline"
+            label={t('trips.picker.noTime')}
+            onPress={() => submitTime('')}
+          />
         )}
       </Sheet>
     </>

@@ -17,6 +17,7 @@ export interface TripEditor {
   deleteTrip(tripId: string): Promise<void>;
   /** A draft with an `id` replaces the item with that id, which makes a retry idempotent. */
   addItems(tripId: string, drafts: readonly ItemDraft[]): Promise<void>;
+  addItemAtIndex(tripId: string, draft: ItemDraft, targetIndex: number): Promise<void>;
   updateItem(itemId: string, changes: Partial<ItemDraft>): Promise<void>;
   moveItemToIndex(itemId: string, targetIndex: number): Promise<void>;
   /** Shifts `endDate` by the same number of days. */
@@ -75,6 +76,11 @@ export function createTripEditor({ sync, device, clock }: Foundation & { sync: S
     async addItems(tripId, drafts) {
       const { items } = await requireItinerary(tripId);
       await sync.edit(toItemEdits(insertItems(createItems(tripId, drafts), items)));
+    },
+    async addItemAtIndex(tripId, draft, targetIndex) {
+      const { items } = await requireItinerary(tripId);
+      const [item] = createItems(tripId, [draft]);
+      await sync.edit(toItemEdits(moveToIndex(item, targetIndex, items)));
     },
     updateItem: (itemId, changes) =>
       editItem(itemId, (item, items) => reorderAfterEdit(item, { ...item, ...changes }, items)),

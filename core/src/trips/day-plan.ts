@@ -1,0 +1,63 @@
+import { ICELAND, isInside, type Point } from '../geo.ts';
+import type { Place } from '../places/place.ts';
+import { calculateDaylight, type Daylight } from './daylight.ts';
+import { isStop, listLegs, type TripDay } from './days.ts';
+import { findLongestFuelGap } from './fuel.ts';
+import type { Item } from './items.ts';
+import { sumLegs, type DrivingTotal } from './legs.ts';
+import { scheduleEntries } from './schedule.ts';
+import { listDayWarnings, type DayWarning, type PlannedEntry } from './warnings.ts';
+
+const REYKJAVIK: Point = { lat: 64.146, lng: -21.942 };
+
+export interface PlaceLookup {
+  findPlace(placeId: string): Place | undefined;
+  isOutdoor(place: Place): boolean;
+  fuelStations: readonly Place[];
+}
+
+/** Everything that the Day view displays for one date. */
+export interface DayPlan extends TripDay {
+  entries: PlannedEntry[];
+  daylight: Daylight;
+  driving: DrivingTotal;
+  warnings: DayWarning[];
+}
+
+/** Morning values are for the day's first position and evening values for its last. */
+function calculateTravelDaylight({ date, origin, entries }: TripDay): Daylight {
+  const points = [...(origin ? [origin] : []), ...entries.filter(isStop)]
+    .map((stop) => stop.point)
+    .filter((point) => isInside(point, ICELAND));
+  const { dawn, sunrise } = calculateDaylight(date, points[0] ?? REYKJAVIK);
+  const { sunset, dusk } = calculateDaylight(date, points.at(-1) ?? REYKJAVIK);
+  return { dawn, sunrise, sunset, dusk };
+}
+
+export function createDayPlan(
+  day: TripDay,
+  days: readonly TripDay[],
+  lookup: PlaceLookup
+): DayPlan {
+  const findItemPlace = ({ placeId }: Item): Place | undefined =>
+    placeId ? lookup.findPlace(placeId) : undefined;
+  const getVisitMinutes = (item: Item): number =>
+    item.kind === 'place' ? (findItemPlace(item)?.visitMinutes ?? 0) : 0;
+
+  const entries = scheduleEntries(day.entries, getVisitMinutes).map((entry) => {
+    const place = findItemPlace(entry.item);
+    const isOutdoor = entry.item.kind === 'place' && place !== undefined && lookup.isOutdoor(place);
+    return { ...entry, place, isOutdoor, visitMinutes: getVisitMinutes(entry.item) };
+  });
+  const legs = listLegs([day]);
+  const previousLegs = listLegs(days.filter(({ date }) => date < day.date));
+  const fuelGap = findLongestFuelGap(legs, previousLegs, lookup.fuelStations);
+
+  return {
+    ...day,
+    entries,
+    daylight: calculateTravelDaylight(day),
+    driving: sumLegs(legs),
+    warnings: listDayWarnings(day.date, entries, fuelGap),
+  };
+}

@@ -1,0 +1,83 @@
+import { distanceKm, type Point } from '../geo.ts';
+import { inLanguage, type Language } from '../language.ts';
+import type { Place } from '../places/place.ts';
+import { shiftDate } from '../wall-time.ts';
+import { isStop, toItemIndex, type TripDay } from './days.ts';
+import type { Item, ItemDraft } from './items.ts';
+import { findAlongRoute } from './route-proximity.ts';
+
+const MAX_SUGGESTION_COUNT = 3;
+const MIN_NOTABILITY = 3;
+const MAX_ROAD_DISTANCE_KM = 2;
+const MAX_VISIT_MINUTES = 90;
+
+export interface Suggestion {
+  place: Place;
+  /** The index among the day's items at which the route passes `place`. */
+  itemIndex: number;
+}
+
+function isInSeason({ season }: Place, date: string): boolean {
+  if (!season) return true;
+  const month = Number(date.slice(5, 7));
+  return season.from <= season.to
+    ? month >= season.from && month <= season.to
+    : month >= season.from || month <= season.to;
+}
+
+function isRoadsideSight({ notability, kind, access, visitMinutes = 0 }: Place): boolean {
+  const isReachableByCar = (access?.by ?? 'car') === 'car';
+  return (
+    notability >= MIN_NOTABILITY &&
+    kind !== 'town' &&
+    isReachableByCar &&
+    visitMinutes <= MAX_VISIT_MINUTES
+  );
+}
+
+/** Returns the most notable sights along the day's routed legs that `tripItems` do not include. */
+export function listSuggestions(
+  { date, entries }: TripDay,
+  tripItems: readonly Item[],
+  places: readonly Place[]
+): Suggestion[] {
+  const plannedIds = new Set(tripItems.map((item) => item.placeId));
+  const candidates = places.filter(
+    (place) => isRoadsideSight(place) && isInSeason(place, date) && !plannedIds.has(place.id)
+  );
+  const suggestions = new Map<string, Suggestion>();
+  entries.forEach(({ leg }, entryIndex) => {
+    if (leg?.status !== 'routed') return;
+    const itemIndex = toItemIndex(entries, entryIndex);
+    for (const { candidate: place } of findAlongRoute(
+      leg.route,
+      candidates,
+      MAX_ROAD_DISTANCE_KM
+    )) {
+      if (!suggestions.has(place.id)) suggestions.set(place.id, { place, itemIndex });
+    }
+  });
+  return [...suggestions.values()]
+    .sort((a, b) => b.place.notability - a.place.notability || a.itemIndex - b.itemIndex)
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the date whose stops come closest to `point`, or null if the trip has no stop. */
+export function findClosestDay(
+  days: readonly TripDay[],
+  point: Point
+): { date: string; km: number } | null {
+  const distances = days.flatMap(({ date, entries }) =>
+    entries.filter(isStop).map((stop) => ({ date, km: distanceKm(stop.point, point) }))
+  );
+  return distances.sort((a, b) => a.km - b.km || a.date.localeCompare(b.date))[0] ?? null;
+}
+
+/** An accommodation becomes a one-night hotel item, and any other place a visit. */
+export function createPlaceDraft(place: Place, date: string, language: Language): ItemDraft {
+  const { id: placeId, lat, lng } = place;
+  const fields = { title: inLanguage(place.name, language), date, placeId, lat, lng };
+  return place.category === 'accommodation'
+    ? { ...fields, kind: 'hotel', endDate: shiftDate(date, 1) }
+    : { ...fields, kind: 'place' };
+}
