@@ -88,15 +88,68 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "ratings" (
+	"user_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"stars" smallint NOT NULL,
+	"comment" text NOT NULL,
+	"recommend" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_user_id_place_id_pk" PRIMARY KEY("user_id","place_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_clamped_edits" (
+	"user_id" uuid NOT NULL,
+	"edit_id" uuid NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sync_clamped_edits_user_id_edit_id_pk" PRIMARY KEY("user_id","edit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_heads" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"commit_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"live_count" integer NOT NULL,
+	"total_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_past_commits" (
+	"user_id" uuid NOT NULL,
+	"commit_id" uuid NOT NULL,
+	"replaced_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sync_past_commits_user_id_commit_id_pk" PRIMARY KEY("user_id","commit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_records" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"parent_id" text,
+	"edit_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version" bigint NOT NULL,
+	"record" jsonb,
+	CONSTRAINT "sync_records_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
+);
+--> statement-breakpoint
 ALTER TABLE "daily_uses" ADD CONSTRAINT "daily_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "social_links" ADD CONSTRAINT "social_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_clamped_edits" ADD CONSTRAINT "sync_clamped_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_past_commits" ADD CONSTRAINT "sync_past_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_identifier" ON "sign_in_codes" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "social_links_by_user" ON "social_links" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "friendships_requester" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
-CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id");
+CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE INDEX "ratings_place" ON "ratings" USING btree ("place_id","updated_at","user_id");--> statement-breakpoint
+CREATE INDEX "sync_records_version" ON "sync_records" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "sync_records_parent" ON "sync_records" USING btree ("parent_id","user_id") WHERE "sync_records"."parent_id" is not null;

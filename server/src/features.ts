@@ -17,6 +17,7 @@ import { ratings } from './ratings/ratings.routes.ts';
 import { roads } from './roads/roads.routes.ts';
 import { sync } from './sync/sync.routes.ts';
 import { tracking } from './tracking/tracking.routes.ts';
+import { trips } from './trips/trips.routes.ts';
 import { warnings } from './warnings/warnings.routes.ts';
 
 /** Push comes last, so that one round of sweeps also delivers what the others queued. */
@@ -26,6 +27,7 @@ export const FEATURES: Feature[] = [
   places,
   articles,
   sync,
+  trips,
   roads,
   friends,
   position,

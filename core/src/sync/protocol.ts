@@ -35,7 +35,8 @@ export const editResultSchema = z.object({
 });
 export type EditResult = z.infer<typeof editResultSchema>;
 
-const cursorSchema = z.string().regex(/^\d{1,15}\.\d{1,15}\.[\da-f-]{0,36}$/);
+/** Opaque here: a malformed cursor gets the recoverable 409, since a 400 rejects the edits. */
+const cursorSchema = z.string();
 
 export const pushSchema = z.object({
   cursor: cursorSchema.optional(),
@@ -46,7 +47,11 @@ export type Push = z.infer<typeof pushSchema>;
 export const pushReplySchema = z.object({ cursor: z.string(), results: z.array(editResultSchema) });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
-export const pullSchema = z.object({ cursor: cursorSchema.optional() });
+export const pullSchema = z.object({
+  cursor: cursorSchema.optional(),
+  limit: z.coerce.number().int().min(1).max(PAGE_CHANGES).default(PAGE_CHANGES),
+});
+export type Pull = z.infer<typeof pullSchema>;
 
 export const pageSchema = z.object({
   cursor: z.string(),
