@@ -1,6 +1,6 @@
 import { Logger, parseCronItems, run, runMigrations, type Runner } from 'graphile-worker';
 import type { Context } from '../context.ts';
-import { runSweep, type Sweep } from './sweeps.ts';
+import { runSweep, wakeSweep, type Sweep } from './sweeps.ts';
 
 /** More than there are sweeps that wait on other servers, so those can't hold up an alarm. */
 const CONCURRENT_SWEEPS = 6;
@@ -39,14 +39,17 @@ function taskOf(context: Context, sweep: Sweep): () => Promise<void> {
   };
 }
 
-export function startJobRunner(context: Context, sweeps: Sweep[]): Promise<Runner> {
+/** Runs each sweep once at startup, then every `everyMinutes` and on each `wakeSweep` call. */
+export async function startJobRunner(context: Context, sweeps: Sweep[]): Promise<Runner> {
+  for (const sweep of sweeps) await wakeSweep(context.db, sweep.name);
+
   return run({
     pgPool: context.pool,
     logger: runnerLog(context),
     concurrency: CONCURRENT_SWEEPS,
     pollInterval: 1000,
     noHandleSignals: true,
-    taskList: Object.fromEntries(sweeps.map((each) => [each.name, taskOf(context, each)])),
+    taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, taskOf(context, sweep)])),
     parsedCronItems: parseCronItems(
       sweeps.map(({ name, everyMinutes }) => ({
         task: name,
