@@ -1,5 +1,6 @@
+import { Image } from 'expo-image';
 import type { PhotoProvider } from '@/services/photos/photo-provider';
 
 export function createBrowserPhotos(): PhotoProvider {
-  return {};
+  return { prefetchImage: (url) => Image.prefetch(url) };
 }

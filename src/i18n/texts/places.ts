@@ -1,3 +1,6 @@
 import { defineTexts } from '../define-texts';
+import { de } from './places/de';
+import { en } from './places/en';
+import { is } from './places/is';
 
-export const places = defineTexts({ en: {}, de: {}, is: {} });
+export const places = defineTexts({ en, de, is });

@@ -1,5 +1,6 @@
+import { Image } from 'expo-image';
 import type { PhotoProvider } from './photo-provider';
 
 export function createPhonePhotos(): PhotoProvider {
-  return {};
+  return { prefetchImage: (url) => Image.prefetch(url, 'disk') };
 }

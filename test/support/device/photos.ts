@@ -1,3 +1,10 @@
 export function createMemoryPhotos() {
-  return {};
+  const prefetchedUrls = new Set<string>();
+  return {
+    prefetchedUrls,
+    async prefetchImage(url: string) {
+      prefetchedUrls.add(url);
+      return true;
+    },
+  };
 }

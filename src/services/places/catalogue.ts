@@ -1,0 +1,40 @@
+import { getKindLabel } from '@varda/content/kind-labels';
+import { distanceKm, type Point } from '@varda/core/geo';
+import { applyPlaceChanges, type PlaceChange } from '@varda/core/places/changes';
+import type { PlacePredicate } from '@varda/core/places/filter';
+import type { Place } from '@varda/core/places/place';
+import { createSearch, type SearchFields } from '@varda/core/places/search';
+
+/** An immutable snapshot of all places. */
+export interface Catalogue {
+  listPlaces(): readonly Place[];
+  /** Returns undefined for an unknown or deleted `id`. */
+  findPlace(id: string): Place | undefined;
+  /** Ranks by relevance, then by distance from `origin`. A blank `query` matches nothing. */
+  searchPlaces(query: string, origin?: Point | null, isIncluded?: PlacePredicate): Place[];
+}
+
+const SEARCH_FIELDS: SearchFields<Place> = {
+  getNames: ({ name, aliases = [] }) => [...Object.values(name), ...aliases],
+  getKeywords: ({ near, kind }) => [near, ...Object.values(getKindLabel(kind) ?? {})].join(' '),
+  getBoost: ({ notability }) => notability,
+};
+
+export function createCatalogue(
+  bundledPlaces: readonly Place[],
+  changes: readonly PlaceChange[] = []
+): Catalogue {
+  const placesById = applyPlaceChanges(bundledPlaces, changes);
+  const places = [...placesById.values()];
+  const search = createSearch(places, SEARCH_FIELDS);
+
+  return {
+    listPlaces: () => places,
+    findPlace: (id) => placesById.get(id),
+    searchPlaces: (query, origin, isIncluded) =>
+      search(query, {
+        isIncluded,
+        getTieBreaker: (place) => (origin ? distanceKm(origin, place) : 0),
+      }),
+  };
+}

@@ -1,0 +1,50 @@
+import { report } from '@/lib/report';
+import type { Foundation } from '@/services/foundation';
+import { onEachOccasion } from '@/services/occasions';
+import type { Sync } from '@/services/sync/sync.service';
+
+const RECORD_KINDS = ['savedPlace', 'planItem'];
+
+export async function listSavedAndPlannedPlaceIds(sync: Sync): Promise<string[]> {
+  const savedIds = (await sync.list('savedPlace')).map(({ id }) => id);
+  const plannedIds = (await sync.list('planItem')).flatMap(({ placeId }) => placeId ?? []);
+  return [...new Set([...savedIds, ...plannedIds])];
+}
+
+export interface PhotoPrefetch {
+  /** Call when the result of `listPhotoUrls` may have changed. */
+  trigger(): void;
+  stop(): void;
+}
+
+/** Keeps the photos of saved and planned places in the device's image cache. */
+export function startPhotoPrefetch(
+  dependencies: Foundation & { sync: Sync },
+  listPhotoUrls: (placeIds: string[]) => string[] | Promise<string[]>
+): PhotoPrefetch {
+  const { conditions, db, device, sync } = dependencies;
+
+  async function prefetchPhotos(): Promise<void> {
+    const placeIds = await listSavedAndPlannedPlaceIds(sync);
+    const urls = await listPhotoUrls(placeIds);
+    // One call per URL, so a broken URL does not cancel the other downloads.
+    await Promise.all(urls.map((url) => device.photos.prefetchImage(url)));
+  }
+
+  function trigger(): void {
+    const { online, foreground } = conditions.getState();
+    if (online && foreground) prefetchPhotos().catch(report);
+  }
+
+  const unsubscribeOccasions = onEachOccasion(dependencies, trigger);
+  const unsubscribeRecords = db.watch((topics) => {
+    if (RECORD_KINDS.some((kind) => topics.includes(kind))) trigger();
+  });
+  return {
+    trigger,
+    stop() {
+      unsubscribeOccasions();
+      unsubscribeRecords();
+    },
+  };
+}
