@@ -52,7 +52,7 @@ describe.each([
 
   test.each(mountablePatterns)('%s mounts with the production services', async (pattern) => {
     const path = pattern.replace(/\[\w+\]/, paramByPattern[pattern] ?? UNKNOWN_ID);
-    await app.preferences.change({ onboarded: path !== '/onboarding' });
+    await app.preferences.change({ onboarded: !path.startsWith('/onboarding') });
 
     const view = renderRouter('./app', {
       initialUrl: path,

@@ -14,6 +14,7 @@ export { photos } from './photos';
 export { places } from './places';
 export { planner } from './planner';
 export { position } from './position';
+export { privacy } from './privacy';
 export { push } from './push';
 export { quakes } from './quakes';
 export { ratings } from './ratings';

@@ -1,3 +1,85 @@
 import { defineTexts } from '../define-texts';
 
-export const onboarding = defineTexts({ en: {}, de: {}, is: {} });
+export const onboarding = defineTexts({
+  en: {
+    progress: 'Step %{step} of %{total}',
+    continue: 'Continue',
+    later: 'Later',
+    welcome: {
+      title: 'Welcome to Varða',
+      body: 'Find Iceland’s places with no signal, plan days you can really drive, and let a friend know if you don’t arrive.',
+    },
+    location: {
+      title: 'See where you are',
+      body: 'Your position on the map and the nearest places first, even with no signal.',
+      emergency: 'Ready for 112',
+      emergencyDetail: 'Your coordinates, to read out in a call',
+      private: 'Private until you share it',
+      privateDetail: 'You choose if friends can see you',
+      action: 'Use my location',
+    },
+    notifications: {
+      title: 'Know in time',
+      body: 'Once you sign in, Varða can alert you. You choose which alerts in Settings.',
+      quakes: 'Earthquakes',
+      quakesDetail: 'From the magnitude that you set',
+      tracking: 'Safety tracking',
+      trackingDetail: 'When you or a friend are overdue',
+      action: 'Turn on notifications',
+    },
+  },
+  de: {
+    progress: 'Schritt %{step} von %{total}',
+    continue: 'Weiter',
+    later: 'Später',
+    welcome: {
+      title: 'Willkommen bei Varða',
+      body: 'Finde Islands Orte auch ohne Empfang, plane Tage, die du wirklich fahren kannst, und lass Freunde wissen, wenn du nicht ankommst.',
+    },
+    location: {
+      title: 'Sieh, wo du bist',
+      body: 'Dein Standort auf der Karte und die nächsten Orte zuerst, auch ohne Empfang.',
+      emergency: 'Bereit für die 112',
+      emergencyDetail: 'Deine Koordinaten zum Durchgeben',
+      private: 'Privat, bis du ihn teilst',
+      privateDetail: 'Du entscheidest, ob Freunde dich sehen',
+      action: 'Standort verwenden',
+    },
+    notifications: {
+      title: 'Rechtzeitig informiert',
+      body: 'Sobald du angemeldet bist, kann Varða dich warnen. Wovor, wählst du in den Einstellungen.',
+      quakes: 'Erdbeben',
+      quakesDetail: 'Ab der Stärke, die du festlegst',
+      tracking: 'Sicherheits-Tracking',
+      trackingDetail: 'Wenn du oder Freunde überfällig seid',
+      action: 'Mitteilungen einschalten',
+    },
+  },
+  is: {
+    progress: 'Skref %{step} af %{total}',
+    continue: 'Áfram',
+    later: 'Seinna',
+    welcome: {
+      title: 'Velkomin í Vörðu',
+      body: 'Finndu staði um allt land án símasambands, skipuleggðu raunhæfar dagleiðir og láttu vin vita ef þú skilar þér ekki.',
+    },
+    location: {
+      title: 'Sjáðu hvar þú ert',
+      body: 'Staðsetningin þín á kortinu og næstu staðir efst, líka án símasambands.',
+      emergency: 'Til taks fyrir 112',
+      emergencyDetail: 'Hnitin þín til að lesa upp í símtali',
+      private: 'Einkamál þar til þú deilir',
+      privateDetail: 'Þú ræður hvort vinir sjá þig',
+      action: 'Nota staðsetningu',
+    },
+    notifications: {
+      title: 'Fáðu að vita í tæka tíð',
+      body: 'Eftir innskráningu getur Varða sent þér viðvaranir. Þú velur þær í stillingum.',
+      quakes: 'Jarðskjálftar',
+      quakesDetail: 'Frá þeirri stærð sem þú velur',
+      tracking: 'Öryggisvöktun',
+      trackingDetail: 'Þegar þú eða vinur skilið ykkur ekki',
+      action: 'Kveikja á tilkynningum',
+    },
+  },
+});

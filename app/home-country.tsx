@@ -1,0 +1,1 @@
+export { HomeCountryScreen as default } from '@/components/settings/home-country-screen';

@@ -1,0 +1,1 @@
+export { NotificationPermissionScreen as default } from '@/components/onboarding/permission-screens';

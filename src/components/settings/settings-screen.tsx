@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/layout/screen';
+import { SyncSection } from '@/components/sync/sync-section';
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { useWording } from '@/hooks/use-wording';
+import { AccountSection } from './account-section';
+import { DisplaySection } from './display-section';
+import { SignOutButton } from './sign-out-button';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useWording();
+  return (
+    <Screen title={t('common.settings')}>
+      <AccountSection />
+      <DisplaySection />
+      <SyncSection />
+      <Section title={t('settings.app')}>
+        <Row
+          icon={Download}
+          title={t('settings.offlineMaps')}
+          onPress={() => router.push('/offline-maps')}
+        />
+        <Row
+          icon={Info}
+          title={t('about.title')}
+          detail={t('about.summary')}
+          onPress={() => router.push('/about')}
+        />
+      </Section>
+      <SignOutButton />
+    </Screen>
+  );
+}
