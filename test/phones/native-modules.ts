@@ -1,3 +1,4 @@
+import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 import { jest } from '@jest/globals';
 

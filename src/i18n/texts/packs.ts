@@ -1,3 +1,117 @@
 import { defineTexts } from '../define-texts';
 
-export const packs = defineTexts({ en: {}, de: {}, is: {} });
+export const packs = defineTexts({
+  en: {
+    title: 'Offline maps',
+    intro: 'Download before you lose signal',
+    introDetail:
+      'Each map covers its whole region, with street detail around towns and top sights.',
+    summary: '%{ready} of %{total} regions ready offline',
+    storage: '%{size} MB on this phone',
+    offline: 'Downloads start when you’re back online.',
+    download: 'Download',
+    downloadAll: 'Download all · about %{size} MB',
+    update: 'Update',
+    cancel: 'Cancel download',
+    useMobileData: 'Continue on mobile data',
+    actionLabel: '%{action}: %{name}',
+    downloadedOn: 'Downloaded on %{date}',
+    oldMapKept: 'Your current map stays until the new one is complete.',
+    status: {
+      none: 'About %{size} MB',
+      downloading: 'Downloading · %{percent}%',
+      ready: 'Ready offline · %{size} MB',
+      outdated: 'Ready offline · update due',
+      failed: 'Download failed',
+      updateFailed: 'Update failed · your map still works',
+      network: 'Waiting for a connection',
+      wifi: 'Waiting for Wi-Fi',
+    },
+    failedHint:
+      'Check your connection and free storage, then try again. It continues where it stopped.',
+    metered: {
+      title: 'Download on mobile data?',
+      body: 'This uses about %{size} MB. Roaming charges may apply.',
+    },
+    delete: {
+      title: 'Delete the map “%{name}”?',
+      body: 'You’ll need a connection to download it again.',
+    },
+    trips: { title: 'Street detail for trips' },
+  },
+  de: {
+    title: 'Offline-Karten',
+    intro: 'Lade Karten, bevor der Empfang endet',
+    introDetail: 'Jede Karte deckt ihre ganze Region ab, rund um Orte und Highlights straßengenau.',
+    summary: '%{ready} von %{total} Regionen offline bereit',
+    storage: '%{size} MB auf diesem Telefon',
+    offline: 'Downloads starten, sobald du wieder online bist.',
+    download: 'Herunterladen',
+    downloadAll: 'Alle laden · etwa %{size} MB',
+    update: 'Aktualisieren',
+    cancel: 'Download abbrechen',
+    useMobileData: 'Mit mobilen Daten fortsetzen',
+    actionLabel: '%{action}: %{name}',
+    downloadedOn: 'Geladen am %{date}',
+    oldMapKept: 'Deine Karte bleibt, bis die neue vollständig ist.',
+    status: {
+      none: 'Etwa %{size} MB',
+      downloading: 'Wird geladen · %{percent} %',
+      ready: 'Offline bereit · %{size} MB',
+      outdated: 'Offline bereit · Update fällig',
+      failed: 'Download fehlgeschlagen',
+      updateFailed: 'Update fehlgeschlagen · Karte bleibt nutzbar',
+      network: 'Wartet auf Verbindung',
+      wifi: 'Wartet auf WLAN',
+    },
+    failedHint:
+      'Prüfe Verbindung und freien Speicher und versuch es erneut. Es geht an derselben Stelle weiter.',
+    metered: {
+      title: 'Mit mobilen Daten laden?',
+      body: 'Das verbraucht etwa %{size} MB. Es können Roaming-Gebühren anfallen.',
+    },
+    delete: {
+      title: 'Karte „%{name}“ löschen?',
+      body: 'Zum erneuten Laden brauchst du eine Verbindung.',
+    },
+    trips: { title: 'Detailkarten für Reisen' },
+  },
+  is: {
+    title: 'Kort án nets',
+    intro: 'Sæktu kort áður en sambandið dettur út',
+    introDetail:
+      'Hvert kort nær yfir allan landshlutann og sýnir götur við þéttbýli og helstu staði.',
+    summary: 'Landshlutar tilbúnir án nets: %{ready} af %{total}',
+    storage: '%{size} MB í þessum síma',
+    offline: 'Niðurhal hefst þegar netsamband kemst á.',
+    download: 'Sækja',
+    downloadAll: 'Sækja öll · um %{size} MB',
+    update: 'Uppfæra',
+    cancel: 'Hætta við niðurhal',
+    useMobileData: 'Halda áfram um farsímanet',
+    actionLabel: '%{action}: %{name}',
+    downloadedOn: 'Sótt %{date}',
+    oldMapKept: 'Núverandi kort helst þar til það nýja er tilbúið.',
+    status: {
+      none: 'Um %{size} MB',
+      downloading: 'Sæki · %{percent}%',
+      ready: 'Tilbúið án nets · %{size} MB',
+      outdated: 'Tilbúið án nets · tími til að uppfæra',
+      failed: 'Niðurhal mistókst',
+      updateFailed: 'Uppfærsla mistókst · kortið virkar enn',
+      network: 'Bíður eftir netsambandi',
+      wifi: 'Bíður eftir þráðlausu neti',
+    },
+    failedHint:
+      'Athugaðu netsamband og laust pláss og reyndu aftur. Haldið er áfram þar sem frá var horfið.',
+    metered: {
+      title: 'Sækja um farsímanet?',
+      body: 'Þetta notar um %{size} MB. Reikigjöld geta átt við.',
+    },
+    delete: {
+      title: 'Eyða kortinu „%{name}“?',
+      body: 'Þú þarft netsamband til að sækja það aftur.',
+    },
+    trips: { title: 'Nákvæm kort fyrir ferðir' },
+  },
+});

@@ -1,0 +1,149 @@
+import {
+  Map as MapLibreMap,
+  type GeoJSONSource,
+  type LayerSpecification,
+  type MapMouseEvent,
+} from 'maplibre-gl';
+import { report } from '@/lib/report';
+import { MAX_ZOOM, MIN_ZOOM, type MapFocus } from '@/services/maps/focus';
+import {
+  HITBOX_SIZE,
+  IMAGE_SCALE,
+  type MapSource,
+  type MapViewProps,
+} from '@/services/maps/map-provider';
+import { BASE_SOURCE_ID, buildBaseStyle } from './base-style';
+import { loadBitmap, loadFonts } from './map-assets';
+
+type MapOptions = Omit<MapViewProps, 'cameraRef'>;
+
+export interface MapController {
+  map: MapLibreMap;
+  moveTo(focus: MapFocus, durationMs: number): void;
+  updateOptions(options: MapOptions): void;
+  destroy(): void;
+}
+
+function addSource(map: MapLibreMap, { id, data, layers, cluster }: MapSource): void {
+  map.addSource(id, {
+    type: 'geojson',
+    data,
+    ...(cluster && {
+      cluster: true,
+      clusterRadius: cluster.radius,
+      clusterMaxZoom: cluster.maxZoom,
+    }),
+  });
+  for (const layer of layers) map.addLayer({ ...layer, source: id } as LayerSpecification);
+}
+
+/** Applies the declarative options of a map view to an imperative MapLibre map. */
+export function createMapController(
+  container: HTMLElement,
+  initialOptions: MapOptions
+): MapController {
+  let options = initialOptions;
+  /** The sources in the current style; empty until its images and fonts have loaded. */
+  let appliedSources: readonly MapSource[] = [];
+  let isDestroyed = false;
+
+  const map = new MapLibreMap({
+    container,
+    style: buildBaseStyle(options.theme),
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    dragRotate: false,
+    interactive: options.interactive,
+    attributionControl: false,
+    // The layers are validated by a unit test.
+    validateStyle: false,
+  });
+  map.touchZoomRotate.disableRotation();
+
+  function moveTo(focus: MapFocus, duration: number): void {
+    if ('bounds' in focus) {
+      map.fitBounds([...focus.bounds], { padding: options.padding, linear: true, duration });
+    } else {
+      map.easeTo({ center: focus.center, zoom: focus.zoom ?? map.getZoom(), duration });
+    }
+  }
+
+  async function populateStyle(): Promise<void> {
+    const { theme, images } = options;
+    const [bitmaps] = await Promise.all([
+      Promise.all(Object.values(images).map(loadBitmap)),
+      loadFonts(),
+      map.once('style.load'),
+    ]);
+    if (isDestroyed || theme !== options.theme) return;
+    Object.keys(images).forEach((name, index) => {
+      if (!map.hasImage(name)) map.addImage(name, bitmaps[index], { pixelRatio: IMAGE_SCALE });
+    });
+    appliedSources = options.sources;
+    for (const source of appliedSources) addSource(map, source);
+    map.on('render', notifyWhenDrawn);
+  }
+
+  function notifyWhenDrawn(): void {
+    if (!appliedSources.every(({ id }) => map.isSourceLoaded(id))) return;
+    map.off('render', notifyWhenDrawn);
+    options.onReady();
+  }
+
+  function handleClick({ point: { x, y }, lngLat: { lat, lng } }: MapMouseEvent): void {
+    const margin = HITBOX_SIZE / 2;
+    const layers = appliedSources
+      .filter(({ isPressable }) => isPressable)
+      .flatMap((source) => source.layers.map(({ id }) => id));
+    const hits = map.queryRenderedFeatures(
+      [
+        [x - margin, y - margin],
+        [x + margin, y + margin],
+      ],
+      { layers }
+    );
+    options.onPress(
+      { lat, lng },
+      hits.filter(({ source }) => source === hits[0].source)
+    );
+  }
+
+  function updateOptions(nextOptions: MapOptions): void {
+    const previousOptions = options;
+    options = nextOptions;
+    if (options.theme !== previousOptions.theme) {
+      appliedSources = [];
+      map.setStyle(buildBaseStyle(options.theme), { diff: false });
+      populateStyle().catch(report);
+    }
+    if (appliedSources.length === 0) return;
+    if (options.online && !previousOptions.online) map.refreshTiles(BASE_SOURCE_ID);
+    for (const source of options.sources) {
+      if (!appliedSources.includes(source))
+        map.getSource<GeoJSONSource>(source.id)?.setData(source.data);
+    }
+    appliedSources = options.sources;
+  }
+
+  map.on('click', handleClick);
+  map.on('wheel', () => options.onGesture());
+  map.on('movestart', ({ originalEvent }) => originalEvent && options.onGesture());
+  map.on('error', (event) => {
+    // Base tiles are expected to fail offline.
+    const isTileError = 'sourceId' in event && event.sourceId === BASE_SOURCE_ID;
+    if (!isTileError) console.error(event.error);
+  });
+  moveTo(options.initialFocus, 0);
+  populateStyle().catch(report);
+
+  return {
+    map,
+    moveTo,
+    updateOptions,
+    destroy() {
+      isDestroyed = true;
+      map.remove();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { loadRoadLines } from '@varda/content/roads';
+import type { Point } from '@varda/core/geo';
+import type { Place } from '@varda/core/places/place';
+import type { FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+import { useWording } from '@/hooks/use-wording';
+import { toFeatureCollection } from '@/services/maps/geojson';
+import type { MapSource } from '@/services/maps/map-provider';
+import type { MapOverlay } from '@/services/maps/overlay';
+import {
+  buildLineSource,
+  buildMarkerSource,
+  buildPositionSource,
+} from '@/services/maps/style/overlay-sources';
+import { buildHighlightSource, buildPlaceSource } from '@/services/maps/style/place-sources';
+import { buildRoadSource } from '@/services/maps/style/road-source';
+import type { MapTheme } from '@/services/maps/style/theme';
+import { buildTownSource } from '@/services/maps/style/town-source';
+
+/** Memoize each value: a new identity makes the map parse that source again. */
+export interface MapContent extends Partial<MapOverlay> {
+  places?: readonly Place[];
+  position?: Point | null;
+}
+
+const EMPTY_LIST = [] as const;
+let cachedRoadLines: FeatureCollection | undefined;
+
+function getRoadLines(): FeatureCollection {
+  cachedRoadLines ??= loadRoadLines();
+  return cachedRoadLines;
+}
+
+/** Returns the sources bottom to top. Roads are the largest, so they wait for `isMapReady`. */
+export function useMapSources(
+  { places = EMPTY_LIST, lines = EMPTY_LIST, markers = EMPTY_LIST, position = null }: MapContent,
+  theme: MapTheme,
+  isMapReady: boolean
+): MapSource[] {
+  const { language } = useWording();
+  return [
+    useMemo(
+      () => buildRoadSource(isMapReady ? getRoadLines() : toFeatureCollection([]), theme),
+      [isMapReady, theme]
+    ),
+    useMemo(() => buildLineSource(lines, theme), [lines, theme]),
+    useMemo(() => buildTownSource(theme), [theme]),
+    useMemo(() => buildPlaceSource(places, language, theme), [places, language, theme]),
+    useMemo(() => buildHighlightSource(places, language, theme), [places, language, theme]),
+    useMemo(() => buildMarkerSource(markers, theme), [markers, theme]),
+    useMemo(() => buildPositionSource(position, theme), [position, theme]),
+  ];
+}

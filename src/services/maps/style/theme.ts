@@ -1,0 +1,47 @@
+const LIGHT_COLORS = {
+  land: '#F1F3EA',
+  water: '#BBD8E2',
+  shore: '#97BECD',
+  vegetation: '#DAE7CA',
+  glacier: '#FFFFFF',
+  relief: '#46584F',
+  building: '#DFE1D7',
+  mainRoad: '#E0A64B',
+  road: '#B9BCAE',
+  highlandRoad: '#9C7A54',
+  label: '#101715',
+  mutedLabel: '#4E5F5A',
+  halo: '#F8FAF5',
+  accent: '#2C6355',
+  friend: '#4A4FC0',
+  quake: '#B3261E',
+  position: '#1A73E8',
+  outline: '#FFFFFF',
+};
+
+export type MapTheme = typeof LIGHT_COLORS & { name: 'light' | 'dark' };
+
+export const MAP_THEMES: Record<MapTheme['name'], MapTheme> = {
+  light: { name: 'light', ...LIGHT_COLORS },
+  dark: {
+    name: 'dark',
+    land: '#212927',
+    water: '#0B151A',
+    shore: '#2F4A54',
+    vegetation: '#233229',
+    glacier: '#3C484B',
+    relief: '#000000',
+    building: '#2D3633',
+    mainRoad: '#A0834C',
+    road: '#4B5854',
+    highlandRoad: '#8F7A60',
+    label: '#E8EEEC',
+    mutedLabel: '#A9B9B4',
+    halo: '#131918',
+    accent: '#8CC5B4',
+    friend: '#A9ADFA',
+    quake: '#FF8A80',
+    position: '#4C9AFF',
+    outline: '#111514',
+  },
+};
