@@ -2,6 +2,7 @@ import type { Clock } from '@varda/core/clock';
 import { KIND_NAMES, withChildKinds } from '@varda/core/sync/kinds';
 import {
   MAX_BATCH_EDITS,
+  PAGE_CHANGES,
   pageSchema,
   pushReplySchema,
   UNKNOWN_CURSOR,
@@ -26,6 +27,8 @@ const CURSOR = 'sync-cursor';
 
 /** A round begins with few edits, so that some get through on a signal too weak for a full batch. */
 const FIRST_BATCH_EDITS = 32;
+/** Page sizes double from this value, so a slow connection makes progress before it times out. */
+const INITIAL_PAGE_SIZE = 64;
 
 function hasStatus(error: unknown, ...statuses: number[]): boolean {
   return error instanceof ApiError && statuses.includes(error.status);
@@ -80,10 +83,14 @@ async function pushAll(scope: UserScope, size = FIRST_BATCH_EDITS): Promise<void
   return pushAll(scope, Math.min(MAX_BATCH_EDITS, size * 2));
 }
 
-async function pullAll(scope: UserScope, clock: Clock): Promise<void> {
+async function pullChanges(
+  scope: UserScope,
+  clock: Clock,
+  limit = INITIAL_PAGE_SIZE
+): Promise<void> {
   const { userId } = scope;
   const { cursor, changes, more } = await scope.call('GET', '/sync/changes', {
-    params: { cursor: await readCursor(scope) },
+    params: { cursor: await readCursor(scope), limit },
     reply: pageSchema,
   });
   const sentKinds = await scope.read((sql) => readSentKinds(sql, userId));
@@ -93,28 +100,28 @@ async function pullAll(scope: UserScope, clock: Clock): Promise<void> {
     await storeChanges(sql, userId, changes);
     await writeValue(sql, CURSOR, cursor, userId);
     if (more) return;
-    // Only now does the server's copy hold each sent edit, or the write that beat it.
+    // After the last page, pulled_records holds each sent edit or the write that superseded it.
     await dropSentEdits(sql, userId);
     await noteSynced(sql, userId, clock.now());
   });
-  if (more) await pullAll(scope, clock);
+  if (more) await pullChanges(scope, clock, Math.min(PAGE_CHANGES, limit * 2));
 }
 
-async function pushThenPull(scope: UserScope, clock: Clock): Promise<void> {
+async function runExchange(scope: UserScope, clock: Clock): Promise<void> {
   try {
     await pushAll(scope);
   } catch (error) {
-    // A server that fails to write may still have news from other devices.
-    if (hasStatus(error, 500)) await pullAll(scope, clock);
+    // A server that fails writes may still serve other devices' changes.
+    if (hasStatus(error, 500)) await pullChanges(scope, clock);
     throw error;
   }
-  await pullAll(scope, clock);
+  await pullChanges(scope, clock);
 }
 
 /** Sends the queued edits in order, then takes in all that has changed on the server. */
 export async function exchangeEdits(scope: UserScope, clock: Clock): Promise<void> {
   try {
-    await pushThenPull(scope, clock);
+    await runExchange(scope, clock);
   } catch (error) {
     if (!(error instanceof ApiError && error.code === UNKNOWN_CURSOR)) throw error;
     // The server was restored from a backup, so this phone may hold the only copy of a record.
@@ -122,6 +129,6 @@ export async function exchangeEdits(scope: UserScope, clock: Clock): Promise<voi
       await requeueEverything(sql, scope.userId);
       await writeValue(sql, CURSOR, null, scope.userId);
     });
-    await pushThenPull(scope, clock);
+    await runExchange(scope, clock);
   }
 }
