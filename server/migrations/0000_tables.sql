@@ -94,6 +94,20 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "mail_outbox" (
+	"sequence" bigserial PRIMARY KEY NOT NULL,
+	"message_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"thread_key" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"is_urgent" boolean NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "place_bundle_loads" (
 	"version" text PRIMARY KEY NOT NULL,
 	"revision" bigint NOT NULL
@@ -163,6 +177,18 @@ CREATE TABLE "places" (
 	CONSTRAINT "places_ratings_are_1_to_5" CHECK ("places"."rating_sum" between "places"."rating_count" and 5 * "places"."rating_count")
 );
 --> statement-breakpoint
+CREATE TABLE "pushes" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"sender_id" uuid,
+	"payload" jsonb NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pushes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "ratings" (
 	"user_id" uuid NOT NULL,
 	"place_id" text NOT NULL,
@@ -208,16 +234,54 @@ CREATE TABLE "sync_records" (
 	CONSTRAINT "sync_records_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
 );
 --> statement-breakpoint
+CREATE TABLE "safety_actions" (
+	"trip_id" uuid NOT NULL,
+	"action_id" text NOT NULL,
+	CONSTRAINT "safety_actions_trip_id_action_id_pk" PRIMARY KEY("trip_id","action_id")
+);
+--> statement-breakpoint
+CREATE TABLE "safety_trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"contact_user_id" uuid,
+	"notice_opened_at" timestamp (3) with time zone,
+	"dest_lat" double precision NOT NULL,
+	"dest_lng" double precision NOT NULL,
+	"dest_name" text NOT NULL,
+	"status" text NOT NULL,
+	"expected_arrival" timestamp (3) with time zone NOT NULL,
+	"alert_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"last_lat" double precision,
+	"last_lng" double precision,
+	"last_accuracy_m" double precision,
+	"last_fix_at" timestamp (3) with time zone,
+	"departed_at" timestamp (3) with time zone,
+	"arrived_automatically" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"tapped_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "daily_uses" ADD CONSTRAINT "daily_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "social_links" ADD CONSTRAINT "social_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_clamped_edits" ADD CONSTRAINT "sync_clamped_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_past_commits" ADD CONSTRAINT "sync_past_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_actions" ADD CONSTRAINT "safety_actions_trip_id_safety_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."safety_trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_trips" ADD CONSTRAINT "safety_trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_trips" ADD CONSTRAINT "safety_trips_contact_user_id_users_id_fk" FOREIGN KEY ("contact_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_identifier" ON "sign_in_codes" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
@@ -225,6 +289,12 @@ CREATE INDEX "social_links_by_user" ON "social_links" USING btree ("user_id");--
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "friendships_requester" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE INDEX "mail_outbox_thread" ON "mail_outbox" USING btree ("thread_key");--> statement-breakpoint
+CREATE INDEX "pushes_sender" ON "pushes" USING btree ("sender_id") WHERE "pushes"."sender_id" is not null;--> statement-breakpoint
 CREATE INDEX "ratings_place" ON "ratings" USING btree ("place_id","updated_at","user_id");--> statement-breakpoint
 CREATE INDEX "sync_records_version" ON "sync_records" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "sync_records_parent" ON "sync_records" USING btree ("parent_id","user_id") WHERE "sync_records"."parent_id" is not null;
+CREATE INDEX "sync_records_parent" ON "sync_records" USING btree ("parent_id","user_id") WHERE "sync_records"."parent_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "safety_trips_open" ON "safety_trips" USING btree ("user_id") WHERE "safety_trips"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "safety_trips_user" ON "safety_trips" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "safety_trips_contact" ON "safety_trips" USING btree ("contact_user_id");--> statement-breakpoint
+CREATE INDEX "safety_trips_due" ON "safety_trips" USING btree ("due_at") WHERE "safety_trips"."due_at" is not null;

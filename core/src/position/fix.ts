@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from '../clock.ts';
 import { instantSchema } from '../fields.ts';
 import { pointSchema } from '../geo.ts';
 
@@ -8,3 +9,11 @@ export const fixSchema = pointSchema.extend({
   fixAt: instantSchema,
 });
 export type Fix = z.infer<typeof fixSchema>;
+
+/** The server deletes a user's last fix at this age. */
+export const FIX_RETENTION_MS = 14 * DAY_MS;
+
+/** Limits `fixAt` to `now`, because a timestamp in the future would block all later fixes. */
+export function clampFixTime(fix: Fix, now: Date): Fix {
+  return new Date(fix.fixAt) > now ? { ...fix, fixAt: now.toISOString() } : fix;
+}

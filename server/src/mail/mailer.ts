@@ -5,6 +5,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** The Message-ID header. Mailboxes use it to discard a second copy of a retried mail. */
+  messageId?: string;
 }
 
 export interface Mailer {
@@ -22,12 +24,13 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
     socketTimeout: TIMEOUT_MS,
   });
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, messageId }) {
       await transport.sendMail({
         from: settings.MAIL_FROM,
         to: { name: '', address: to },
         subject,
         text,
+        messageId,
       });
     },
   };

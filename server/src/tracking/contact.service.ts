@@ -1,0 +1,117 @@
+import { calculateAlertAt } from '@varda/core/tracking/deadlines';
+import { isOpen, type SafetyTrip } from '@varda/core/tracking/safety-trip';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/connect.ts';
+import { notFound, Refusal } from '../http/refusal.ts';
+import { enforceRateLimit } from '../limits/limits.service.ts';
+import { wakeOutbox } from '../mail/outbox.service.ts';
+import { lockAllFriendships, lockFriendship } from './contacts.repo.ts';
+import { sendTripEvents, withdrawTripPushes } from './notifications.ts';
+import { lockOpenTripsInvolving, lockTrip, updateTrip } from './tracking.repo.ts';
+import { loadTripResponse, lockOwnTrip } from './tracking.service.ts';
+import type { SafetyTripRow } from './tracking.tables.ts';
+
+/** Limits the start notices that a user sends per hour to a tenth of REQUESTS_PER_MINUTE. */
+export function enforceNoticeLimit(context: Context, userId: string): Promise<void> {
+  const max = Math.max(10, Math.ceil(context.settings.REQUESTS_PER_MINUTE / 10));
+  return enforceRateLimit(context, { name: 'safety_notices', max, windowSeconds: 3600 }, userId);
+}
+
+export async function requireFriendship(
+  db: Db,
+  userId: string,
+  contactUserId: string
+): Promise<void> {
+  if (await lockFriendship(db, userId, contactUserId)) return;
+  const message = `contactUserId ${contactUserId} is not an accepted friend`;
+  throw new Refusal(403, 'contact_not_friend', message);
+}
+
+/** Tells the contact of the locked `trip` that no further alarm or all-clear will come. */
+async function releaseContact(db: Db, trip: SafetyTripRow, now: Date): Promise<void> {
+  await withdrawTripPushes(db, trip, ['safety_started', 'safety_alert'], now);
+  const hadAlarm = trip.status === 'alerted';
+  await sendTripEvents(db, [{ trip, kind: 'safety_released', hadAlarm }], now);
+}
+
+async function removeContacts(db: Db, userIds: string[], now: Date): Promise<void> {
+  for (const openTrip of await lockOpenTripsInvolving(db, userIds)) {
+    await releaseContact(db, openTrip, now);
+    const trip = await updateTrip(db, openTrip.id, {
+      contactUserId: null,
+      noticeOpenedAt: null,
+      status: openTrip.status === 'alerted' ? 'overdue' : openTrip.status,
+    });
+    await sendTripEvents(db, [{ trip, kind: 'safety_contact_lost' }], now);
+  }
+}
+
+/** Call it in the transaction that ends a friendship, after deleting or updating its row. */
+export function handleFriendshipEnd(
+  db: Db,
+  userId: string,
+  formerFriendId: string,
+  now: Date
+): Promise<void> {
+  return removeContacts(db, [userId, formerFriendId], now);
+}
+
+/** Call it in the transaction that deletes an account, before deleting any row. */
+export async function handleAccountDeletion(db: Db, userId: string, now: Date): Promise<void> {
+  await lockAllFriendships(db, userId);
+  await removeContacts(db, [userId], now);
+}
+
+export async function changeContact(
+  context: Context,
+  userId: string,
+  tripId: string,
+  contactUserId: string
+): Promise<SafetyTrip> {
+  const { db, clock } = context;
+  await enforceNoticeLimit(context, userId);
+  const updatedTrip = await db.transaction(async (tx) => {
+    // Friendship before trip: the same lock order as in handleFriendshipEnd.
+    await requireFriendship(tx, userId, contactUserId);
+    const openTrip = await lockOwnTrip(tx, userId, tripId);
+    if (openTrip.contactUserId === contactUserId) return openTrip;
+    if (!isOpen(openTrip) || openTrip.status === 'alerted') {
+      const message = `the contact cannot change while status is ${openTrip.status}`;
+      throw new Refusal(409, 'contact_locked', message);
+    }
+
+    const now = clock.now();
+    const alertAt = calculateAlertAt(openTrip.expectedArrival, now);
+    await releaseContact(tx, openTrip, now);
+    await withdrawTripPushes(tx, openTrip, ['safety_contact_lost'], now);
+    const trip = await updateTrip(tx, tripId, {
+      contactUserId,
+      noticeOpenedAt: null,
+      alertAt,
+      dueAt: openTrip.status === 'overdue' ? alertAt : openTrip.dueAt,
+    });
+    await sendTripEvents(tx, [{ trip, kind: 'safety_started' }], now);
+    return trip;
+  });
+  await wakeOutbox(db);
+  return loadTripResponse(db, updatedTrip, userId);
+}
+
+/** Records that the contact has opened the trip, and tells the traveller the first time. */
+export async function markNoticeOpened(
+  { db, clock }: Context,
+  userId: string,
+  tripId: string
+): Promise<SafetyTrip> {
+  const updatedTrip = await db.transaction(async (tx) => {
+    const watchedTrip = await lockTrip(tx, tripId);
+    if (watchedTrip?.contactUserId !== userId) throw notFound('safety trip');
+    if (watchedTrip.noticeOpenedAt || !isOpen(watchedTrip)) return watchedTrip;
+
+    const now = clock.now();
+    const trip = await updateTrip(tx, tripId, { noticeOpenedAt: now });
+    await sendTripEvents(tx, [{ trip, kind: 'safety_notice_opened' }], now);
+    return trip;
+  });
+  return loadTripResponse(db, updatedTrip, userId);
+}
