@@ -1,6 +1,6 @@
 import { ACCESS_LEVELS, type AccessLevel } from '@varda/core/roads/access-level';
 import { createDijkstra, type ShortestPathTree } from '@varda/core/roads/dijkstra';
-import { createArcs } from '@varda/core/roads/traversal';
+import { createArcs, reverseArcs } from '@varda/core/roads/traversal';
 import type { SourceEdge } from './read-source.ts';
 
 /** Returns the shortest-path trees away from `junctions` and towards them. */
@@ -10,9 +10,10 @@ export function searchBothDirections(
   accessLevel: AccessLevel
 ): ShortestPathTree[] {
   const forwardArcs = createArcs(edges);
-  const backwardArcs = forwardArcs.map((arc) => ({ ...arc, tail: arc.head, head: arc.tail }));
   const sources = junctions.map((junction) => ({ junction, cost: 0, minutes: 0 }));
-  return [forwardArcs, backwardArcs].map((arcs) => createDijkstra(arcs)(sources, accessLevel));
+  return [forwardArcs, reverseArcs(forwardArcs)].map((arcs) =>
+    createDijkstra(arcs)(sources, accessLevel)
+  );
 }
 
 /** Returns the edges that are strongly connected to the Ring Road at `accessLevel`. */
@@ -23,7 +24,9 @@ export function findConnectedEdges(edges: SourceEdge[], accessLevel: AccessLevel
   return edges.filter(
     (edge) =>
       edge.accessLevel <= accessLevel &&
-      trees.every(({ costs }) => Number.isFinite(costs[edge.startJunction] + costs[edge.endJunction]))
+      trees.every(({ costs }) =>
+        Number.isFinite(costs[edge.startJunction] + costs[edge.endJunction])
+      )
   );
 }
 

@@ -46,9 +46,9 @@ export function selectEdges(edges: SourceEdge[], destinations: Point[]): SourceE
   for (const level of ACCESS_LEVELS) {
     const sources = listJunctions(findConnectedEdges([...selected], level));
     const targets = listJunctions([...selected].filter((edge) => edge.accessLevel === level));
-    for (const { incomingArcs } of searchBothDirections(edges, sources, level)) {
+    for (const { getIncomingArc } of searchBothDirections(edges, sources, level)) {
       for (const junction of targets) {
-        for (let arc = incomingArcs[junction]; arc; arc = incomingArcs[arc.tail]) {
+        for (let arc = getIncomingArc(junction); arc; arc = getIncomingArc(arc.tail)) {
           selected.add(arc.section);
         }
       }

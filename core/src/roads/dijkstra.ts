@@ -12,38 +12,66 @@ export interface SearchSource {
 export interface ShortestPathTree {
   costs: Float64Array;
   minutes: Float64Array;
-  incomingArcs: (Arc | undefined)[];
+  /** Returns the last arc of the path to `junction`; undefined for a source or if unreachable. */
+  getIncomingArc(junction: number): Arc | undefined;
 }
 
-export type Dijkstra = (sources: SearchSource[], accessLevel: AccessLevel) => ShortestPathTree;
+/** With `targets`, the search stops early and the tree is exact only for those junctions. */
+export type Dijkstra = (
+  sources: SearchSource[],
+  accessLevel: AccessLevel,
+  targets?: number[]
+) => ShortestPathTree;
 
-/** Creates a one-to-all search. ngraph.path only searches between two nodes. */
+const NO_ARC = -1;
+
+/** Creates a one-to-many search. ngraph.path only searches between two nodes. */
 export function createDijkstra(arcs: Arc[]): Dijkstra {
   const junctionCount = arcs.reduce((max, { tail, head }) => Math.max(max, tail, head), 0) + 1;
-  const outgoingArcs = Array.from({ length: junctionCount }, (): Arc[] => []);
-  for (const arc of arcs) outgoingArcs[arc.tail].push(arc);
 
-  return (sources, accessLevel) => {
+  // Adjacency lists in typed arrays, because one plan runs hundreds of searches.
+  const firstArcIndexes = new Int32Array(junctionCount).fill(NO_ARC);
+  const nextArcIndexes = new Int32Array(arcs.length);
+  arcs.forEach(({ tail }, index) => {
+    nextArcIndexes[index] = firstArcIndexes[tail];
+    firstArcIndexes[tail] = index;
+  });
+  const arcHeads = new Int32Array(arcs.map(({ head }) => head));
+  const arcCosts = new Float64Array(arcs.map(({ cost }) => cost));
+  const arcMinutes = new Float64Array(arcs.map(({ minutes }) => minutes));
+  const arcLevels = new Uint8Array(arcs.map(({ section }) => section.accessLevel));
+
+  return (sources, accessLevel, targets) => {
     const costs = new Float64Array(junctionCount).fill(Infinity);
     const minutes = new Float64Array(junctionCount);
-    const incomingArcs = new Array<Arc | undefined>(junctionCount);
+    const incomingArcIndexes = new Int32Array(junctionCount).fill(NO_ARC);
+    const isSettled = new Uint8Array(junctionCount);
     const queue = new FlatQueue<number>();
 
-    function relaxJunction(junction: number, cost: number, totalMinutes: number, arc?: Arc): void {
-      if (cost >= costs[junction]) return;
-      costs[junction] = cost;
-      minutes[junction] = totalMinutes;
-      incomingArcs[junction] = arc;
-      queue.push(junction, cost);
+    for (const source of sources) {
+      if (source.cost >= costs[source.junction]) continue;
+      costs[source.junction] = source.cost;
+      minutes[source.junction] = source.minutes;
+      queue.push(source.junction, source.cost);
     }
 
-    for (const source of sources) relaxJunction(source.junction, source.cost, source.minutes);
-    for (let junction = queue.pop(); junction !== undefined; junction = queue.pop()) {
-      for (const arc of outgoingArcs[junction]) {
-        if (arc.section.accessLevel > accessLevel) continue;
-        relaxJunction(arc.head, costs[junction] + arc.cost, minutes[junction] + arc.minutes, arc);
+    let settledTargetCount = 0;
+    for (let tail = queue.pop(); tail !== undefined; tail = queue.pop()) {
+      if (isSettled[tail]) continue;
+      isSettled[tail] = 1;
+      while (targets && isSettled[targets[settledTargetCount]]) settledTargetCount++;
+      if (settledTargetCount === targets?.length) break;
+
+      for (let index = firstArcIndexes[tail]; index !== NO_ARC; index = nextArcIndexes[index]) {
+        const head = arcHeads[index];
+        const cost = costs[tail] + arcCosts[index];
+        if (cost >= costs[head] || arcLevels[index] > accessLevel) continue;
+        costs[head] = cost;
+        minutes[head] = minutes[tail] + arcMinutes[index];
+        incomingArcIndexes[head] = index;
+        queue.push(head, cost);
       }
     }
-    return { costs, minutes, incomingArcs };
+    return { costs, minutes, getIncomingArc: (junction) => arcs[incomingArcIndexes[junction]] };
   };
 }

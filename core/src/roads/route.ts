@@ -34,6 +34,5 @@ export const NO_ROUTE_REASONS = [
   'no_road_nearby',
   'needs_4x4',
   'out_of_season',
-  'not_connected',
 ] as const;
 export type NoRouteReason = (typeof NO_ROUTE_REASONS)[number];

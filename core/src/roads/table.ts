@@ -1,11 +1,15 @@
+import { decode, encode } from 'vlq';
 import { ACCESS_LEVELS } from './access-level.ts';
 import { ROAD_CLASSES, type LngLat, type RoadSection } from './section.ts';
 
-/** The serialised road network. docs/developer/roads.md describes the columns. */
+/**
+ * The serialised road network; docs/developer/roads.md describes the columns. Integer lists are
+ * Base64 VLQ strings, which take less than half the space of arrays in Hermes bytecode.
+ */
 export interface RoadTable {
   numbers: string[];
-  junctions: number[];
-  sections: number[][];
+  junctions: string;
+  sections: string[];
 }
 
 const UNITS_PER_DEGREE = 10_000;
@@ -47,25 +51,28 @@ export function encodeRoadTable(sections: RoadSection[]): RoadTable {
 
   return {
     numbers,
-    junctions: encodeDeltas(ORIGIN, [...junctionPositions.values()]),
-    sections: sections.map((section) => [
-      junctionIndexes[section.startJunction],
-      junctionIndexes[section.endJunction],
-      Math.round(section.lengthM),
-      ROAD_CLASSES.indexOf(section.roadClass),
-      numbers.indexOf(section.roadNumber),
-      section.accessLevel,
-      (section.isOneWay ? ONE_WAY_FLAG : 0) | (section.isUrban ? URBAN_FLAG : 0),
-      section.fordCount,
-      ...encodeDeltas(section.line[0], section.line.slice(1, -1)),
-    ]),
+    junctions: encode(encodeDeltas(ORIGIN, [...junctionPositions.values()])),
+    sections: sections.map((section) =>
+      encode([
+        junctionIndexes[section.startJunction],
+        junctionIndexes[section.endJunction],
+        Math.round(section.lengthM),
+        ROAD_CLASSES.indexOf(section.roadClass),
+        numbers.indexOf(section.roadNumber),
+        section.accessLevel,
+        (section.isOneWay ? ONE_WAY_FLAG : 0) | (section.isUrban ? URBAN_FLAG : 0),
+        section.fordCount,
+        ...encodeDeltas(section.line[0], section.line.slice(1, -1)),
+      ])
+    ),
   };
 }
 
 export function decodeRoadTable(table: RoadTable): RoadSection[] {
-  const junctions = decodeDeltas(ORIGIN, table.junctions);
+  const junctions = decodeDeltas(ORIGIN, decode(table.junctions));
   return table.sections.map((row) => {
-    const [start, end, lengthM, classIndex, numberIndex, level, flags, fordCount, ...deltas] = row;
+    const [start, end, lengthM, classIndex, numberIndex, level, flags, fordCount, ...deltas] =
+      decode(row);
     return {
       startJunction: start,
       endJunction: end,

@@ -50,6 +50,10 @@ export function createArcs(sections: RoadSection[]): Arc[] {
     .filter(isDirectionAllowed);
 }
 
+export function reverseArcs(arcs: Arc[]): Arc[] {
+  return arcs.map((arc) => ({ ...arc, tail: arc.head, head: arc.tail }));
+}
+
 export function createOriginConnectors(origins: Snap[]): Connector[] {
   return origins
     .flatMap(({ section, fraction }) => [

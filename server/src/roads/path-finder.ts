@@ -9,8 +9,9 @@ import {
 } from '@varda/core/roads/traversal';
 import createGraph, { type Node } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
+import { createHeuristic, selectLandmarks, type Landmark } from './landmarks.ts';
 
-/** Returns the cheapest path in driving order; empty if there is none. */
+/** Returns the cheapest path in driving order. */
 export type PathFinder = (
   origins: Snap[],
   destinations: Snap[],
@@ -20,23 +21,30 @@ export type PathFinder = (
 const ORIGIN_NODE = -1;
 const DESTINATION_NODE = -2;
 
+function findCheapestLink(from: Node, to: Node, accessLevel: AccessLevel): Traversal {
+  return [...(from.links ?? [])]
+    .filter(({ toId, data }) => toId === to.id && data.section.accessLevel <= accessLevel)
+    .map(({ data }) => data)
+    .reduce((cheapest, traversal) => (traversal.cost < cheapest.cost ? traversal : cheapest));
+}
+
+/** `arcs` must be strongly connected at every access level, as the road table is. */
 export function createPathFinder(arcs: Arc[]): PathFinder {
   const graph = createGraph<undefined, Traversal>({ multigraph: true });
   for (const arc of arcs) graph.addLink(arc.tail, arc.head, arc);
 
-  function findCheapestLink(from: Node, to: Node, accessLevel: AccessLevel): Traversal {
-    return [...(from.links ?? [])]
-      .filter(({ toId, data }) => toId === to.id && data.section.accessLevel <= accessLevel)
-      .map(({ data }) => data)
-      .reduce((cheapest, traversal) => (traversal.cost < cheapest.cost ? traversal : cheapest));
-  }
+  const landmarksByLevel: Landmark[][] = [];
 
   return (origins, destinations, accessLevel) => {
+    landmarksByLevel[accessLevel] ??= selectLandmarks(arcs, accessLevel);
+    const destinationConnectors = createDestinationConnectors(destinations);
+    const estimateCost = createHeuristic(landmarksByLevel[accessLevel], destinationConnectors);
+
     // The two end nodes exist only during this synchronous search.
     for (const connector of createOriginConnectors(origins)) {
       graph.addLink(ORIGIN_NODE, connector.junction, connector);
     }
-    for (const connector of createDestinationConnectors(destinations)) {
+    for (const connector of destinationConnectors) {
       graph.addLink(connector.junction, DESTINATION_NODE, connector);
     }
     for (const traversal of createDirectTraversals(origins, destinations)) {
@@ -46,6 +54,7 @@ export function createPathFinder(arcs: Arc[]): PathFinder {
       const search = aStar(graph, {
         oriented: true,
         distance: (_from, _to, { data }) => data.cost,
+        heuristic: ({ id }) => (Number(id) < 0 ? 0 : estimateCost(Number(id))),
         blocked: (_from, _to, { data }) => data.section.accessLevel > accessLevel,
       });
       const nodes = [...search.find(ORIGIN_NODE, DESTINATION_NODE)].reverse();

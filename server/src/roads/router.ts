@@ -10,12 +10,16 @@ import type { RoadSection } from '@varda/core/roads/section';
 import { createSnapper, MAX_GAP_KM, type Snap } from '@varda/core/roads/snap';
 import { createArcs } from '@varda/core/roads/traversal';
 import { Refusal } from '../http/refusal.ts';
+import { createDriveTimeCalculator, type DriveTimeCalculator } from './drive-times.ts';
 import { createPathFinder } from './path-finder.ts';
 import { toRouteResponse } from './route-response.ts';
 
 export interface Router {
   /** Throws a 422 `Refusal` whose code is a `NoRouteReason` if no route exists. */
   findRoute(request: Required<RouteRequest>): Route;
+  /** Returns the road positions that serve `point`, best first; empty if it has no route. */
+  findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[];
+  calculateDriveMinutes: DriveTimeCalculator;
 }
 
 /**
@@ -35,14 +39,14 @@ function createNoRouteError(
     no_road_nearby: `has no road within ${MAX_GAP_KM} km`,
     needs_4x4: `is only on F-roads, highland roads, fords or tracks: vehicle ${vehicle} must be 4x4`,
     out_of_season: `is only on roads that are out of season on date ${date}`,
-    not_connected: 'has no road connection to "from"',
   };
   return new Refusal(422, reason, `"${parameter}" ${messages[reason]}.`);
 }
 
 export function createRouter(sections: RoadSection[]): Router {
   const snapPoint = createSnapper(sections);
-  const findPath = createPathFinder(createArcs(sections));
+  const arcs = createArcs(sections);
+  const findPath = createPathFinder(arcs);
 
   function findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[] {
     if (!isInside(point, ICELAND)) return [];
@@ -70,9 +74,8 @@ export function createRouter(sections: RoadSection[]): Router {
     });
 
     const path = findPath(origins, destinations, accessLevel);
-    if (path.length === 0) throw createNoRouteError('to', 'not_connected', request);
     return toRouteResponse(path, origins[0], destinations[0]);
   }
 
-  return { findRoute };
+  return { findRoute, findUsableSnaps, calculateDriveMinutes: createDriveTimeCalculator(arcs) };
 }

@@ -98,7 +98,6 @@ export const de = {
     no_road_nearby: 'Keine Straße im Umkreis von 10 km',
     needs_4x4: 'Nur mit Allrad',
     out_of_season: 'Hochlandpiste, außerhalb der Saison',
-    not_connected: 'Keine Straße verbindet diese Stopps',
   },
   warning: {
     late: '%{title}: Die Zeit reicht nicht für die Fahrt, du kämst %{time} zu spät.',

@@ -97,7 +97,6 @@ export const en = {
     no_road_nearby: 'No road within 10 km',
     needs_4x4: 'Needs a 4x4',
     out_of_season: 'Highland road, out of season',
-    not_connected: 'No road connects these stops',
   },
   warning: {
     late: 'Not enough time to drive to %{title}: you’d be %{time} late.',

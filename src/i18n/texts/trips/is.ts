@@ -97,7 +97,6 @@ export const is = {
     no_road_nearby: 'Enginn vegur innan 10 km',
     needs_4x4: 'Aðeins fyrir jeppa',
     out_of_season: 'Hálendisvegur, utan sumartíma',
-    not_connected: 'Enginn vegur tengir þessa staði',
   },
   warning: {
     late: '%{title}: tíminn dugar ekki fyrir aksturinn, það vantar %{time} upp á.',

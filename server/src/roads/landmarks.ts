@@ -1,0 +1,74 @@
+import type { AccessLevel } from '@varda/core/roads/access-level';
+import { createDijkstra } from '@varda/core/roads/dijkstra';
+import { reverseArcs, type Arc, type Connector } from '@varda/core/roads/traversal';
+
+// The A* landmark (ALT) heuristic. Straight-line distance is a weak bound here, because the roads
+// run around the interior and around fjords.
+
+/** The costs between one landmark and every junction, indexed by junction. */
+export interface Landmark {
+  costsTo: Float64Array;
+  costsFrom: Float64Array;
+}
+
+const LANDMARK_COUNT = 12;
+
+function findFarthestJunction(costs: Float64Array): number {
+  const maxCost = costs.reduce((max, cost) => (cost < Infinity ? Math.max(max, cost) : max), 0);
+  return costs.indexOf(maxCost);
+}
+
+/** Selects each landmark as the junction farthest from those already selected. */
+export function selectLandmarks(arcs: Arc[], accessLevel: AccessLevel): Landmark[] {
+  const permittedArcs = arcs.filter(({ section }) => section.accessLevel <= accessLevel);
+  const searchForward = createDijkstra(permittedArcs);
+  const searchBackward = createDijkstra(reverseArcs(permittedArcs));
+
+  function createLandmark(junction: number): Landmark {
+    const sources = [{ junction, cost: 0, minutes: 0 }];
+    return {
+      costsTo: searchBackward(sources, accessLevel).costs,
+      costsFrom: searchForward(sources, accessLevel).costs,
+    };
+  }
+
+  const landmarks = [createLandmark(permittedArcs[0].tail)];
+  let costsToNearest = landmarks[0].costsTo;
+  while (landmarks.length < LANDMARK_COUNT) {
+    const landmark = createLandmark(findFarthestJunction(costsToNearest));
+    landmarks.push(landmark);
+    costsToNearest = costsToNearest.map((cost, junction) =>
+      Math.min(cost, landmark.costsTo[junction])
+    );
+  }
+  return landmarks;
+}
+
+/** Returns a lower bound, by the triangle inequality, on the cost from a junction to the target. */
+export function createHeuristic(
+  landmarks: Landmark[],
+  targetConnectors: Connector[]
+): (junction: number) => number {
+  const terms = landmarks.map(({ costsTo, costsFrom }) => ({
+    costsTo,
+    costsFrom,
+    targetCostTo: Math.max(
+      ...targetConnectors.map(({ junction, cost }) => costsTo[junction] - cost)
+    ),
+    targetCostFrom: Math.min(
+      ...targetConnectors.map(({ junction, cost }) => costsFrom[junction] + cost)
+    ),
+  }));
+
+  return (junction) => {
+    let bound = 0;
+    for (const { costsTo, costsFrom, targetCostTo, targetCostFrom } of terms) {
+      bound = Math.max(
+        bound,
+        costsTo[junction] - targetCostTo,
+        targetCostFrom - costsFrom[junction]
+      );
+    }
+    return bound;
+  };
+}
