@@ -19,7 +19,8 @@ const DELAY_FACTOR = 1.08;
 const FERRY_CHECK_IN_MINUTES = 30;
 
 const FERRY_COST_FACTOR = 1.5;
-const HIGHLAND_COST_FACTOR = 1.2;
+const HIGHLAND_COST_FACTOR = 1.05;
+const FORD_COST_MINUTES = 10;
 
 export function calculateSectionMinutes(section: RoadSection): number {
   const { lengthM, roadClass, isUrban, accessLevel } = section;
@@ -33,11 +34,12 @@ export function calculateSectionMinutes(section: RoadSection): number {
 }
 
 /**
- * Returns the edge weight that searches minimise. Ferries and highland roads carry a small
+ * Returns the edge weight that searches minimise. Ferries, highland roads and fords carry a small
  * penalty, so they are chosen only when they save real time. A large penalty causes long detours.
  */
 export function calculateSectionCost(section: RoadSection): number {
   const minutes = calculateSectionMinutes(section);
   if (section.roadClass === 'ferry') return minutes * FERRY_COST_FACTOR;
-  return section.accessLevel === ACCESS_LEVEL.highland ? minutes * HIGHLAND_COST_FACTOR : minutes;
+  if (section.accessLevel !== ACCESS_LEVEL.highland) return minutes;
+  return minutes * HIGHLAND_COST_FACTOR + section.fordCount * FORD_COST_MINUTES;
 }
