@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { failureText, type FailureTexts } from '@/lib/failure-text';
+import { failureText, isUnauthorizedError, type FailureTexts } from '@/lib/failure-text';
 import { report } from '@/lib/report';
+import { openSignIn } from '@/stores/sign-in-store';
 import { showToast } from '@/stores/toast-store';
 import { useWording } from './use-wording';
 
@@ -20,32 +21,36 @@ export interface Action<Args extends unknown[]> {
   failure: string | null;
 }
 
-/** Something that the user sets off: a second tap waits for the first, and a failure is shown. */
+/**
+ * Wraps a user-triggered `operation`. `run` is ignored while a previous call is pending. A 401 opens
+ * Sign in, and any other error is displayed.
+ */
 export function useAction<Args extends unknown[] = []>(
-  work: (...args: Args) => Promise<unknown>,
+  operation: (...args: Args) => Promise<unknown>,
   { failures, refreshes = [], inline }: Options = {}
 ): Action<Args> {
   const { t } = useWording();
   const queries = useQueryClient();
-  const running = useRef(false);
+  const isRunning = useRef(false);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (args: Args) => work(...args),
+    mutationFn: (args: Args) => operation(...args),
     onSuccess() {
       for (const key of refreshes) void queries.invalidateQueries({ queryKey: [key] });
     },
-    onError(thrown) {
-      report(thrown);
-      if (!inline) showToast(t(failureText(thrown, failures)));
+    onError(operationError) {
+      report(operationError);
+      if (isUnauthorizedError(operationError)) openSignIn();
+      else if (!inline) showToast(t(failureText(operationError, failures)));
     },
     onSettled() {
-      running.current = false;
+      isRunning.current = false;
     },
   });
 
   return {
     run(...args) {
-      if (running.current) return;
-      running.current = true;
+      if (isRunning.current) return;
+      isRunning.current = true;
       mutate(args);
     },
     busy: isPending,

@@ -2,7 +2,6 @@ import { displayNameSchema } from '@varda/core/account/profile';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from './use-action';
-import { useApp } from './use-app';
 import { useCheckedForm } from './use-checked-form';
 
 const formSchema = z.object({ displayName: displayNameSchema });
@@ -16,20 +15,19 @@ export interface DisplayNameForm {
   reset(): void;
 }
 
-export function useDisplayNameForm(initialName: string, onSaved: () => void): DisplayNameForm {
-  const { account } = useApp();
+export function useDisplayNameForm(
+  initialName: string,
+  saveName: (displayName: string) => Promise<void>
+): DisplayNameForm {
   const { control, formState, handleSubmit, reset } = useCheckedForm(formSchema, {
     displayName: initialName,
   });
-  const save = useAction(async (values: FormValues) => {
-    await account.updateProfile(values);
-    onSaved();
-  });
+  const save = useAction(saveName);
   return {
     control,
     isDirty: formState.isDirty,
     isSaving: save.busy,
-    submit: handleSubmit((values) => save.run(values)),
+    submit: handleSubmit(({ displayName }) => save.run(displayName)),
     reset: () => reset({ displayName: initialName }),
   };
 }

@@ -10,6 +10,10 @@ const BY_STATUS: Partial<Record<number, TextKey>> = {
   429: 'common.failure.tooMany',
 };
 
+export function isUnauthorizedError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 export function failureText(error: unknown, byCode: FailureTexts = {}): TextKey {
   if (error instanceof NoConnection) return 'common.needsConnection';
   const known = error instanceof ApiError && (byCode[error.code] ?? BY_STATUS[error.status]);

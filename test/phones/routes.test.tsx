@@ -45,12 +45,7 @@ describe.each([
   });
   afterAll(app.stop);
 
-  // The sign-in route redirects a signed-in user.
-  const mountablePatterns = routePatterns.filter(
-    (pattern) => !isSignedIn || pattern !== '/sign-in'
-  );
-
-  test.each(mountablePatterns)('%s mounts with the production services', async (pattern) => {
+  test.each(routePatterns)('%s mounts with the production services', async (pattern) => {
     const path = pattern.replace(/\[\w+\]/, paramByPattern[pattern] ?? UNKNOWN_ID);
     await app.preferences.change({ onboarded: !path.startsWith('/onboarding') });
 

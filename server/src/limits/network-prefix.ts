@@ -6,5 +6,5 @@ export function getNetworkPrefix(ip: string): string {
   const address = ipaddr.IPv6.parse(ip);
   return address.isIPv4MappedAddress()
     ? address.toIPv4Address().toString()
-    : address.parts.slice(0, 4).join(':');
+    : ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`).toString();
 }

@@ -14,7 +14,7 @@ export function Landscape({ children }: { children: ReactNode }): ReactNode {
   return (
     <View
       aria-hidden
-      className="min-h-40 grow items-center justify-end overflow-hidden rounded-lg border border-border bg-card pb-4">
+      className="min-h-40 grow items-center justify-end overflow-hidden rounded-lg border border-border bg-primary-tint">
       <Svg
         width="100%"
         height="100%"
@@ -23,11 +23,11 @@ export function Landscape({ children }: { children: ReactNode }): ReactNode {
         preserveAspectRatio="xMidYMax slice">
         <Circle cx={232} cy={70} r={15} fill={warning} opacity={0.4} />
         <Path d={FAR_RIDGE} fill={primary} opacity={0.12} />
-        <Path d={SNOW_CAP} fill="white" opacity={isDark ? 0.3 : 0.7} />
+        <Path d={SNOW_CAP} fill="white" opacity={isDark ? 0.3 : 1} />
         <Path d={NEAR_RIDGE} fill={primary} opacity={0.12} />
         <Path d={GROUND} fill={primary} opacity={0.14} />
       </Svg>
-      <View>{children}</View>
+      <View className="pb-4">{children}</View>
     </View>
   );
 }

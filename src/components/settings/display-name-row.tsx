@@ -3,15 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { useApp } from '@/hooks/use-app';
 import { useDisplayNameForm } from '@/hooks/use-display-name-form';
 import { useWording } from '@/hooks/use-wording';
 import { DisplayNameField } from './display-name-field';
 
 export function DisplayNameRow({ displayName }: { displayName: string }): ReactNode {
+  const { account } = useApp();
   const { t } = useWording();
   const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
-  const form = useDisplayNameForm(displayName, closeSheet);
+  const form = useDisplayNameForm(displayName, async (newName) => {
+    await account.updateProfile({ displayName: newName });
+    setIsOpen(false);
+  });
 
   function openSheet(): void {
     form.reset();
@@ -28,7 +32,7 @@ export function DisplayNameRow({ displayName }: { displayName: string }): ReactN
       />
       <Sheet
         open={isOpen}
-        onClose={closeSheet}
+        onClose={() => setIsOpen(false)}
         title={t('settings.changeName')}
         unsaved={form.isDirty}
         footer={<Button label={t('common.save')} busy={form.isSaving} onPress={form.submit} />}>

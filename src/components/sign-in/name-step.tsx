@@ -7,12 +7,12 @@ import { SignInStep } from './sign-in-step';
 
 interface Props {
   suggestedName?: string;
-  onSaved(): void;
+  onSubmit(displayName: string): Promise<void>;
 }
 
-export function NameStep({ suggestedName = '', onSaved }: Props): ReactNode {
+export function NameStep({ suggestedName = '', onSubmit }: Props): ReactNode {
   const { t } = useWording();
-  const form = useDisplayNameForm(suggestedName, onSaved);
+  const form = useDisplayNameForm(suggestedName, onSubmit);
   return (
     <SignInStep
       title={t('signIn.name.title')}

@@ -1,8 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/use-wording';
-import { failureText } from '@/lib/failure-text';
+import { failureText, isUnauthorizedError } from '@/lib/failure-text';
 import { NoConnection } from '@/services/api/api-client';
+import { openSignIn } from '@/stores/sign-in-store';
 import { Spinner } from './spinner';
 import { StatusRow } from './status-row';
 
@@ -12,19 +13,22 @@ interface Props<T> {
   children(data: T): ReactNode;
 }
 
-/** Shows data once it is there, and until then that it is loading or why it failed. */
+/** Renders `children` with the query's data, else a spinner or the error with its recovery action. */
 export function Loaded<T>({ from: { data, error, refetch }, children }: Props<T>): ReactNode {
   const { t } = useWording();
   if (data !== undefined) return children(data);
   if (!error) return <Spinner className="p-8" />;
 
-  const offline = error instanceof NoConnection;
+  const isOffline = error instanceof NoConnection;
+  const action = isUnauthorizedError(error)
+    ? { label: t('common.signIn'), onPress: () => openSignIn() }
+    : { label: t('common.retry'), onPress: refetch };
   return (
     <StatusRow
-      status={offline ? 'info' : 'warning'}
-      icon={offline ? WifiOff : undefined}
+      status={isOffline ? 'info' : 'warning'}
+      icon={isOffline ? WifiOff : undefined}
       title={t(failureText(error))}
-      action={{ label: t('common.retry'), onPress: refetch }}
+      action={action}
     />
   );
 }

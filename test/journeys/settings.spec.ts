@@ -1,0 +1,55 @@
+import { expect, expectAccessible, test } from '../support/journey.ts';
+
+test('onboarding starts in the device language and leads to the map', async ({ openApp }) => {
+  const page = await openApp({ as: 'newcomer', locale: 'de-DE', at: { lat: 64.15, lng: -21.94 } });
+  await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Weiter' }).click();
+  await page.getByRole('button', { name: 'Standort verwenden' }).click();
+  await page.getByRole('button', { name: 'Mitteilungen einschalten' }).waitFor();
+  await page.getByRole('button', { name: 'Später' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Karte', selected: true })).toBeVisible();
+});
+
+test('acceptance check 11: switching to Icelandic translates the tabs', async ({ openApp }) => {
+  const page = await openApp({ path: '/trips' });
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Íslenska' }).click();
+  await page.getByRole('button', { name: 'Til baka' }).click();
+  await expect(page.getByRole('tab')).toHaveText(['Kort', 'Ferðir', 'Öryggi', 'Samfélag']);
+});
+
+test('profile changes made offline reach the server on reconnect', async ({ openApp, server }) => {
+  const user = await server.signIn();
+  const page = await openApp({ as: user, path: '/settings' });
+  await expectAccessible(page);
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: 'Display name' }).click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Anna Berg');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Home country' }).click();
+  await page.getByRole('searchbox').fill('osterreich');
+  await page.getByRole('button', { name: 'Austria' }).click();
+  await expect(page.getByRole('button', { name: 'Home country Austria' })).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await user.get('/me')).body)
+    .toMatchObject({ displayName: 'Anna Berg', homeCountry: 'AT' });
+});
+
+test('the black theme sets a black background', async ({ openApp }) => {
+  const page = await openApp({ path: '/settings' });
+  await page.getByRole('radio', { name: 'Black' }).click();
+  await expect(page.getByTestId('app').locator('..')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+});
+
+test('About leads to the licence text of a bundled package', async ({ openApp }) => {
+  const page = await openApp({ path: '/about' });
+  await page.getByRole('button', { name: 'Open-source licences' }).click();
+  await page.getByRole('button', { name: '@expo-google-fonts/inter' }).click();
+  await expect(page.getByRole('dialog').last()).toContainText('SIL Open Font License');
+});
