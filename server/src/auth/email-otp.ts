@@ -52,11 +52,19 @@ function createTimestampHooks(clock: Clock): BetterAuthOptions['databaseHooks'] 
 }
 
 function toHttpError(error: unknown): unknown {
-  if (!isAPIError(error) || error.statusCode >= 500) return error;
+  if (!isAPIError(error)) return error;
+  if (error.body?.code === 'FAILED_TO_CREATE_VERIFICATION') {
+    return new Refusal(
+      429,
+      'too_many_requests',
+      'code was superseded by a concurrent request for the same email'
+    );
+  }
   if (error.body?.code === 'TOO_MANY_ATTEMPTS') {
     const message = `code was invalidated after ${MAX_ATTEMPTS_PER_CODE} failed attempts`;
     return new Refusal(429, 'too_many_attempts', message);
   }
+  if (error.statusCode >= 500) return error;
   return new Refusal(400, 'invalid_code', 'code is incorrect, already used or expired');
 }
 
@@ -89,8 +97,12 @@ export function createEmailOtp(context: Context): EmailOtp {
 
   return {
     async issueCode(email) {
-      const saltedCode = await api.createVerificationOTP({ body: { email, type: 'sign-in' } });
-      return saltedCode.slice(0, CODE_LENGTH);
+      try {
+        const saltedCode = await api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+        return saltedCode.slice(0, CODE_LENGTH);
+      } catch (error) {
+        throw toHttpError(error);
+      }
     },
     async redeemCode(email, code) {
       // better-auth compares expiresAt with the system time instead of `clock`.

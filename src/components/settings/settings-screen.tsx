@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('settings.app')}>
         <Row
           icon={Download}
-          title={t('settings.offlineMaps')}
+          title={t('packs.title')}
           onPress={() => router.push('/offline-maps')}
         />
         <Row

@@ -13,7 +13,7 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Your location',
-      body: 'Your phone reports its position only while safety tracking, location sharing or an earthquake radius is on, then also in the background if you allow it. All three start switched off. For a driving time, it sends the two ends of the drive.',
+      body: 'Your phone reports its position only while safety tracking, location sharing or an earthquake radius is on, then also in the background if you allow it. All three start switched off. Our server keeps your latest position, not a track. For a driving time, it sends the two ends of the drive.',
     },
     visibility: {
       title: 'Who sees what',
@@ -43,7 +43,7 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Dein Standort',
-      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Für eine Fahrzeit sendet es Start und Ziel der Fahrt.',
+      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort, keinen Verlauf. Für eine Fahrzeit sendet es Start und Ziel der Fahrt.',
     },
     visibility: {
       title: 'Wer was sieht',
@@ -73,7 +73,7 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Staðsetningin þín',
-      body: 'Síminn sendir staðsetningu aðeins á meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða radíus fyrir jarðskjálfta, þá líka í bakgrunni ef þú leyfir. Slökkt er á öllu þessu í upphafi. Til að fá aksturstíma sendir hann upphaf og endi leiðarinnar.',
+      body: 'Síminn sendir staðsetningu aðeins á meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða radíus fyrir jarðskjálfta, þá líka í bakgrunni ef þú leyfir. Slökkt er á öllu þessu í upphafi. Netþjónninn geymir síðustu staðsetningu en ekki feril. Til að fá aksturstíma sendir hann upphaf og endi leiðarinnar.',
     },
     visibility: {
       title: 'Hver sér hvað',

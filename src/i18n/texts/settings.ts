@@ -17,7 +17,6 @@ export const settings = defineTexts({
     units: 'Units',
     unitsDetail: 'As on Iceland’s road signs',
     app: 'App',
-    offlineMaps: 'Offline maps',
   },
   de: {
     account: 'Konto',
@@ -35,7 +34,6 @@ export const settings = defineTexts({
     units: 'Einheiten',
     unitsDetail: 'Wie auf Islands Straßenschildern',
     app: 'App',
-    offlineMaps: 'Offline-Karten',
   },
   is: {
     account: 'Aðgangur',
@@ -53,6 +51,5 @@ export const settings = defineTexts({
     units: 'Mælieiningar',
     unitsDetail: 'Eins og á íslenskum vegskiltum',
     app: 'Appið',
-    offlineMaps: 'Kort án nettengingar',
   },
 });
