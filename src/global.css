@@ -26,6 +26,9 @@
       --color-danger: #b3261e;
       --color-danger-tint: #fbe6e4;
       --color-on-color: #ffffff;
+      --color-night: #46566b;
+      --color-twilight: #b9a684;
+      --color-daylight: #f2c14e;
     }
 
     @variant dark {
@@ -43,6 +46,9 @@
       --color-danger: #ff8a80;
       --color-danger-tint: #371d1b;
       --color-on-color: #0b1210;
+      --color-night: #323e4f;
+      --color-twilight: #7d7355;
+      --color-daylight: #e8bf5e;
     }
 
     @variant black {
@@ -60,6 +66,9 @@
       --color-danger: #ff8a80;
       --color-danger-tint: #2d1513;
       --color-on-color: #000000;
+      --color-night: #323e4f;
+      --color-twilight: #7d7355;
+      --color-daylight: #e8bf5e;
     }
   }
 }

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { wallDateSchema } from '../fields.ts';
 import { pointSchema } from '../geo.ts';
 import { placeIdSchema } from '../places/place.ts';
+import { shiftDate } from '../wall-time.ts';
 import { isValidDateRange, type DateRange } from './date-range.ts';
 import type { ItemDraft } from './items.ts';
-import { planItemSchema, tripSchema } from './trip.ts';
+import { planItemSchema, tripSchema, type ItemKind } from './trip.ts';
 
 const dateRangeSchema = z
   .object({ startDate: wallDateSchema, endDate: wallDateSchema })
@@ -68,6 +69,16 @@ export const itemFormSchema = itemInputSchema
     endDate: isSingleDay(dates) && fields.kind !== 'car_rental' ? null : dates.endDate,
   }));
 export type ItemFormValues = z.input<typeof itemFormSchema>;
+
+/** A new hotel defaults to one night, and a new rental to the rest of the trip. */
+export function createEmptyDraft(kind: ItemKind, date: string, tripRange: DateRange): ItemDraft {
+  const draft = { kind, date, title: '' };
+  if (kind === 'hotel') return { ...draft, endDate: shiftDate(date, 1) };
+  if (kind === 'car_rental' && tripRange.endDate > date) {
+    return { ...draft, endDate: tripRange.endDate };
+  }
+  return draft;
+}
 
 export function toItemFormValues(draft: ItemDraft): ItemFormValues {
   const { lat = null, lng = null, placeId = null } = draft;

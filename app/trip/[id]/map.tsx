@@ -1,0 +1,1 @@
+export { DayMapScreen as default } from '@/components/trips/day-map-screen';

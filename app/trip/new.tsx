@@ -1,0 +1,1 @@
+export { NewTripScreen as default } from '@/components/trips/trip-form-screens';

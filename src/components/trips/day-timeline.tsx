@@ -1,0 +1,126 @@
+import type { DayPlan } from '@varda/core/trips/day-plan';
+import { getDepartureStop, toItemIndex, type Stop } from '@varda/core/trips/days';
+import type { PlannedEntry } from '@varda/core/trips/warnings';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Text } from '@/components/ui/text';
+import { ITEM_ICONS } from '@/constants/item-icons';
+import { useAction } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { useWording } from '@/hooks/use-wording';
+import { cn } from '@/lib/cn';
+import { tick } from '@/lib/touch-feedback';
+import { DayHeader } from './day-header';
+import { EntryRow } from './entry-row';
+import { LegRow } from './leg-row';
+import { StopBadge, TimelineRow } from './timeline-row';
+
+/** Vertical movement that activates the drag gesture. Leaves the back swipe to the navigator. */
+const DRAG_ACTIVATION_DISTANCE = 10;
+
+const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 24 } });
+
+function DepartureRow({ stop, hasTimeColumn }: { stop: Stop; hasTimeColumn: boolean }): ReactNode {
+  const { t } = useWording();
+  return (
+    <TimelineRow
+      isFirst
+      hasTimeColumn={hasTimeColumn}
+      badge={<StopBadge stopNumber={null} icon={ITEM_ICONS[stop.item.kind]} />}>
+      <Text variant="small" tone="muted" numberOfLines={2} className="py-2.5 pr-3">
+        {t('trips.day.origin', { title: stop.item.title })}
+      </Text>
+    </TimelineRow>
+  );
+}
+
+interface Props {
+  plan: DayPlan;
+  footer: ReactElement;
+  onPressEntry(entry: PlannedEntry): void;
+}
+
+export function DayTimeline({ plan, footer, onPressEntry }: Props): ReactNode {
+  const { t } = useWording();
+  const { trips } = useApp();
+  // Holds the dropped order until the write produces a new `plan`, so that rows do not jump back.
+  const [optimistic, setOptimistic] = useState<{ plan: DayPlan; entries: PlannedEntry[] }>();
+  const entries = optimistic?.plan === plan ? optimistic.entries : plan.entries;
+  const departureStop = getDepartureStop(plan);
+  const hasTimeColumn = entries.some((entry) => entry.startTime ?? entry.endTime);
+  const canReorder = entries.filter((entry) => entry.isSortable).length > 1;
+
+  const reorder = useAction(async ({ data, from, to }: DragEndParams<PlannedEntry>) => {
+    if (from === to) return;
+    try {
+      await trips.moveItemToIndex(data[to].item.id, toItemIndex(data, to));
+    } catch (error) {
+      setOptimistic(undefined);
+      throw error;
+    }
+  });
+
+  function renderEntry({ item: entry, drag, isActive }: RenderItemParams<PlannedEntry>): ReactNode {
+    return (
+      <>
+        {entry.leg && (
+          <View className={cn(isActive && 'opacity-0')}>
+            <LegRow leg={entry.leg} entry={entry} hasTimeColumn={hasTimeColumn} />
+          </View>
+        )}
+        <View className={cn(isActive && 'rounded-lg bg-primary-tint')}>
+          <EntryRow
+            entry={entry}
+            date={plan.date}
+            warning={plan.warnings.find(
+              (warning) => 'item' in warning && warning.item === entry.item
+            )}
+            hasTimeColumn={hasTimeColumn}
+            isFirst={isActive || (entry === entries[0] && !departureStop)}
+            isLast={isActive || entry === entries.at(-1)}
+            onPress={() => onPressEntry(entry)}
+            onDragStart={canReorder && entry.isSortable ? drag : undefined}
+          />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      data={entries}
+      keyExtractor={(entry) => entry.key}
+      renderItem={renderEntry}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={tick}
+      onPlaceholderIndexChange={tick}
+      onDragEnd={(result) => {
+        setOptimistic({ plan, entries: result.data });
+        reorder.run(result);
+      }}
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View>
+          <DayHeader plan={plan} />
+          {departureStop && <DepartureRow stop={departureStop} hasTimeColumn={hasTimeColumn} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={CalendarPlus}
+          title={t('trips.day.emptyTitle')}
+          body={t('trips.day.emptyBody')}
+        />
+      }
+      ListFooterComponent={footer}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { isStop, listLegs } from '@varda/core/trips/days';
+import { useMemo } from 'react';
+import { NoConnection } from '@/services/api/api-client';
+import type { RoutedItinerary } from '@/services/trips/trips.service';
+import { useAction, type Action } from './use-action';
+import { useApp } from './use-app';
+import { useTripMaps } from './use-trip-maps';
+
+export interface OfflineReadiness {
+  status: 'ready' | 'notReady' | 'inProgress' | 'failed';
+  legCount: number;
+  cachedLegCount: number;
+  maps: ReturnType<typeof useTripMaps>;
+  prepare: Action<[]>;
+}
+
+/** A trip is ready offline when all of its legs are cached and its maps are downloaded. */
+export function useOfflineReadiness({ trip, days }: RoutedItinerary): OfflineReadiness {
+  const { trips } = useApp();
+  const geometry = useMemo(
+    () => ({
+      stops: days.flatMap((day) => day.entries.filter(isStop)).map((stop) => stop.point),
+      lines: listLegs(days).flatMap((leg) => (leg.status === 'routed' ? [leg.route.line] : [])),
+    }),
+    [days]
+  );
+  const maps = useTripMaps(trip.id, geometry);
+  const prepare = useAction(async () => {
+    if (!(await trips.refreshLegs())) throw new NoConnection('POST /route failed');
+    await maps.prepare();
+  });
+  const legs = listLegs(days);
+  const cachedLegCount = legs.filter((leg) => leg.status !== 'estimated').length;
+
+  function getStatus(): OfflineReadiness['status'] {
+    if (prepare.busy || maps.status === 'downloading') return 'inProgress';
+    if (maps.status === 'ready' && cachedLegCount === legs.length) return 'ready';
+    return maps.status === 'failed' ? 'failed' : 'notReady';
+  }
+
+  return { status: getStatus(), legCount: legs.length, cachedLegCount, maps, prepare };
+}

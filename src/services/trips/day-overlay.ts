@@ -1,0 +1,31 @@
+import {
+  getDepartureStop,
+  isStop,
+  listLegs,
+  type Stop,
+  type TripDay,
+} from '@varda/core/trips/days';
+import type { Leg } from '@varda/core/trips/legs';
+import type { MapLine, MapMarker, MapOverlay } from '@/services/maps/overlay';
+
+/** A leg without a cached route is drawn as a dashed straight line. */
+export function toLegLine(leg: Leg): MapLine {
+  if (leg.status === 'routed') return { coordinates: leg.route.line };
+  const { from, to } = leg.request;
+  return { coordinates: [from, to].map(({ lng, lat }) => [lng, lat]), dashed: true };
+}
+
+function toStopMarker({ item, point, stopNumber }: Stop): MapMarker {
+  return { id: item.id, ...point, kind: 'stop', badge: stopNumber?.toString(), label: item.title };
+}
+
+/** Returns one marker per stop, with the item's id, and one line per leg. */
+export function createDayOverlay(day: TripDay): MapOverlay {
+  const departureStop = getDepartureStop(day);
+  const stops = [
+    ...(departureStop ? [{ ...departureStop, stopNumber: null }] : []),
+    ...day.entries.filter(isStop),
+  ];
+  const markersById = new Map(stops.map((stop) => [stop.item.id, toStopMarker(stop)]));
+  return { markers: [...markersById.values()], lines: listLegs([day]).map(toLegLine) };
+}
