@@ -49,15 +49,13 @@ export function createDayPlan(
     const isOutdoor = entry.item.kind === 'place' && place !== undefined && lookup.isOutdoor(place);
     return { ...entry, place, isOutdoor, visitMinutes: getVisitMinutes(entry.item) };
   });
-  const legs = listLegs([day]);
-  const previousLegs = listLegs(days.filter(({ date }) => date < day.date));
-  const fuelGap = findLongestFuelGap(legs, previousLegs, lookup.fuelStations);
+  const fuelGap = findLongestFuelGap(listLegs(days), day.date, lookup.fuelStations);
 
   return {
     ...day,
     entries,
     daylight: calculateTravelDaylight(day),
-    driving: sumLegs(legs),
+    driving: sumLegs(listLegs([day])),
     warnings: listDayWarnings(day.date, entries, fuelGap),
   };
 }

@@ -6,62 +6,69 @@ import { findAlongRoute } from './route-proximity.ts';
 /** A station counts as passed if it is within this distance of the road. */
 const STATION_RADIUS_KM = 3;
 
+/** A stretch of road between two stations. It can span several legs and dates. */
 export interface FuelGap<Station> {
   km: number;
-  /** The last station before the gap. Null if the known route passes none before it. */
+  /** The station at which the gap begins. Null if the known route passes none before it. */
   lastStation: Station | null;
+  /** The dates on which a part of the gap is driven. */
+  dates: string[];
 }
 
-/** Returns the gaps that end on `route`. The last element is the gap still open at its end. */
-function listRouteGaps<Station extends Point>(
+/** Splits `route` at each station. The first gap continues `openGap`, and the last is still open. */
+function splitAtStations<Station extends Point>(
   route: Route,
+  date: string,
   stations: readonly Station[],
   openGap: FuelGap<Station>
 ): FuelGap<Station>[] {
   const matches = findAlongRoute(route, stations, STATION_RADIUS_KM);
-  const gapStarts = [{ candidate: openGap.lastStation, offsetKm: -openGap.km }, ...matches];
-  return gapStarts.map(({ candidate, offsetKm }, index) => ({
-    km: (matches[index]?.offsetKm ?? route.km) - offsetKm,
-    lastStation: candidate,
-  }));
+  const getOffsetKm = (index: number): number => matches[index]?.offsetKm ?? route.km;
+  return [
+    { ...openGap, km: openGap.km + getOffsetKm(0), dates: [...openGap.dates, date] },
+    ...matches.map(({ candidate, offsetKm }, index) => ({
+      km: getOffsetKm(index + 1) - offsetKm,
+      lastStation: candidate,
+      dates: [date],
+    })),
+  ];
 }
 
-const EMPTY_GAP = { km: 0, lastStation: null };
-
-/** Returns the gap that is open at the end of `legs`, searching backwards. */
-function findOpenGap<Station extends Point>(
-  legs: readonly Leg[],
-  stations: readonly Station[]
-): FuelGap<Station> {
-  let km = 0;
-  for (const leg of [...legs].reverse()) {
-    if (leg.status !== 'routed') break;
-    const gaps = listRouteGaps(leg.route, stations, EMPTY_GAP);
-    const { lastStation, km: gapKm } = gaps[gaps.length - 1];
-    km += gapKm;
-    if (lastStation) return { km, lastStation };
-  }
-  return { km, lastStation: null };
+/** Returns the leading `legs` up to and including the first that ends a gap. */
+function takeUntilGapEnds(legs: readonly Leg[], stations: readonly Point[]): Leg[] {
+  const index = legs.findIndex(
+    (leg) =>
+      leg.status !== 'routed' || findAlongRoute(leg.route, stations, STATION_RADIUS_KM).length > 0
+  );
+  return legs.slice(0, index < 0 ? legs.length : index + 1);
 }
 
 /**
- * Returns the longest distance without a station on `legs`, including the part carried over from
- * `previousLegs`. A leg without a cached route resets the count, because its road is unknown.
+ * Returns the longest gap of which a part is driven on `date`, measured across adjacent dates.
+ * A leg without a cached route ends a gap, because its road is unknown.
  */
 export function findLongestFuelGap<Station extends Point>(
-  legs: readonly Leg[],
-  previousLegs: readonly Leg[],
+  tripLegs: readonly Leg[],
+  date: string,
   stations: readonly Station[]
 ): FuelGap<Station> {
-  let openGap = findOpenGap(previousLegs, stations);
-  let longestGap: FuelGap<Station> = EMPTY_GAP;
+  const earlierLegs = tripLegs.filter((leg) => leg.request.date < date).reverse();
+  const laterLegs = tripLegs.filter((leg) => leg.request.date > date);
+  const legs = [
+    ...takeUntilGapEnds(earlierLegs, stations).reverse(),
+    ...tripLegs.filter((leg) => leg.request.date === date),
+    ...takeUntilGapEnds(laterLegs, stations),
+  ];
+
+  const emptyGap: FuelGap<Station> = { km: 0, lastStation: null, dates: [] };
+  const gaps: FuelGap<Station>[] = [];
   for (const leg of legs) {
-    const gaps =
-      leg.status === 'routed' ? listRouteGaps(leg.route, stations, openGap) : [EMPTY_GAP];
-    for (const gap of gaps) {
-      if (gap.km > longestGap.km) longestGap = gap;
+    if (leg.status === 'routed') {
+      const openGap = gaps.pop() ?? emptyGap;
+      gaps.push(...splitAtStations(leg.route, leg.request.date, stations, openGap));
+    } else {
+      gaps.push(emptyGap);
     }
-    openGap = gaps[gaps.length - 1];
   }
-  return longestGap;
+  return gaps.filter((gap) => gap.dates.includes(date)).sort((a, b) => b.km - a.km)[0] ?? emptyGap;
 }

@@ -48,7 +48,8 @@ export function AddToTripButton({ place }: { place: Place }): ReactNode {
     <>
       <Button
         icon={CalendarPlus}
-        label={t('trips.add.title')}
+        className="grow px-2.5"
+        label={t('trips.add.action')}
         onPress={() => requireSignIn(() => setOpen(true))}
       />
       <Sheet

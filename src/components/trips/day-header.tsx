@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { formatDayTitle, formatDriving } from '@/i18n/trip-labels';
 import { DayWarnings } from './day-warnings';
+import { DaylightBar } from './daylight-bar';
 
 const OFFICIAL_URLS: Record<Language, { roads: string; forecast: string }> = {
   de: { roads: 'https://umferdin.is/en', forecast: 'https://en.vedur.is' },

@@ -171,6 +171,7 @@ export const de = {
     pointNear: 'Punkt bei %{town}',
   },
   add: {
+    action: 'Einplanen',
     title: 'Zur Reise hinzufügen',
     added: 'Hinzugefügt: %{day}',
     duplicate: 'Schon an diesem Tag',

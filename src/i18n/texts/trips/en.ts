@@ -169,6 +169,7 @@ export const en = {
     pointNear: 'Pin near %{town}',
   },
   add: {
+    action: 'Add to trip',
     title: 'Add to a trip',
     added: 'Added to %{day}',
     duplicate: 'Already on this day',

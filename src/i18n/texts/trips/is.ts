@@ -169,6 +169,7 @@ export const is = {
     pointNear: 'Punktur á korti (%{town})',
   },
   add: {
+    action: 'Bæta í ferð',
     title: 'Bæta við ferð',
     added: 'Bætt við: %{day}',
     duplicate: 'Þegar á þessum degi',
