@@ -4,13 +4,13 @@ import { NoConnection } from '@/services/api/api-client';
 import type { RoutedItinerary } from '@/services/trips/trips.service';
 import { useAction, type Action } from './use-action';
 import { useApp } from './use-app';
-import { useTripMaps } from './use-trip-maps';
+import { useTripMaps, type TripMaps } from './use-trip-maps';
 
 export interface OfflineReadiness {
   status: 'ready' | 'notReady' | 'inProgress' | 'failed';
   legCount: number;
   cachedLegCount: number;
-  maps: ReturnType<typeof useTripMaps>;
+  maps: TripMaps;
   prepare: Action<[]>;
 }
 

@@ -1,4 +1,4 @@
-import { isOutdoorKind } from '@varda/content/kinds';
+import { isOutdoorPlace } from '@varda/content/outdoor';
 import { createDayPlan, type DayPlan, type PlaceLookup } from '@varda/core/trips/day-plan';
 import { selectDay, type TripDay } from '@varda/core/trips/days';
 import type { Trip } from '@varda/core/trips/trip';
@@ -35,7 +35,7 @@ export function useDayPlan(day: TripDay, days: readonly TripDay[]): DayPlan {
   const lookup = useMemo<PlaceLookup>(
     () => ({
       findPlace: catalogue.findPlace,
-      isOutdoor: (place) => isOutdoorKind(place.kind),
+      isOutdoor: isOutdoorPlace,
       fuelStations: catalogue.listPlaces().filter((place) => place.category === 'fuel'),
     }),
     [catalogue]

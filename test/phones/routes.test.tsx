@@ -41,7 +41,10 @@ describe.each([
     await app.start();
     if (!isSignedIn) return;
     await app.session.begin({ token: 'test-token', user: SAMPLE_USER });
-    paramByPattern['/trip/[id]'] = await createSampleTrip(app);
+    const tripId = await createSampleTrip(app);
+    for (const pattern of routePatterns) {
+      if (pattern.startsWith('/trip/[id]')) paramByPattern[pattern] = tripId;
+    }
   });
   afterAll(app.stop);
 

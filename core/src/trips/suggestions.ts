@@ -1,6 +1,7 @@
 import { distanceKm, type Point } from '../geo.ts';
 import { inLanguage, type Language } from '../language.ts';
 import type { Place } from '../places/place.ts';
+import { isMonthInSeason } from '../places/season.ts';
 import { shiftDate } from '../wall-time.ts';
 import { isStop, toItemIndex, type TripDay } from './days.ts';
 import type { Item, ItemDraft } from './items.ts';
@@ -15,14 +16,6 @@ export interface Suggestion {
   place: Place;
   /** The index among the day's items at which the route passes `place`. */
   itemIndex: number;
-}
-
-function isInSeason({ season }: Place, date: string): boolean {
-  if (!season) return true;
-  const month = Number(date.slice(5, 7));
-  return season.from <= season.to
-    ? month >= season.from && month <= season.to
-    : month >= season.from || month <= season.to;
 }
 
 function isRoadsideSight({ notability, kind, access, visitMinutes = 0 }: Place): boolean {
@@ -41,9 +34,11 @@ export function listSuggestions(
   tripItems: readonly Item[],
   places: readonly Place[]
 ): Suggestion[] {
+  const month = Number(date.slice(5, 7));
   const plannedIds = new Set(tripItems.map((item) => item.placeId));
   const candidates = places.filter(
-    (place) => isRoadsideSight(place) && isInSeason(place, date) && !plannedIds.has(place.id)
+    (place) =>
+      isRoadsideSight(place) && isMonthInSeason(month, place.season) && !plannedIds.has(place.id)
   );
   const suggestions = new Map<string, Suggestion>();
   entries.forEach(({ leg }, entryIndex) => {

@@ -63,7 +63,6 @@ function ItemEditor({
 }: {
   itinerary: RoutedItinerary;
 }): ReactNode {
-  const { t } = useWording();
   const { trips } = useApp();
   const params = useLocalSearchParams<{ itemId?: string; kind?: string }>();
   const { date } = useSelectedDay(days);

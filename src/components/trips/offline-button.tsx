@@ -46,7 +46,7 @@ function ChecklistRow({ title, isComplete, pendingDetail }: ChecklistRowProps): 
 
 /** The top bar action that shows a trip's offline readiness and opens its sheet. */
 export function OfflineButton({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const isOnline = useOnline();
   const [open, setOpen] = useState(false);
   const { status, legCount, cachedLegCount, maps, prepare } = useOfflineReadiness(itinerary);
@@ -97,7 +97,8 @@ export function OfflineButton({ itinerary }: { itinerary: RoutedItinerary }): Re
             pendingDetail={t(
               isDownloading
                 ? `trips.offline.download.${maps.waitingFor ?? 'active'}`
-                : 'trips.offline.missing'
+                : 'trips.offline.missing',
+              { size: format.number(maps.sizeMb) }
             )}
           />
         </View>

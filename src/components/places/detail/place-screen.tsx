@@ -6,6 +6,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
+import { AddToTripButton } from '@/components/trips/add-to-trip-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { usePlace } from '@/hooks/use-places';
@@ -43,6 +44,7 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
             className="grow"
             onPress={() => openNavigate({ lat: place.lat, lng: place.lng, name })}
           />
+          <AddToTripButton place={place} />
         </View>
       }>
       <ScrollView

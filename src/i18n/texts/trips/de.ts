@@ -193,7 +193,7 @@ export const de = {
     drives: 'Straßen und Fahrzeiten',
     drivesDetail: '%{saved} von %{all} gespeichert',
     saved: 'Auf diesem Telefon',
-    missing: 'Nicht geladen',
+    missing: 'Noch etwa %{size} MB zu laden',
     maps: 'Karten, im Detail um deine Stopps',
     download: {
       active: 'Wird geladen …',

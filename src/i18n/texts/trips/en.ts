@@ -191,7 +191,7 @@ export const en = {
     drives: 'Roads and driving times',
     drivesDetail: '%{saved} of %{all} saved',
     saved: 'On this phone',
-    missing: 'Not downloaded',
+    missing: 'About %{size} MB to download',
     maps: 'Maps, with streets around your stops',
     download: {
       active: 'Downloading…',

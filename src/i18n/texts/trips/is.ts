@@ -191,7 +191,7 @@ export const is = {
     drives: 'Vegir og aksturstími',
     drivesDetail: 'Vistað: %{saved} af %{all}',
     saved: 'Í þessum síma',
-    missing: 'Ekki sótt',
+    missing: 'Um %{size} MB ósótt',
     maps: 'Kort, með götum við viðkomustaði',
     download: { active: 'Sæki …', network: 'Bíður eftir sambandi', wifi: 'Bíður eftir Wi-Fi' },
   },

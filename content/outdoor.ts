@@ -1,0 +1,25 @@
+import type { Category, Place } from '@varda/core/places/place';
+import type { Kind } from './kinds.ts';
+
+const LIT_CATEGORIES: readonly Category[] = ['restaurant', 'accommodation', 'fuel', 'museum'];
+const LIT_KINDS: readonly string[] = [
+  'town',
+  'spa',
+  'swimming_pool',
+  'museum',
+  'gallery',
+  'attraction',
+  'building',
+  'church',
+  'tour',
+  'grocery',
+  'pharmacy',
+  'health',
+  'airport',
+  'ferry_terminal',
+] satisfies Kind[];
+
+/** True if a visit to `place` needs daylight, because it is neither indoors nor lit. */
+export function isOutdoorPlace({ category, kind = '', bathing }: Place): boolean {
+  return !LIT_CATEGORIES.includes(category) && !LIT_KINDS.includes(kind) && bathing !== 'managed';
+}

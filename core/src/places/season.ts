@@ -1,0 +1,8 @@
+import type { Place } from './place.ts';
+
+/** `month` is 1 for January. `season` may wrap the year, and undefined means all year. */
+export function isMonthInSeason(month: number, season: Place['season']): boolean {
+  if (!season) return true;
+  const { from, to } = season;
+  return from <= to ? month >= from && month <= to : month >= from || month <= to;
+}
