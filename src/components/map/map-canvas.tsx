@@ -9,7 +9,7 @@ import { useOnline } from '@/hooks/use-online';
 import { usePalette } from '@/hooks/use-palette';
 import { cn } from '@/lib/cn';
 import { report } from '@/lib/report';
-import { ICELAND_FOCUS, type MapFocus } from '@/services/maps/focus';
+import { ICELAND_FOCUS, omitUnchangedZoom, type MapFocus } from '@/services/maps/focus';
 import type { MapCamera, MapPadding } from '@/services/maps/map-provider';
 import { findPressTarget } from '@/services/maps/press-target';
 import { MAP_THEMES } from '@/services/maps/style/theme';
@@ -58,13 +58,13 @@ export function MapCanvas({
   const [initialFocus] = useState(focus ?? ICELAND_FOCUS);
   const sources = useMapSources(content, theme, isReady);
   const cameraRef = useRef<MapCamera>(null);
-  const appliedFocusJson = useRef(JSON.stringify(focus));
+  const appliedFocusRef = useRef(focus);
 
   useEffect(() => {
-    const focusJson = JSON.stringify(focus);
-    if (!isReady || focusJson === appliedFocusJson.current) return;
-    appliedFocusJson.current = focusJson;
-    if (focus) cameraRef.current?.moveTo(focus, animationMs);
+    const previousFocus = appliedFocusRef.current;
+    if (!isReady || JSON.stringify(focus) === JSON.stringify(previousFocus)) return;
+    appliedFocusRef.current = focus;
+    if (focus) cameraRef.current?.moveTo(omitUnchangedZoom(focus, previousFocus), animationMs);
   }, [focus, isReady, animationMs]);
 
   async function zoomIntoCluster(center: Point): Promise<void> {

@@ -12,6 +12,7 @@ export const maps = defineTexts({
     outsideIceland: 'You’re not in Iceland, so the map shows the whole island.',
     noPosition: 'No position yet. Check that location is on.',
     notDownloaded: 'No map downloaded. Places and roads still show.',
+    chooseRegions: 'Choose regions to download',
     picker: {
       label: 'Map for choosing a point',
       hint: 'Tap the map to choose a point.',
@@ -29,6 +30,7 @@ export const maps = defineTexts({
     outsideIceland: 'Du bist nicht in Island, daher zeigt die Karte die ganze Insel.',
     noPosition: 'Noch kein Standort. Prüfe, ob die Ortung an ist.',
     notDownloaded: 'Keine Karte geladen. Orte und Straßen siehst du trotzdem.',
+    chooseRegions: 'Regionen zum Laden wählen',
     picker: {
       label: 'Karte zum Wählen eines Punkts',
       hint: 'Tippe auf die Karte, um einen Punkt zu wählen.',
@@ -46,6 +48,7 @@ export const maps = defineTexts({
     outsideIceland: 'Þú ert ekki á Íslandi, svo kortið sýnir allt landið.',
     noPosition: 'Engin staðsetning enn. Athugaðu hvort kveikt sé á staðsetningu.',
     notDownloaded: 'Ekkert kort hefur verið sótt. Staðir og vegir sjást samt.',
+    chooseRegions: 'Velja landshluta til að sækja',
     picker: {
       label: 'Kort til að velja punkt',
       hint: 'Ýttu á kortið til að velja punkt.',

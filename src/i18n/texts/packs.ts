@@ -15,6 +15,7 @@ export const packs = defineTexts({
     cancel: 'Cancel download',
     useMobileData: 'Continue on mobile data',
     actionLabel: '%{action}: %{name}',
+    includes: 'Includes %{names} and more.',
     downloadedOn: 'Downloaded on %{date}',
     oldMapKept: 'Your current map stays until the new one is complete.',
     status: {
@@ -52,6 +53,7 @@ export const packs = defineTexts({
     cancel: 'Download abbrechen',
     useMobileData: 'Mit mobilen Daten fortsetzen',
     actionLabel: '%{action}: %{name}',
+    includes: 'Enthält unter anderem: %{names}.',
     downloadedOn: 'Geladen am %{date}',
     oldMapKept: 'Deine Karte bleibt, bis die neue vollständig ist.',
     status: {
@@ -90,6 +92,7 @@ export const packs = defineTexts({
     cancel: 'Hætta við niðurhal',
     useMobileData: 'Halda áfram um farsímanet',
     actionLabel: '%{action}: %{name}',
+    includes: 'Meðal staða á kortinu: %{names}.',
     downloadedOn: 'Sótt %{date}',
     oldMapKept: 'Núverandi kort helst þar til það nýja er tilbúið.',
     status: {

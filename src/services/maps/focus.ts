@@ -42,3 +42,9 @@ export function fitPoints(points: readonly Point[]): MapFocus {
 export function fitOverlay({ markers, lines }: MapOverlay): MapFocus {
   return fitPoints([...markers, ...lines.flatMap((line) => line.coordinates.map(toPoint))]);
 }
+
+/** Omits a zoom equal to that of `previousFocus`, so following a point keeps the user's zoom. */
+export function omitUnchangedZoom(focus: MapFocus, previousFocus: MapFocus | null): MapFocus {
+  if (!previousFocus || 'bounds' in focus || 'bounds' in previousFocus) return focus;
+  return focus.zoom === previousFocus.zoom ? { center: focus.center } : focus;
+}

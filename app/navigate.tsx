@@ -1,0 +1,1 @@
+export { NavigateScreen as default } from '@/components/navigate/navigate-screen';

@@ -1,0 +1,32 @@
+import type { Place } from '@varda/core/places/place';
+import { useDeferredValue, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { NoPlaces } from '@/components/places/no-places';
+import { PlaceRow } from '@/components/places/place-row';
+import { usePlaceResults } from '@/hooks/use-filtered-places';
+import { useSortOrigin } from '@/hooks/use-places';
+
+const MAX_RESULT_COUNT = 20;
+
+interface Props {
+  query: string;
+  onSelect(place: Place): void;
+}
+
+export function MapSearchResults({ query, onSelect }: Props): ReactNode {
+  const deferredQuery = useDeferredValue(query);
+  const results = usePlaceResults(deferredQuery).slice(0, MAX_RESULT_COUNT);
+  const origin = useSortOrigin();
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      className="shrink grow-0 rounded-lg border border-border bg-card"
+      contentContainerClassName="-mb-px px-3">
+      {results.map((place) => (
+        <PlaceRow key={place.id} place={place} origin={origin} onPress={onSelect} />
+      ))}
+      {results.length === 0 && <NoPlaces query={deferredQuery} />}
+    </ScrollView>
+  );
+}

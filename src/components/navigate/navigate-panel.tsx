@@ -1,0 +1,103 @@
+import { MINUTE_MS } from '@varda/core/clock';
+import { bearingDegrees, compassPoint, distanceKm, type Point } from '@varda/core/geo';
+import { setStringAsync } from 'expo-clipboard';
+import Car from 'lucide-react-native/icons/car';
+import Copy from 'lucide-react-native/icons/copy';
+import Locate from 'lucide-react-native/icons/locate';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { LocationPrompt } from '@/components/position/location-prompt';
+import { IconButton } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import { StatusRow } from '@/components/ui/status-row';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-now';
+import { usePosition } from '@/hooks/use-position';
+import { useWording } from '@/hooks/use-wording';
+import { formatRouteNotes } from '@/i18n/trip-labels';
+import { formatCoordinates } from '@/lib/format-coordinates';
+import { showToast } from '@/stores/toast-store';
+import { BearingDial } from './bearing-dial';
+import type { NavigationRoute } from './use-navigation-route';
+
+const STALE_FIX_AGE_MS = 10 * MINUTE_MS;
+
+function DistanceAndBearing({ destination }: { destination: Point }): ReactNode {
+  const { t, format } = useWording();
+  const { fix, permission } = usePosition();
+  const now = useNow();
+  if (!permission.granted) return <LocationPrompt reason={t('navigate.locationReason')} />;
+  if (!fix) return <StatusRow icon={Locate} title={t('maps.noPosition')} />;
+
+  const degrees = Math.round(bearingDegrees(fix, destination)) % 360;
+  const direction = t(`navigate.compass.${compassPoint(fix, destination)}`);
+  const isStale = now.getTime() - Date.parse(fix.fixAt) > STALE_FIX_AGE_MS;
+  return (
+    <View className="flex-row items-center gap-3">
+      <BearingDial degrees={degrees} />
+      <View className="flex-1">
+        <Text variant="display">{format.distance(distanceKm(fix, destination))}</Text>
+        <Text variant="small" tone="muted">
+          {t('navigate.bearing', { direction, degrees })}
+        </Text>
+        {isStale && (
+          <Text variant="small" tone="warning">
+            {t('navigate.staleFix', { age: format.age(fix.fixAt, now) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function RouteRow({ progress, noRouteReason }: NavigationRoute): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  if (noRouteReason)
+    return <Row icon={RouteOff} tone="warning" title={t(`trips.noRoute.${noRouteReason}`)} />;
+  if (!progress) return null;
+
+  const { route, remaining } = progress;
+  const { km, minutes } = remaining ?? route;
+  const title = t(remaining ? 'navigate.byRoad' : 'navigate.savedRoute', {
+    distance: format.distance(km),
+    duration: format.duration(minutes),
+  });
+  return <Row icon={Car} title={title} detail={formatRouteNotes(route, wording)} />;
+}
+
+export function NavigatePanel({
+  destination,
+  route,
+}: {
+  destination: Point;
+  route: NavigationRoute;
+}): ReactNode {
+  const { t } = useWording();
+  const coordinates = formatCoordinates(destination);
+  const copyCoordinates = useAction(async () => {
+    await setStringAsync(coordinates);
+    showToast(t('common.copied'));
+  });
+
+  return (
+    <ScrollView
+      className="max-h-[55%] grow-0 border-t border-border"
+      contentContainerClassName="-mb-px px-3">
+      <View className="border-b border-border py-3">
+        <DistanceAndBearing destination={destination} />
+      </View>
+      <RouteRow {...route} />
+      <Row
+        icon={MapPin}
+        title={coordinates}
+        trailing={
+          <IconButton icon={Copy} label={t('navigate.copy')} onPress={copyCoordinates.run} />
+        }
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,78 @@
+import { distanceKm, type Point } from '@varda/core/geo';
+import type { Route } from '@varda/core/roads/route';
+import { toPoint } from '@varda/core/roads/section';
+
+/** Covers the generalization of the bundled roads plus the error of a fix. */
+const MAX_DEVIATION_KM = 0.5;
+
+export interface RouteProgress {
+  route: Route;
+  /** Null if the position is unknown or off the route. */
+  remaining: { km: number; minutes: number } | null;
+}
+
+interface RouteMatch {
+  route: Route;
+  deviationKm: number;
+  /** The share of the route's length that lies before the nearest point. */
+  fraction: number;
+}
+
+/** Returns the point of the segment from `start` to `end` that is nearest to `point`. */
+function projectOntoSegment(point: Point, start: Point, end: Point): Point {
+  const lngWeight = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  const [latDelta, lngDelta] = [end.lat - start.lat, end.lng - start.lng];
+  const squaredLength = latDelta ** 2 + lngDelta ** 2 * lngWeight;
+  if (squaredLength === 0) return start;
+  const dotProduct =
+    (point.lat - start.lat) * latDelta + (point.lng - start.lng) * lngDelta * lngWeight;
+  const fraction = Math.min(1, Math.max(0, dotProduct / squaredLength));
+  return { lat: start.lat + latDelta * fraction, lng: start.lng + lngDelta * fraction };
+}
+
+function matchRoute(route: Route, position: Point): RouteMatch {
+  const points = route.line.map(toPoint);
+  let nearest = { deviationKm: Infinity, offsetKm: 0 };
+  let lengthKm = 0;
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1];
+    const projection = projectOntoSegment(position, start, points[index]);
+    const deviationKm = distanceKm(position, projection);
+    if (deviationKm < nearest.deviationKm) {
+      nearest = { deviationKm, offsetKm: lengthKm + distanceKm(start, projection) };
+    }
+    lengthKm += distanceKm(start, points[index]);
+  }
+  return {
+    route,
+    deviationKm: nearest.deviationKm,
+    fraction: lengthKm > 0 ? nearest.offsetKm / lengthKm : 0,
+  };
+}
+
+/** The gap between a route's origin and its first road counts as part of the route. */
+function isOnRoute({ route, deviationKm, fraction }: RouteMatch): boolean {
+  const isAtStart = fraction * route.km < MAX_DEVIATION_KM;
+  return deviationKm <= MAX_DEVIATION_KM + (isAtStart ? route.startGapKm : 0);
+}
+
+/** Selects the route that passes nearest to `position`. Among routes through it, the first wins. */
+export function findRouteProgress(
+  routes: readonly Route[],
+  position: Point | null
+): RouteProgress | null {
+  if (routes.length === 0) return null;
+  if (!position) return { route: routes[0], remaining: null };
+
+  const matches = routes.map((route) => matchRoute(route, position));
+  const currentMatch = matches.find(isOnRoute);
+  if (!currentMatch) {
+    const [nearestMatch] = matches.sort((a, b) => a.deviationKm - b.deviationKm);
+    return { route: nearestMatch.route, remaining: null };
+  }
+  const { route, fraction } = currentMatch;
+  return {
+    route,
+    remaining: { km: route.km * (1 - fraction), minutes: route.minutes * (1 - fraction) },
+  };
+}

@@ -1,0 +1,56 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Point } from '@varda/core/geo';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+
+export type MapElement = HTMLElement & { map: MapLibreMap };
+
+/** The topmost visible map. */
+export function getMap(page: Page): Locator {
+  return page.getByTestId('map').filter({ visible: true }).last();
+}
+
+/** Returns the properties of the features that `layerId` currently draws. Use with expect.poll. */
+export function listRenderedFeatures(page: Page, layerId: string) {
+  return getMap(page).evaluate(
+    ({ map }: MapElement, id) =>
+      map.getLayer(id)
+        ? map.queryRenderedFeatures({ layers: [id] }).map(({ properties }) => properties)
+        : [],
+    layerId
+  );
+}
+
+/** Waits until the app's sources are added, the camera has stopped and all tiles have settled. */
+export function waitForMapIdle(page: Page) {
+  return getMap(page).evaluate(async ({ map }: MapElement) => {
+    do {
+      map.triggerRepaint();
+      await map.once('idle');
+    } while (!map.getSource('places'));
+  });
+}
+
+export async function jumpMapTo(page: Page, center: Point, zoom: number) {
+  await waitForMapIdle(page);
+  await getMap(page).evaluate(({ map }: MapElement, camera) => void map.jumpTo(camera), {
+    center,
+    zoom,
+  });
+  await waitForMapIdle(page);
+}
+
+export function getMapCamera(page: Page) {
+  return getMap(page).evaluate(({ map }: MapElement) => ({
+    ...map.getCenter(),
+    zoom: map.getZoom(),
+  }));
+}
+
+export async function tapMapAt(page: Page, point: Point) {
+  await waitForMapIdle(page);
+  const { x, y } = await getMap(page).evaluate(
+    ({ map }: MapElement, lngLat) => map.project(lngLat),
+    point
+  );
+  await getMap(page).click({ position: { x, y } });
+}
