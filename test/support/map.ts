@@ -54,3 +54,18 @@ export async function tapMapAt(page: Page, point: Point) {
   );
   await getMap(page).click({ position: { x, y } });
 }
+
+/** Taps the point feature of `layerId` nearest to the map's centre and returns its properties. */
+export async function tapFeature(page: Page, layerId: string) {
+  await waitForMapIdle(page);
+  const { point, properties } = await getMap(page).evaluate(({ map }: MapElement, id) => {
+    const candidates = map.queryRenderedFeatures({ layers: [id] }).map((feature) => {
+      const [lng, lat] = feature.geometry.coordinates;
+      return { point: { lat, lng }, properties: feature.properties };
+    });
+    const center = map.getCenter();
+    return candidates.sort((a, b) => center.distanceTo(a.point) - center.distanceTo(b.point))[0];
+  }, layerId);
+  await tapMapAt(page, point);
+  return properties;
+}

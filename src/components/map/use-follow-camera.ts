@@ -1,4 +1,4 @@
-import type { Point } from '@varda/core/geo';
+import { ICELAND, isInside, type Point } from '@varda/core/geo';
 import { useState } from 'react';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';

@@ -4,6 +4,7 @@ import { useDownloadConsent } from '@/hooks/use-download-consent';
 import { useWording } from '@/hooks/use-wording';
 import type { OfflineRegion } from '@/services/maps/download-status';
 import { confirm } from '@/stores/confirm-store';
+import { showToast } from '@/stores/toast-store';
 
 interface DownloadActions {
   downloadRegions(regions: readonly OfflineRegion[]): void;
@@ -34,7 +35,9 @@ export function useDownloadActions(): DownloadActions {
       action: t('common.delete'),
       danger: true,
     });
-    if (isConfirmed) await packs.deleteDownload(id);
+    if (!isConfirmed) return;
+    await packs.deleteDownload(id);
+    showToast(t('packs.delete.done'));
   });
 
   return {

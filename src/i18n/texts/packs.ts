@@ -37,6 +37,7 @@ export const packs = defineTexts({
     delete: {
       title: 'Delete the map “%{name}”?',
       body: 'You’ll need a connection to download it again.',
+      done: 'Map deleted',
     },
     trips: { title: 'Street detail for trips' },
   },
@@ -75,6 +76,7 @@ export const packs = defineTexts({
     delete: {
       title: 'Karte „%{name}“ löschen?',
       body: 'Zum erneuten Laden brauchst du eine Verbindung.',
+      done: 'Karte gelöscht',
     },
     trips: { title: 'Detailkarten für Reisen' },
   },
@@ -114,6 +116,7 @@ export const packs = defineTexts({
     delete: {
       title: 'Eyða kortinu „%{name}“?',
       body: 'Þú þarft netsamband til að sækja það aftur.',
+      done: 'Korti eytt',
     },
     trips: { title: 'Nákvæm kort fyrir ferðir' },
   },

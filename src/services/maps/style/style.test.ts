@@ -1,0 +1,50 @@
+import { featureFilter, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { loadBundledPlaces } from '@varda/content/catalogue';
+import { expect, test } from 'vitest';
+import { toFeatureCollection } from '../geojson';
+import { buildMapboxBaseStyle } from './mapbox-base-style';
+import { buildLineSource, buildMarkerSource, buildPositionSource } from './overlay-sources';
+import { buildHighlightSource, buildPlaceSource } from './place-sources';
+import { buildRoadSource } from './road-source';
+import { MAP_THEMES } from './theme';
+import { buildTownSource } from './town-source';
+
+test.each(Object.values(MAP_THEMES))(
+  'the $name layers conform to the style specification',
+  (theme) => {
+    const style = buildMapboxBaseStyle(theme);
+    const sources = [
+      buildRoadSource(toFeatureCollection([]), theme),
+      buildLineSource([], theme),
+      buildTownSource(theme),
+      buildPlaceSource([], 'en', theme),
+      buildHighlightSource([], 'en', theme),
+      buildMarkerSource([], theme),
+      buildPositionSource(null, theme),
+    ];
+    for (const { id, data, layers } of sources) {
+      style.sources[id] = { type: 'geojson', data };
+      style.layers.push(...layers.map((layer) => ({ ...layer, source: id })));
+    }
+    expect(validateStyleMin(style)).toEqual([]);
+  }
+);
+
+test.each([
+  [4, 5],
+  [6, 4],
+  [8, 3],
+])('at zoom %i the lowest highlighted notability is %i', (zoom, expectedNotability) => {
+  const { data, layers } = buildHighlightSource(loadBundledPlaces(), 'en', MAP_THEMES.light);
+  const { filter } = featureFilter(layers[0].filter);
+  const visibleFeatures = data.features.filter((feature) => filter({ zoom }, feature));
+  expect(Math.min(...visibleFeatures.map(({ properties }) => properties.notability))).toBe(
+    expectedNotability
+  );
+});
+
+test('buildLineSource omits a line with one position', () => {
+  expect(buildLineSource([{ coordinates: [[-20, 64]] }], MAP_THEMES.light).data.features).toEqual(
+    []
+  );
+});
