@@ -47,7 +47,10 @@ test('after its region is deleted the offline map has roads but no tiles', async
   await downloadNorth(page);
   await page.getByRole('button', { name: 'More actions: North' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete the map/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await expect(page.getByText('Map deleted')).toBeVisible();
   await restartOffline(page);
 

@@ -53,7 +53,7 @@ describe.each([
     await app.preferences.change({ onboarded: !path.startsWith('/onboarding') });
 
     const view = renderRouter('./app', {
-      initialUrl: path,
+      initialUrl: path === '/navigate' ? `${path}?lat=64.327&lng=-20.121` : path,
       wrapper: ({ children }) => <Providers app={app}>{children}</Providers>,
     });
     await act(() => jest.advanceTimersByTimeAsync(100));

@@ -35,7 +35,11 @@ test.each([
   [6, 4],
   [8, 3],
 ])('at zoom %i the lowest highlighted notability is %i', (zoom, expectedNotability) => {
-  const { data, layers } = buildHighlightSource(loadBundledPlaces(), 'en', MAP_THEMES.light);
+  const places = [0, 1, 2, 3, 4, 5].map((notability) => ({
+    ...loadBundledPlaces()[0],
+    notability,
+  }));
+  const { data, layers } = buildHighlightSource(places, 'en', MAP_THEMES.light);
   const { filter } = featureFilter(layers[0].filter);
   const visibleFeatures = data.features.filter((feature) => filter({ zoom }, feature));
   expect(Math.min(...visibleFeatures.map(({ properties }) => properties.notability))).toBe(
