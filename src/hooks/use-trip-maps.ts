@@ -7,7 +7,7 @@ import { useDownloadConsent } from './use-download-consent';
 
 export interface TripMaps extends DownloadSummary {
   /** Starts the missing downloads. Resolves with false if the user refuses mobile data. */
-  prepare(): Promise<boolean>;
+  prepare(geometry?: TripGeometry): Promise<boolean>;
 }
 
 /** The state of a trip's offline maps. Memoize `stops` and `lines`. */
@@ -22,13 +22,19 @@ export function useTripMaps(tripId: string, { stops, lines }: TripGeometry): Tri
     [tripId, coverage, packsState, conditions]
   );
 
-  return {
-    ...summary,
-    async prepare() {
-      if (summary.status === 'ready') return true;
-      const options = await requestConsent(summary.sizeMb);
-      if (options) await app.packs.downloadTrip(tripId, coverage, options);
-      return options !== null;
-    },
-  };
+  async function prepare(geometry: TripGeometry = { stops, lines }): Promise<boolean> {
+    const requiredCoverage = calculateTripCoverage(geometry);
+    const { status, sizeMb } = summarizeTripMaps(
+      tripId,
+      requiredCoverage,
+      app.packs.state.getState(),
+      app.conditions.getState()
+    );
+    if (status === 'ready') return true;
+    const options = await requestConsent(sizeMb);
+    if (options) await app.packs.downloadTrip(tripId, requiredCoverage, options);
+    return options !== null;
+  }
+
+  return { ...summary, prepare };
 }
