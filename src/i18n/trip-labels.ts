@@ -1,3 +1,4 @@
+import type { Route } from '@varda/core/roads/route';
 import { inLanguage } from '@varda/core/language';
 import type { TripDay } from '@varda/core/trips/days';
 import type { DayEntry } from '@varda/core/trips/entries';
@@ -43,9 +44,12 @@ export function formatLeg(leg: Leg, wording: Wording): string {
 }
 
 /** Lists the ferries, F-roads and fords of a leg, and the distance left where its road ends. */
-export function formatLegNotes(leg: Leg, { t, format }: Wording): string {
-  if (leg.status !== 'routed') return '';
-  const { ferries, fRoads, fords, endGapKm } = leg.route;
+export function formatLegNotes(leg: Leg, wording: Wording): string {
+  return leg.status === 'routed' ? formatRouteNotes(leg.route, wording) : '';
+}
+
+export function formatRouteNotes(route: Route, { t, format }: Wording): string {
+  const { ferries, fRoads, fords, endGapKm } = route;
   return joinLabels(
     ferries.length > 0 && t('trips.leg.ferry', { names: ferries.join(', ') }),
     fRoads.join(', '),

@@ -17,7 +17,7 @@ import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-now';
 import { usePosition } from '@/hooks/use-position';
 import { useWording } from '@/hooks/use-wording';
-import { formatLegNotes } from '@/i18n/trip-labels';
+import { formatRouteNotes } from '@/i18n/trip-labels';
 import { formatCoordinates } from '@/lib/format-coordinates';
 import { showToast } from '@/stores/toast-store';
 import { BearingDial } from './bearing-dial';
@@ -66,9 +66,7 @@ function RouteRow({ progress, noRouteReason }: NavigationRoute): ReactNode {
     distance: format.distance(km),
     duration: format.duration(minutes),
   });
-  return (
-    <Row icon={Car} title={title} detail={formatLegNotes({ status: 'routed', route }, wording)} />
-  );
+  return <Row icon={Car} title={title} detail={formatRouteNotes(route, wording)} />;
 }
 
 export function NavigatePanel({
