@@ -29,8 +29,12 @@ const RULE = /(?:"[^"]*"|[^;|])+/g;
 /** A comma after the hours starts another rule if a weekday or month follows it. */
 const ADDITIONAL_RULE_SEPARATOR = /(\d:\d\d\+?|\boff|\bclosed)\s*,\s*(?=[a-z]{2,3}\b)/gi;
 const HOURS_START = /\d{1,2}:\d\d|24\/7|"|\b(?:off|closed|open|sunrise)\b/i;
-/** A quoted comment, `24/7`, or a word with an optional day of the month. */
-const TOKEN = /"([^"]*)"|(24\/7|[a-z\u00c0-\u00ff]+)(?: (\d{1,2}(?:–\d{1,2})?)\b(?!:\d))?/gi;
+/** Trailing punctuation, and a final `Mo-Su`, which excludes no day. */
+const REDUNDANT_PERIOD_SUFFIX = /((^|[\s:]+)Mo-Su)?[\s:,]*$/;
+/** Hours 25 to 47 denote the following day. */
+const EXTENDED_HOUR = /\b(2[5-9]|3\d|4[0-7])(?=:\d\d)/g;
+/** `24/7` or a word, with an optional day of the month. */
+const TOKEN = /(24\/7|[a-z\u00c0-\u00ff]+)(?: (\d{1,2}(?:–\d{1,2})?)\b(?!:\d))?/gi;
 
 function translateWord(word: string, day: string | undefined, wording: Wording): string {
   const key = word.toLowerCase();
@@ -54,19 +58,27 @@ function translateTokens(text: string, wording: Wording): string {
   return text
     .replace(/\s*-\s*/g, '–')
     .replace(/\s*,\s*/g, ', ')
-    .replace(TOKEN, (_token, comment, word, day) => comment ?? translateWord(word, day, wording));
+    .replace(EXTENDED_HOUR, (hour) => String(Number(hour) - 24).padStart(2, '0'))
+    .replace(TOKEN, (_token, word, day) => translateWord(word, day, wording));
+}
+
+/** Segments at odd indexes are quoted comments, which stay untranslated. */
+function translateText(text: string, wording: Wording): string {
+  return text
+    .split('"')
+    .map((segment, index) => (index % 2 === 0 ? translateTokens(segment, wording) : segment))
+    .join('');
 }
 
 function formatRule(rule: string, wording: Wording): OpeningHoursRow {
   const hoursIndex = rule.search(HOURS_START);
   if (hoursIndex === -1 || rule.startsWith('"')) {
-    return { period: translateTokens(rule, wording), hours: '' };
+    return { period: translateText(rule, wording), hours: '' };
   }
-  const period = rule.slice(0, hoursIndex).replace(/[\s:,]+$/, '');
-  const isDaily = period === '' || period === 'Mo-Su';
+  const period = rule.slice(0, hoursIndex).replace(REDUNDANT_PERIOD_SUFFIX, '');
   return {
-    period: isDaily ? wording.t('places.hours.daily') : translateTokens(period, wording),
-    hours: translateTokens(rule.slice(hoursIndex), wording),
+    period: period === '' ? wording.t('places.hours.daily') : translateText(period, wording),
+    hours: translateText(rule.slice(hoursIndex), wording),
   };
 }
 

@@ -1,5 +1,6 @@
 import { fold } from '../fold.ts';
-import { buildExactPattern, buildFuzzyPattern } from './search-patterns.ts';
+import { createInvertedIndex, type InvertedIndex } from './inverted-index.ts';
+import { listExactVariants, listFuzzyVariants } from './search-variants.ts';
 
 export interface SearchFields<T> {
   getNames(item: T): readonly string[];
@@ -19,16 +20,23 @@ export interface SearchOptions<T> {
 /** Returns the matches by descending score. */
 export type Search<T> = (query: string, options?: SearchOptions<T>) => T[];
 
-interface IndexEntry<T> {
+interface Entry<T> {
   item: T;
-  /** The folded names, each enclosed in `NAME_DELIMITER`. */
-  names: string;
-  keywords: string;
+  /** The document index in both inverted indexes. */
+  index: number;
+  /** The folded words of each name. */
+  names: string[][];
   boost: number;
 }
 
+interface SearchIndex<T> {
+  entries: Entry<T>[];
+  names: InvertedIndex;
+  keywords: InvertedIndex;
+}
+
 interface Match<T> {
-  entry: IndexEntry<T>;
+  entry: Entry<T>;
   score: number;
 }
 
@@ -38,86 +46,105 @@ const MIN_INFIX_LENGTH = 3;
 /** Added to an item's boost. */
 const SCORES = { fullName: 2.5, prefix: 0, infix: -2, fuzzy: -5, keyword: -8, none: -Infinity };
 
-// `fold` preserves these control characters.
-const NAME_DELIMITER = ' \u0001 ';
-const ITEM_DELIMITER = '\u0000';
+/** A control character, which `fold` preserves. */
+const TEXT_DELIMITER = '\u0000';
 
-/** One `fold` call on the joined text is several times faster than one call per text. */
-function foldTexts(texts: readonly string[]): string[] {
-  return fold(texts.join(ITEM_DELIMITER)).split(ITEM_DELIMITER);
+/** Maps each text to its folded words. One `fold` call is several times faster than one per text. */
+function tokenizeTexts(texts: readonly string[]): Map<string, string[]> {
+  const distinctTexts = [...new Set(texts)];
+  const foldedTexts = fold(distinctTexts.join(TEXT_DELIMITER)).split(TEXT_DELIMITER);
+  return new Map(distinctTexts.map((text, index) => [text, foldedTexts[index].trim().split(' ')]));
 }
 
-function buildIndex<T>(items: readonly T[], fields: SearchFields<T>): IndexEntry<T>[] {
-  const names = foldTexts(
-    items.map((item) => ['', ...new Set(fields.getNames(item)), ''].join(NAME_DELIMITER))
-  );
-  const keywords = items.map((item) => fields.getKeywords?.(item) ?? '');
-  const distinctKeywords = [...new Set(keywords)];
-  const foldedKeywords = new Map(
-    foldTexts(distinctKeywords).map((folded, index) => [distinctKeywords[index], ` ${folded}`])
-  );
+function buildIndex<T>(items: readonly T[], fields: SearchFields<T>): SearchIndex<T> {
+  const namesByItem = items.map((item) => [...new Set(fields.getNames(item))]);
+  const keywordsByItem = items.map((item) => fields.getKeywords?.(item) ?? '');
+  const wordsByText = tokenizeTexts([...namesByItem.flat(), ...keywordsByItem]);
+  const getWords = (text: string): string[] => wordsByText.get(text) ?? [];
 
-  return items.map((item, index) => ({
+  const entries = items.map((item, index) => ({
     item,
-    names: names[index],
-    keywords: foldedKeywords.get(keywords[index]) ?? '',
+    index,
+    names: namesByItem[index].map(getWords),
     boost: fields.getBoost?.(item) ?? 0,
   }));
-}
-
-function createTermScorer(term: string, pattern: string): (entry: IndexEntry<unknown>) => number {
-  const prefixRegex = new RegExp(` ${pattern}`);
-  // Icelandic names are compounds, so "foss" must match "Gullfoss".
-  const infixRegex = term.length >= MIN_INFIX_LENGTH ? new RegExp(buildExactPattern(term)) : null;
-  return ({ names, keywords }) => {
-    if (prefixRegex.test(names)) return SCORES.prefix;
-    if (infixRegex?.test(names)) return SCORES.infix;
-    return prefixRegex.test(keywords) ? SCORES.keyword : SCORES.none;
+  return {
+    entries,
+    names: createInvertedIndex(entries.map(({ names }) => names.flat())),
+    keywords: createInvertedIndex(keywordsByItem.map(getWords)),
   };
 }
 
+/** Returns the best score of `term` for each entry, by entry index. */
+function scoreTerm(
+  { entries, names, keywords }: SearchIndex<unknown>,
+  term: string,
+  variants: ReadonlySet<string>
+): Float32Array {
+  const scores = new Float32Array(entries.length).fill(SCORES.none);
+  function raiseScores(indexes: number[], score: number): void {
+    for (const index of indexes) scores[index] = Math.max(scores[index], score);
+  }
+
+  for (const variant of variants) {
+    raiseScores(names.findByPrefix(variant), SCORES.prefix);
+    raiseScores(keywords.findByPrefix(variant), SCORES.keyword);
+  }
+  // Icelandic names are compounds, so "foss" must match "Gullfoss".
+  for (const variant of listExactVariants(term)) {
+    if (variant.length >= MIN_INFIX_LENGTH) raiseScores(names.findByInfix(variant), SCORES.infix);
+  }
+  return scores;
+}
+
 function findMatches<T>(
-  entries: readonly IndexEntry<T>[],
+  searchIndex: SearchIndex<T>,
+  candidates: readonly Entry<T>[],
   terms: readonly string[],
   mode: 'exact' | 'fuzzy'
 ): Match<T>[] {
-  const patterns = terms.map(mode === 'exact' ? buildExactPattern : buildFuzzyPattern);
-  const scorers = terms.map((term, index) => createTermScorer(term, patterns[index]));
-  const fullNameRegex = new RegExp((NAME_DELIMITER + patterns.join(' ') + NAME_DELIMITER).trim());
+  if (candidates.length === 0) return [];
+  const variantsByTerm = terms.map(mode === 'exact' ? listExactVariants : listFuzzyVariants);
+  const scoresByTerm = terms.map((term, index) =>
+    scoreTerm(searchIndex, term, variantsByTerm[index])
+  );
   const baseScore = mode === 'exact' ? 0 : SCORES.fuzzy;
 
-  const matches: Match<T>[] = [];
-  for (const entry of entries) {
-    let score = baseScore + entry.boost;
-    for (let index = 0; index < scorers.length && score !== SCORES.none; index++) {
-      score += scorers[index](entry);
-    }
-    if (score === SCORES.none) continue;
-    if (fullNameRegex.test(entry.names)) score += SCORES.fullName;
-    matches.push({ entry, score });
+  function isFullMatch(words: string[]): boolean {
+    return (
+      words.length === terms.length && words.every((word, index) => variantsByTerm[index].has(word))
+    );
   }
-  return matches;
+
+  let entries = candidates;
+  for (const scores of scoresByTerm) {
+    entries = entries.filter(({ index }) => scores[index] !== SCORES.none);
+  }
+  return entries.map((entry) => {
+    const termScore = scoresByTerm.reduce((sum, scores) => sum + scores[entry.index], 0);
+    const nameScore = entry.names.some(isFullMatch) ? SCORES.fullName : 0;
+    return { entry, score: baseScore + entry.boost + termScore + nameScore };
+  });
 }
 
 /**
- * Every term of a query must match, in any order. A fuzzy match is returned only if its boost
- * exceeds that of every exact match. The index is built by the first non-empty query.
+ * Indexes `items`. Every term of a query must match, in any order. A fuzzy match is returned only
+ * if its boost exceeds that of every exact match.
  */
 export function createSearch<T>(items: readonly T[], fields: SearchFields<T>): Search<T> {
-  let searchIndex: IndexEntry<T>[] | undefined;
+  const searchIndex = buildIndex(items, fields);
 
   return (query, { isIncluded, getTieBreaker } = {}) => {
     const terms = fold(query.trim().slice(0, MAX_QUERY_LENGTH)).match(/\S+/g);
     if (!terms) return [];
-    searchIndex ??= buildIndex(items, fields);
-    const entries = isIncluded ? searchIndex.filter(({ item }) => isIncluded(item)) : searchIndex;
+    const candidates = searchIndex.entries.filter(({ item }) => isIncluded?.(item) ?? true);
 
-    const exactMatches = findMatches(entries, terms, 'exact');
+    const exactMatches = findMatches(searchIndex, candidates, terms, 'exact');
     const maxBoost = exactMatches.reduce((max, { entry }) => Math.max(max, entry.boost), -1);
-    const fuzzyCandidates = entries.filter(({ boost }) => boost > maxBoost);
+    const fuzzyCandidates = candidates.filter(({ boost }) => boost > maxBoost);
 
     return exactMatches
-      .concat(findMatches(fuzzyCandidates, terms, 'fuzzy'))
+      .concat(findMatches(searchIndex, fuzzyCandidates, terms, 'fuzzy'))
       .map(({ entry: { item }, score }) => ({
         item,
         score,

@@ -31,7 +31,12 @@ export function PlacePicker({ onSelect }: { onSelect(place: Place): void }): Rea
 
   return (
     <View className="gap-2">
-      <SearchField label={t('places.search')} value={inputText} onChangeText={setInputText} />
+      <SearchField
+        label={t('places.search')}
+        value={inputText}
+        onChangeText={setInputText}
+        onFocus={catalogue.buildSearchIndex}
+      />
       {results.length > 0 && <View>{results.slice(0, MAX_SEARCH_RESULTS).map(renderRow)}</View>}
       {query !== '' && results.length === 0 && (
         <StatusRow

@@ -8,7 +8,7 @@ import { LocationPrompt } from '@/components/position/location-prompt';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { usePlaceResults } from '@/hooks/use-filtered-places';
-import { useSortOrigin } from '@/hooks/use-places';
+import { useCatalogue, useSortOrigin } from '@/hooks/use-places';
 import { useWording } from '@/hooks/use-wording';
 import { useFilterStore } from '@/stores/filter-store';
 import { FilterButton } from './filter-button';
@@ -39,6 +39,7 @@ export function PlacesScreen(): ReactNode {
   const { focus } = useLocalSearchParams<{ focus?: 'search' }>();
   const [inputText, setInputText] = useState('');
   const query = useDeferredValue(inputText.trim());
+  const catalogue = useCatalogue();
   const filter = useFilterStore();
   const origin = useSortOrigin();
   const places = usePlaceResults(query);
@@ -58,6 +59,7 @@ export function PlacesScreen(): ReactNode {
           autoFocus={focus === 'search'}
           value={inputText}
           onChangeText={setInputText}
+          onFocus={catalogue.buildSearchIndex}
         />
         <FilterButton />
       </View>

@@ -3,13 +3,15 @@ import { distanceKm, type Point } from '@varda/core/geo';
 import { applyPlaceChanges, type PlaceChange } from '@varda/core/places/changes';
 import type { PlacePredicate } from '@varda/core/places/filter';
 import type { Place } from '@varda/core/places/place';
-import { createSearch, type SearchFields } from '@varda/core/places/search';
+import { createSearch, type Search, type SearchFields } from '@varda/core/places/search';
 
 /** An immutable snapshot of all places. */
 export interface Catalogue {
   listPlaces(): readonly Place[];
   /** Returns undefined for an unknown or deleted `id`. */
   findPlace(id: string): Place | undefined;
+  /** Optional: avoids the indexing delay in the first `searchPlaces` call. */
+  buildSearchIndex(): void;
   /** Ranks by relevance, then by distance from `origin`. A blank `query` matches nothing. */
   searchPlaces(query: string, origin?: Point | null, isIncluded?: PlacePredicate): Place[];
 }
@@ -26,13 +28,19 @@ export function createCatalogue(
 ): Catalogue {
   const placesById = applyPlaceChanges(bundledPlaces, changes);
   const places = [...placesById.values()];
-  const search = createSearch(places, SEARCH_FIELDS);
+  let search: Search<Place> | undefined;
+
+  function getSearch(): Search<Place> {
+    search ??= createSearch(places, SEARCH_FIELDS);
+    return search;
+  }
 
   return {
     listPlaces: () => places,
     findPlace: (id) => placesById.get(id),
+    buildSearchIndex: getSearch,
     searchPlaces: (query, origin, isIncluded) =>
-      search(query, {
+      getSearch()(query, {
         isIncluded,
         getTieBreaker: (place) => (origin ? distanceKm(origin, place) : 0),
       }),

@@ -58,6 +58,7 @@ export function createPlaces(
     subscribe: storedChanges.subscribe,
     listPlaces: () => getCatalogue().listPlaces(),
     findPlace: (id) => getCatalogue().findPlace(id),
+    buildSearchIndex: () => getCatalogue().buildSearchIndex(),
     searchPlaces: (...parameters) => getCatalogue().searchPlaces(...parameters),
     refresh: updater.run,
     listSavedIds: async () => (await sync.list('savedPlace')).map(({ id }) => id),

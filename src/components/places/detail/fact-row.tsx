@@ -13,11 +13,11 @@ export function FactRow({ icon, label, value }: Props): ReactNode {
   return (
     <View accessible className="flex-row gap-2.5 border-b border-border py-3">
       {icon && <Icon glyph={icon} tone="muted" />}
-      <Text variant="small" tone="muted" className="flex-2">
+      <Text variant="small" tone="muted" className={value === '' ? 'flex-1' : 'max-w-[55%]'}>
         {label}
       </Text>
       {value !== '' && (
-        <Text variant="small" className="flex-3 text-right">
+        <Text variant="small" className="flex-1 text-right">
           {value}
         </Text>
       )}

@@ -115,7 +115,7 @@ export const de = {
   },
   bathing: {
     managed: {
-      title: 'Bad mit Betreiber',
+      title: 'Regulärer Badebetrieb',
       body: 'Dusch ohne Badekleidung, bevor du ins Wasser gehst.',
     },
     unchecked: {
