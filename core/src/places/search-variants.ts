@@ -44,3 +44,8 @@ export function listFuzzyVariants(term: string): Set<string> {
   if (term.length < MIN_FUZZY_LENGTH || term.length > MAX_FUZZY_LENGTH) return variants;
   return new Set([...variants].flatMap((variant) => [variant, ...listSingleEdits(variant)]));
 }
+
+/** Returns `words`, and for two words also their concatenation, to tolerate a misplaced space. */
+export function listSpacingVariants(words: string[]): string[][] {
+  return words.length === 2 ? [words, [words.join('')]] : [words];
+}

@@ -13,6 +13,14 @@ test('a query matches inside a compound name', () => {
   expect(createNameSearch({ Gullfoss: 0, Hekla: 0 })('foss')).toEqual(['Gullfoss']);
 });
 
+test.each([
+  ['skoga foss', 'Skógafoss'],
+  ['bluelagoon', 'Blue Lagoon'],
+  ['blue lagoon', 'Blue Lagoon'],
+])('the query %j matches %s once, regardless of spacing', (query, expectedName) => {
+  expect(createNameSearch({ Skógafoss: 0, 'Blue Lagoon': 0 })(query)).toEqual([expectedName]);
+});
+
 test('terms match in any order', () => {
   const search = createNameSearch({ 'Hótel Borg': 0, 'Hótel Holt': 0 });
   expect(search('borg hotel')).toEqual(['Hótel Borg']);

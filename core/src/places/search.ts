@@ -1,10 +1,10 @@
 import { fold } from '../fold.ts';
 import { createInvertedIndex, type InvertedIndex } from './inverted-index.ts';
-import { listExactVariants, listFuzzyVariants } from './search-variants.ts';
+import { listExactVariants, listFuzzyVariants, listSpacingVariants } from './search-variants.ts';
 
 export interface SearchFields<T> {
   getNames(item: T): readonly string[];
-  /** Text that many items share, such as the town. It ranks below every name match. */
+  /** Text that many items share, such as the town. It scores lower than a name. */
   getKeywords?(item: T): string;
   /** Ranking boost from 0 to 5. */
   getBoost?(item: T): number;
@@ -43,8 +43,8 @@ interface Match<T> {
 const MAX_QUERY_LENGTH = 80;
 const MIN_INFIX_LENGTH = 3;
 
-/** Added to an item's boost. */
-const SCORES = { fullName: 2.5, prefix: 0, infix: -2, fuzzy: -5, keyword: -8, none: -Infinity };
+/** Added to an item's boost. Of the terms' scores, only the lowest counts. */
+const SCORES = { fullName: 2.5, prefix: 0, infix: -2, fuzzy: -5, keyword: -3.5, none: -Infinity };
 
 /** A control character, which `fold` preserves. */
 const TEXT_DELIMITER = '\u0000';
@@ -65,7 +65,7 @@ function buildIndex<T>(items: readonly T[], fields: SearchFields<T>): SearchInde
   const entries = items.map((item, index) => ({
     item,
     index,
-    names: namesByItem[index].map(getWords),
+    names: namesByItem[index].map(getWords).flatMap(listSpacingVariants),
     boost: fields.getBoost?.(item) ?? 0,
   }));
   return {
@@ -121,7 +121,7 @@ function findMatches<T>(
     entries = entries.filter(({ index }) => scores[index] !== SCORES.none);
   }
   return entries.map((entry) => {
-    const termScore = scoresByTerm.reduce((sum, scores) => sum + scores[entry.index], 0);
+    const termScore = Math.min(...scoresByTerm.map((scores) => scores[entry.index]));
     const nameScore = entry.names.some(isFullMatch) ? SCORES.fullName : 0;
     return { entry, score: baseScore + entry.boost + termScore + nameScore };
   });
@@ -139,11 +139,13 @@ export function createSearch<T>(items: readonly T[], fields: SearchFields<T>): S
     if (!terms) return [];
     const candidates = searchIndex.entries.filter(({ item }) => isIncluded?.(item) ?? true);
 
-    const exactMatches = findMatches(searchIndex, candidates, terms, 'exact');
+    const exactMatches = listSpacingVariants(terms).flatMap((variant) =>
+      findMatches(searchIndex, candidates, variant, 'exact')
+    );
     const maxBoost = exactMatches.reduce((max, { entry }) => Math.max(max, entry.boost), -1);
     const fuzzyCandidates = candidates.filter(({ boost }) => boost > maxBoost);
 
-    return exactMatches
+    const rankedItems = exactMatches
       .concat(findMatches(searchIndex, fuzzyCandidates, terms, 'fuzzy'))
       .map(({ entry: { item }, score }) => ({
         item,
@@ -152,5 +154,6 @@ export function createSearch<T>(items: readonly T[], fields: SearchFields<T>): S
       }))
       .sort((left, right) => right.score - left.score || left.tieBreaker - right.tieBreaker)
       .map(({ item }) => item);
+    return [...new Set(rankedItems)];
   };
 }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { CATALOGUE_VERSION, loadBundledPlaces } from '@varda/content/catalogue';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { INSERT_PLACE_SQL } from '../../../test/support/places.ts';
@@ -102,4 +103,13 @@ test.each([
 ])('the database rejects %s', async (assignment, constraint) => {
   const update = server.sql(`UPDATE places SET ${assignment} WHERE id = 'gullfoss'`);
   await expect(update).rejects.toMatchObject({ constraint: `places_${constraint}` });
+});
+
+test("the place examples on the curator's page each affect one row", async () => {
+  const markdown = await readFile('docs/developer/curating.md', 'utf8');
+  const statements = markdown.match(/^(INSERT INTO|UPDATE|DELETE FROM) places\b[^`]+/gm);
+  expect(statements.length).toBeGreaterThanOrEqual(4);
+  for (const statement of statements) {
+    expect((await server.context.pool.query(statement)).rowCount, statement).toBe(1);
+  }
 });
