@@ -39,10 +39,11 @@ export function createCatalogue(
     listPlaces: () => places,
     findPlace: (id) => placesById.get(id),
     buildSearchIndex: getSearch,
-    searchPlaces: (query, origin, isIncluded) =>
-      getSearch()(query, {
-        isIncluded,
-        getTieBreaker: (place) => (origin ? distanceKm(origin, place) : 0),
-      }),
+    searchPlaces(query, origin, isIncluded) {
+      // Returns before `getSearch`, so rendering an empty search field builds no index.
+      if (query.trim() === '') return [];
+      const getTieBreaker = (place: Place): number => (origin ? distanceKm(origin, place) : 0);
+      return getSearch()(query, { isIncluded, getTieBreaker });
+    },
   };
 }

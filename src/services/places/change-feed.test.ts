@@ -62,6 +62,12 @@ test('a deploy preserves the rating totals', async () => {
   expect(catalogue.findPlace('rated')).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
 });
 
+test('TRUNCATE reaches a client as deletions', async () => {
+  const bundle = await deployBundle([createPlace('truncated')]);
+  await server.sql('TRUNCATE places CASCADE');
+  expect((await pullCatalogue(await createClient(), bundle)).listPlaces()).toEqual([]);
+});
+
 test('a client with an unknown bundle receives all pages', async () => {
   await deployBundle(MULTI_PAGE_PLACES);
   const catalogue = await pullCatalogue(await createClient(), createBundle([createPlace('other')]));
