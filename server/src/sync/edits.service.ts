@@ -4,7 +4,6 @@ import { KINDS } from '@varda/core/sync/kinds';
 import { getRecordKey, mergeEdit, type MergeState } from '@varda/core/sync/merge';
 import type { Push, PushReply } from '@varda/core/sync/protocol';
 import { validateEdit, type ValidEdit } from '@varda/core/sync/validate-edit';
-import { loadBundledPlaces } from '@varda/content/catalogue';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import { createBatchQueue } from './batch-queue.ts';
@@ -20,12 +19,8 @@ interface ParsedPush {
   edits: { editId: string; validEdit: ValidEdit | null }[];
 }
 
-function getValidEdits(pushes: ParsedPush[]): ValidEdit[] {
-  return pushes.flatMap(({ edits }) => edits.flatMap(({ validEdit }) => validEdit ?? []));
-}
-
 function createMergeQuery(pushes: ParsedPush[]): MergeQuery {
-  const edits = getValidEdits(pushes);
+  const edits = pushes.flatMap((push) => push.edits).flatMap(({ validEdit }) => validEdit ?? []);
   const parents = edits.flatMap(({ kind, parentId }) => {
     const { parent } = KINDS[kind];
     return parent && parentId ? [{ kind: parent.kind, id: parentId }] : [];
@@ -36,14 +31,10 @@ function createMergeQuery(pushes: ParsedPush[]): MergeQuery {
   return {
     commitIds: pushes.map(({ cursor }) => cursor.commitId),
     editIds: edits.map(({ editId }) => editId),
+    placeIds: edits.filter(({ kind }) => KINDS[kind].ofPlace).map(({ id }) => id),
     recordKeys: [...recordKeys.values()],
     parentIds: edits.filter(({ record }) => record === null).map(({ id }) => id),
   };
-}
-
-async function findPlaceIds(context: Context, edits: ValidEdit[]): Promise<Set<string>> {
-  if (!edits.some(({ kind }) => KINDS[kind].ofPlace)) return new Set();
-  return new Set(loadBundledPlaces().map(({ id }) => id));
 }
 
 /** Stores what `state` has changed since `head`. Returns the new head, or null on a conflict. */
@@ -77,7 +68,6 @@ async function commitPushes(
   pushes: ParsedPush[]
 ): Promise<(PushReply | null)[]> {
   const query = createMergeQuery(pushes);
-  const placeIds = await findPlaceIds(context, getValidEdits(pushes));
 
   for (let attempt = 1; attempt <= MAX_COMMIT_ATTEMPTS; attempt++) {
     const snapshot = await selectMergeSnapshot(context.pool, userId, query);
@@ -86,7 +76,7 @@ async function commitPushes(
       ...head,
       records: new Map(changes.map((change) => [getRecordKey(change.kind, change.id), change])),
       clampedEditIds: new Set(snapshot.clampedEditIds),
-      placeIds,
+      placeIds: new Set(snapshot.placeIds),
     };
     const now = context.clock.now();
     const resultsByPush = pushes.map(({ cursor, edits }) =>

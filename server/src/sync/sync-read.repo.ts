@@ -19,11 +19,14 @@ export interface Snapshot {
 
 export interface MergeSnapshot extends Snapshot {
   clampedEditIds: string[];
+  /** Those of the requested place ids that exist. */
+  placeIds: string[];
 }
 
 export interface MergeQuery {
   commitIds: (string | null)[];
   editIds: string[];
+  placeIds: string[];
   recordKeys: { kind: Kind; id: string }[];
   /** The children of these records are loaded too. */
   parentIds: string[];
@@ -34,9 +37,6 @@ const HEAD_JSON = `coalesce(
      'commitId', commit_id, 'version', version, 'liveCount', live_count, 'totalCount', total_count)
    from sync_heads where user_id = $1),
   '{"commitId": null, "version": 0, "liveCount": 0, "totalCount": 0}')`;
-
-const PAST_COMMIT_IDS = `array(
-  select commit_id from sync_past_commits where user_id = $1 and commit_id = any($2))`;
 
 const CHANGES_JSON = `coalesce(json_agg(json_build_object(
   'kind', kind, 'id', id, 'parentId', parent_id, 'editId', edit_id, 'version', version,
@@ -52,38 +52,52 @@ export async function selectChanges(
 ): Promise<Snapshot> {
   const { rows } = await pool.query<Snapshot>({
     name: 'sync_select_changes',
-    text: `select ${HEAD_JSON} as head, ${PAST_COMMIT_IDS} as "pastCommitIds",
+    text: `select ${HEAD_JSON} as head,
+      array(
+        select commit_id from sync_past_commits where user_id = $1 and commit_id = $2
+      ) as "pastCommitIds",
       (select ${CHANGES_JSON} from (
         select * from sync_records where user_id = $1 and version > $3 order by version limit $4
       ) as page) as changes`,
-    values: [userId, [cursor.commitId], cursor.version, limit],
+    values: [userId, cursor.commitId, cursor.version, limit],
   });
   return rows[0];
 }
 
+/**
+ * `query` is passed as JSON because PostgreSQL re-plans a statement with array parameters on every
+ * call. `offset 0` keeps one index lookup per key, where a join may scan all of the user's rows.
+ */
 export async function selectMergeSnapshot(
   pool: Pool,
   userId: string,
-  { commitIds, editIds, recordKeys, parentIds }: MergeQuery
+  query: MergeQuery
 ): Promise<MergeSnapshot> {
-  const kinds = recordKeys.map(({ kind }) => kind);
-  const ids = recordKeys.map(({ id }) => id);
-  const { rows } = await pool.query<MergeSnapshot>({
+  const { rows } = await pool.query<{ snapshot: MergeSnapshot }>({
     name: 'sync_select_merge_snapshot',
-    // `limit 1` keeps one primary key lookup per key; a join may scan all of the user's rows.
-    text: `select ${HEAD_JSON} as head, ${PAST_COMMIT_IDS} as "pastCommitIds",
-      array(
-        select edit_id from sync_clamped_edits where user_id = $1 and edit_id = any($3)
-      ) as "clampedEditIds",
-      (select ${CHANGES_JSON} from (
-        select stored.* from unnest($4::text[], $5::text[]) as requested (kind, id), lateral (
+    text: `select json_build_object(
+      'head', ${HEAD_JSON},
+      'pastCommitIds', array(
+        select value from jsonb_array_elements_text($2::jsonb -> 'commitIds') where exists (
+          select from sync_past_commits where user_id = $1 and commit_id = value::uuid offset 0)),
+      'clampedEditIds', array(
+        select value from jsonb_array_elements_text($2 -> 'editIds') where exists (
+          select from sync_clamped_edits where user_id = $1 and edit_id = value::uuid offset 0)),
+      'placeIds', array(
+        select value from jsonb_array_elements_text($2 -> 'placeIds') where exists (
+          select from places where id = value offset 0)),
+      'changes', (select ${CHANGES_JSON} from (
+        select stored.* from jsonb_array_elements($2 -> 'recordKeys'), lateral (
           select * from sync_records
-          where user_id = $1 and kind = requested.kind and id = requested.id limit 1
+          where user_id = $1 and kind = value ->> 'kind' and id = value ->> 'id' offset 0
         ) as stored
         union all
-        select * from sync_records where user_id = $1 and parent_id = any($6)
-      ) as selected) as changes`,
-    values: [userId, commitIds, editIds, kinds, ids, parentIds],
+        select * from sync_records
+        where $2 -> 'parentIds' <> '[]' and user_id = $1
+          and parent_id = any(array(select jsonb_array_elements_text($2 -> 'parentIds')))
+      ) as selected)
+    ) as snapshot`,
+    values: [userId, query],
   });
-  return rows[0];
+  return rows[0].snapshot;
 }

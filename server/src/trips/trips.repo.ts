@@ -22,7 +22,8 @@ export async function selectTripJson(
   const { rows } = await pool.query<{ json: string }>({
     name: 'trips_select_trip_json',
     text: `select json_build_object('trip', record, 'items', (
-        select coalesce(json_agg(record order by record ->> 'date', record -> 'sortIndex', id), '[]')
+        select coalesce(
+          json_agg(record order by record ->> 'date', (record -> 'sortIndex')::bigint, id), '[]')
         from sync_records where user_id = $1 and parent_id = $2
       ))::text as json
       from sync_records where user_id = $1 and kind = 'trip' and id = $2 and record is not null`,

@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createErrorResponse, type FaultProxy } from '../../../test/support/sync/fault-proxy.ts';
 import { createPut, createTrip } from '../../../test/support/sync/fixtures.ts';
 import { test } from '../../../test/support/sync/phone-test.ts';
@@ -66,6 +66,20 @@ describe('pull', () => {
     await user.post('/sync/edits', { edits });
     await phone.syncOnce();
     expect(await phone.app.sync.list('trip')).toHaveLength(250);
+  });
+
+  test('notifies watchers of the stored pages when a later page fails', async ({
+    phone,
+    proxy,
+    user,
+  }) => {
+    const edits = createTrips(250).map((record) => createPut('trip', record));
+    await user.post('/sync/edits', { edits });
+    const listener = vi.fn();
+    phone.app.db.watch((topics) => topics.includes('trip') && listener());
+    proxy.setFaults({ onResponse: ({ query }) => Number(query.limit) > 128 && 'drop' });
+    await phone.syncOnce();
+    expect(listener).toHaveBeenCalledOnce();
   });
 
   test('still runs when the push fails with 500', async ({ phone, proxy, user }) => {

@@ -83,28 +83,36 @@ async function pushAll(scope: UserScope, size = FIRST_BATCH_EDITS): Promise<void
   return pushAll(scope, Math.min(MAX_BATCH_EDITS, size * 2));
 }
 
-async function pullChanges(
-  scope: UserScope,
-  clock: Clock,
-  limit = INITIAL_PAGE_SIZE
-): Promise<void> {
-  const { userId } = scope;
-  const { cursor, changes, more } = await scope.call('GET', '/sync/changes', {
-    params: { cursor: await readCursor(scope), limit },
-    reply: pageSchema,
-  });
-  const sentKinds = await scope.read((sql) => readSentKinds(sql, userId));
-  const kinds = withChildKinds([...sentKinds, ...changes.map(({ kind }) => kind)]);
+/** Stores `page`, and returns the kinds whose records may have changed. */
+async function storePage(sql: Sql, userId: string, page: Page, now: Date): Promise<string[]> {
+  const pulledKinds = page.changes.map(({ kind }) => kind);
+  await storeChanges(sql, userId, page.changes);
+  await writeValue(sql, CURSOR, page.cursor, userId);
+  if (page.more) return pulledKinds;
 
-  await scope.write(kinds, async (sql) => {
-    await storeChanges(sql, userId, changes);
-    await writeValue(sql, CURSOR, cursor, userId);
-    if (more) return;
-    // After the last page, pulled_records holds each sent edit or the write that superseded it.
-    await dropSentEdits(sql, userId);
-    await noteSynced(sql, userId, clock.now());
-  });
-  if (more) await pullChanges(scope, clock, Math.min(PAGE_CHANGES, limit * 2));
+  // After the last page, pulled_records holds each sent edit or the write that superseded it.
+  const sentKinds = await readSentKinds(sql, userId);
+  await dropSentEdits(sql, userId);
+  await noteSynced(sql, userId, now);
+  return [...pulledKinds, ...sentKinds];
+}
+
+async function pullChanges(scope: UserScope, clock: Clock): Promise<void> {
+  const changedKinds = new Set<string>();
+  try {
+    for (let limit = INITIAL_PAGE_SIZE; ; limit = Math.min(PAGE_CHANGES, limit * 2)) {
+      const page = await scope.call('GET', '/sync/changes', {
+        params: { cursor: await readCursor(scope), limit },
+        reply: pageSchema,
+      });
+      const kinds = await scope.write([], (sql) => storePage(sql, scope.userId, page, clock.now()));
+      kinds.forEach((kind) => changedKinds.add(kind));
+      if (!page.more) return;
+    }
+  } finally {
+    // Watchers reload whole trips, so an empty write notifies them once instead of once per page.
+    if (changedKinds.size > 0) await scope.write(withChildKinds([...changedKinds]), async () => {});
+  }
 }
 
 async function runExchange(scope: UserScope, clock: Clock): Promise<void> {
