@@ -6,6 +6,7 @@ import {
   pageSchema,
   pushReplySchema,
   UNKNOWN_CURSOR,
+  type Page,
 } from '@varda/core/sync/protocol';
 import { ApiError } from '@/services/api/api-client';
 import type { Sql } from '@/services/db/database';
