@@ -67,7 +67,7 @@ export function buildRoutedResult(
     const { lng, lat } = interpolatePoint(from, to, index / 200);
     return [lng, lat];
   });
-  const defaults = { minutes: 60, km: 100, ferries: [], fRoads: [], fords: 0 };
+  const defaults = { minutes: 60, km: 100, ferries: [], fRoads: [], fords: 0, needs4x4: false };
   return {
     status: 'routed',
     route: { ...defaults, line, startGapKm: 0, endGapKm: 0, ...overrides },

@@ -22,6 +22,8 @@ export const routeSchema = z.object({
   ferries: z.array(z.string()),
   fRoads: z.array(z.string()),
   fords: z.int(),
+  /** True if the route uses an F-road, a highland road, a ford or a track. */
+  needs4x4: z.boolean(),
   /** How far the road begins from the start, and ends from the destination. */
   startGapKm: z.number(),
   endGapKm: z.number(),

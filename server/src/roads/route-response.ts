@@ -1,3 +1,4 @@
+import { ACCESS_LEVEL } from '@varda/core/roads/access-level';
 import type { Route } from '@varda/core/roads/route';
 import { interpolatePosition, type LngLat, type RoadClass } from '@varda/core/roads/section';
 import type { Snap } from '@varda/core/roads/snap';
@@ -47,6 +48,7 @@ export function toRouteResponse(path: Traversal[], origin: Snap, destination: Sn
     ferries: listRoadNumbers(driven, 'ferry'),
     fRoads: listRoadNumbers(driven, 'mountain'),
     fords: sumValues(driven.map(({ section }) => section.fordCount)),
+    needs4x4: driven.some(({ section }) => section.accessLevel === ACCESS_LEVEL.highland),
     startGapKm: roundToDigits(origin.gapKm, 2),
     endGapKm: roundToDigits(destination.gapKm, 2),
   };

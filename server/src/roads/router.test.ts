@@ -92,6 +92,10 @@ describe('route details', () => {
     expect(findRoute(REYKJAVIK, THORSMORK, '4x4').fRoads).toEqual(['F249']);
   });
 
+  test('sets needs4x4 for a highland road without an F prefix', () => {
+    expect(findRoute(GULLFOSS, AKUREYRI, '4x4')).toMatchObject({ fRoads: [], needs4x4: true });
+  });
+
   test('counts the fords', () => {
     expect(findRoute(REYKJAVIK, THORSMORK, '4x4').fords).toBeGreaterThan(0);
   });
@@ -151,7 +155,7 @@ describe('properties of random routes', () => {
   test('a 2WD route has no F-road or ford', () => {
     assertForRandomRoutes((route, { vehicle }) => {
       fc.pre(vehicle === '2wd');
-      expect(route).toMatchObject({ fRoads: [], fords: 0 });
+      expect(route).toMatchObject({ fRoads: [], fords: 0, needs4x4: false });
     });
   });
 

@@ -75,6 +75,8 @@ interface Props extends TimelineLayout {
   entry: PlannedEntry;
   date: string;
   warning?: DayWarning;
+  /** 0 shows the whole note. */
+  maxNoteLines?: number;
   onPress(): void;
   /** Undefined if the entry cannot be reordered. */
   onDragStart?(): void;
@@ -84,6 +86,7 @@ export function EntryRow({
   entry,
   date,
   warning,
+  maxNoteLines = 2,
   onPress,
   onDragStart,
   ...layout
@@ -109,7 +112,7 @@ export function EntryRow({
             </View>
             <EntrySubtitle entry={entry} date={date} />
             {entry.isSortable && item.note ? (
-              <Text variant="small" tone="muted" numberOfLines={2} className="pt-0.5">
+              <Text variant="small" tone="muted" numberOfLines={maxNoteLines} className="pt-0.5">
                 {item.note}
               </Text>
             ) : null}

@@ -1,20 +1,17 @@
-import { VEHICLES } from '@varda/core/roads/route';
 import { tripFormSchema, type TripDetails } from '@varda/core/trips/forms';
 import type { Itinerary } from '@varda/core/trips/itinerary';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
-import { ChooseOne } from '@/components/ui/chips';
 import { DateRangeField } from '@/components/ui/date-field';
 import { FormField } from '@/components/ui/field';
-import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useWording } from '@/hooks/use-wording';
 import { RescheduleNotice } from './reschedule-notice';
+import { VehicleField } from './vehicle-field';
 
 interface Props<Result> {
   /** The trip to edit. Omitted for a new trip. */
@@ -62,17 +59,7 @@ export function TripForm<Result>({ itinerary, saveTrip, onSaved }: Props<Result>
         error={dates.fieldState.error?.message}
       />
       {itinerary && <RescheduleNotice itinerary={itinerary} newRange={dates.field.value} />}
-      <View className="gap-1.5">
-        <ChooseOne
-          label={t('trips.form.vehicle')}
-          choices={VEHICLES.map((value) => ({ value, label: t(`trips.vehicle.${value}`) }))}
-          value={vehicle.value}
-          onChange={vehicle.onChange}
-        />
-        <Text variant="small" tone="muted">
-          {t(`trips.vehicleHint.${vehicle.value}`)}
-        </Text>
-      </View>
+      <VehicleField value={vehicle.value} onChange={vehicle.onChange} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from './text';
 
 export interface RangeLimits {
   minDate?: string;
+  maxDate?: string;
   maxDays?: number;
   /** Displays the length of the range in nights instead of days. */
   nights?: boolean;
@@ -28,6 +29,7 @@ export function RangeGrid({
   value,
   onChange,
   minDate = '',
+  maxDate,
   maxDays = MAX_DAY_COUNT,
   nights,
 }: Props): ReactNode {
@@ -47,7 +49,7 @@ export function RangeGrid({
     return {
       highlighted,
       selected: date === value?.startDate || date === value?.endDate,
-      disabled: date < minDate || exceedsMaxDays,
+      disabled: date < minDate || date > (maxDate ?? date) || exceedsMaxDays,
       description: highlighted ? t('trips.picker.selected') : undefined,
     };
   }

@@ -1,0 +1,149 @@
+import type { Point } from '@varda/core/geo';
+import type { Place } from '@varda/core/places/place';
+import { MINUTES_PER_DAY } from '@varda/core/trips/daylight';
+import { listDayEntries, type DayEntry } from '@varda/core/trips/entries';
+import { getEndDate, getItemPoint, isOvernight, type Item } from '@varda/core/trips/items';
+import type { ItemKind } from '@varda/core/trips/trip';
+import { minutesOfTime } from '@varda/core/wall-time';
+import { Refusal } from '../http/refusal.ts';
+import type { RoadNetwork } from './road-network.ts';
+
+export interface Waypoint {
+  name: string;
+  point: Point;
+}
+
+interface BookedNight extends Waypoint {
+  itemId: string;
+}
+
+/** An entry of the existing trip. A plan keeps the order and times of these. */
+export interface FixedStop {
+  /** Null for an entry that has no `sortIndex` on this date, such as a rental's return. */
+  itemId: string | null;
+  /** Null if the entry only blocks time, because it has no position that the car can reach. */
+  point: Point | null;
+  /** Minutes since midnight, or null if the time is free. */
+  start: number | null;
+  /** The check-in time of a hotel, otherwise 0. */
+  earliestStart: number;
+  durationMinutes: number;
+}
+
+export interface DayBookings {
+  fixedStops: FixedStop[];
+  /** The existing places and tours, which count towards the day's stop limit. */
+  activityCount: number;
+  /** Visits go between these indexes of `fixedStops`: after a car pick-up, before its return. */
+  minInsertIndex: number;
+  maxInsertIndex: number;
+  bookedNight: BookedNight | null;
+  /** The check-in or untimed drive that stays the last item of the day. */
+  finalItemId: string | null;
+}
+
+const DEFAULT_MINUTES: Record<ItemKind, number> = {
+  place: 60,
+  tour: 180,
+  car_rental: 30,
+  hotel: 15,
+  drive: 0,
+  note: 0,
+};
+
+function getTiming(entry: DayEntry, places: readonly Place[]): Omit<FixedStop, 'itemId' | 'point'> {
+  const { item, phase, startTime, endTime } = entry;
+  const start = startTime ? minutesOfTime(startTime) : null;
+  const end = endTime ? minutesOfTime(endTime) + (isOvernight(item) ? MINUTES_PER_DAY : 0) : null;
+  const place = item.kind === 'place' ? places.find(({ id }) => id === item.placeId) : undefined;
+  const durationMinutes = place?.visitMinutes ?? DEFAULT_MINUTES[item.kind];
+
+  if (phase === 'check_in') return { start: null, earliestStart: start ?? 0, durationMinutes };
+  if (phase === 'start' || phase === 'ongoing' || phase === 'end') {
+    const blockStart = start ?? 0;
+    return {
+      start: blockStart,
+      earliestStart: 0,
+      durationMinutes: (end ?? MINUTES_PER_DAY) - blockStart,
+    };
+  }
+  if (end === null) return { start, earliestStart: 0, durationMinutes };
+  const impliedStart = start ?? end - durationMinutes;
+  return { start: impliedStart, earliestStart: 0, durationMinutes: end - impliedStart };
+}
+
+function getReachablePoint(point: Point | null, network: RoadNetwork): Point | null {
+  return point && Number.isFinite(network.getGapKm(point)) ? point : null;
+}
+
+/**
+ * Returns where the trip spends the night after `date`: at its hotel, else at the start of a
+ * multi-day tour, else at the destination of a drive that ends the day.
+ * Throws a 422 `Refusal` if the hotel has no position or no usable road.
+ */
+export function findBookedNight(
+  date: string,
+  items: readonly Item[],
+  network: RoadNetwork
+): BookedNight | null {
+  const dayItems = listDayEntries(date, items).map(({ item }) => item);
+  const finalDrive = dayItems.slice(-1).find(({ kind }) => kind === 'drive');
+  const stays = dayItems.filter((item) => getEndDate(item) > date && !isOvernight(item));
+  const hotel = stays.filter(({ kind }) => kind === 'hotel').at(-1);
+  const stay = hotel ?? stays.find(({ kind }) => kind === 'tour') ?? finalDrive;
+  if (!stay) return null;
+
+  const point = getReachablePoint(getItemPoint(stay), network);
+  if (point) return { itemId: stay.id, name: stay.title, point };
+  if (!hotel) return null;
+  throw getItemPoint(hotel)
+    ? new Refusal(
+        422,
+        'hotel_unreachable',
+        `Hotel item ${hotel.id} has no usable road on date ${date}.`
+      )
+    : new Refusal(422, 'hotel_without_location', `Hotel item ${hotel.id} has no lat and lng.`);
+}
+
+function hasFlexibleArrival({ item, startTime, endTime }: DayEntry): boolean {
+  return item.kind === 'hotel' || (item.kind === 'drive' && !startTime && !endTime);
+}
+
+export function readDayBookings(
+  date: string,
+  items: readonly Item[],
+  places: readonly Place[],
+  network: RoadNetwork
+): DayBookings {
+  const dayEntries = listDayEntries(date, items)
+    .filter(({ phase }) => phase !== 'check_out' && phase !== 'night')
+    .filter(
+      ({ item, point, startTime, endTime }) =>
+        item.kind !== 'note' || point || (startTime && endTime)
+    );
+  const bookedNight = findBookedNight(date, items, network);
+  const finalEntry = dayEntries
+    .slice(-1)
+    .find((entry) => entry.item.id === bookedNight?.itemId && hasFlexibleArrival(entry));
+  const entries = dayEntries.filter((entry) => entry !== finalEntry);
+  const pickUpIndex = entries.findIndex(({ phase }) => phase === 'pick_up');
+  const returnIndex = entries.findIndex(({ phase }) => phase === 'return');
+
+  return {
+    fixedStops: entries.map((entry) => ({
+      itemId: entry.isSortable ? entry.item.id : null,
+      point: getReachablePoint(entry.point, network),
+      ...getTiming(entry, places),
+    })),
+    activityCount: entries.filter(({ item }) => item.kind === 'place' || item.kind === 'tour')
+      .length,
+    minInsertIndex: pickUpIndex + 1,
+    maxInsertIndex: returnIndex > pickUpIndex ? returnIndex : entries.length,
+    bookedNight,
+    finalItemId: finalEntry?.item.id ?? null,
+  };
+}
+
+export function listFixedPoints({ fixedStops }: DayBookings): Point[] {
+  return fixedStops.flatMap(({ point }) => point ?? []);
+}

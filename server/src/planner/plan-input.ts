@@ -1,0 +1,128 @@
+import { distanceKm, type Point } from '@varda/core/geo';
+import { inLanguage } from '@varda/core/language';
+import type { Place } from '@varda/core/places/place';
+import { createSearch } from '@varda/core/places/search';
+import { isStartPlace, type PlanRequest } from '@varda/core/planner/plan';
+import { getAccessLevel } from '@varda/core/roads/access-level';
+import type { Item } from '@varda/core/trips/items';
+import { datesFromTo, shiftDate } from '@varda/core/wall-time';
+import { Refusal } from '../http/refusal.ts';
+import {
+  findBookedNight,
+  listFixedPoints,
+  readDayBookings,
+  type DayBookings,
+  type Waypoint,
+} from './bookings.ts';
+import { LIMITS_BY_PACE, type DayLimits } from './day-limits.ts';
+import { listOvernightBases } from './overnight-bases.ts';
+import { loadRoadNetwork, type RoadNetwork } from './road-network.ts';
+import { listSights, type Sight } from './sights.ts';
+
+export interface DayInput extends DayBookings {
+  date: string;
+  network: RoadNetwork;
+}
+
+/** A request resolved against the catalogue, the roads and the existing trip. */
+export interface PlanInput {
+  request: PlanRequest;
+  limits: DayLimits;
+  startTown: Waypoint;
+  /** The hotel of the night before the first day, otherwise `startTown`. */
+  origin: Waypoint;
+  /** The points that every route must pass. */
+  requiredPoints: Point[];
+  days: DayInput[];
+  sights: Sight[];
+  bases: Waypoint[];
+}
+
+/** Bounds the size of the drive-time matrix. */
+const MAX_FIXED_STOP_COUNT = 200;
+const SAME_ISLAND_KM = 8;
+
+function findStartPlace(places: readonly Place[], startTown: string): Place {
+  const towns = places.filter((place) => place.kind === 'town' || isStartPlace(place));
+  const searchTowns = createSearch(towns, {
+    getNames: ({ id, name, aliases = [] }) => [id, ...Object.values(name), ...aliases],
+  });
+  const place =
+    towns.find(({ id }) => id === startTown) ??
+    searchTowns(startTown, { getTieBreaker: ({ notability }) => -notability }).at(0);
+  if (!place) throw new Refusal(422, 'unknown_town', `startTown "${startTown}" matches no town.`);
+  return place;
+}
+
+async function loadDayInput(
+  date: string,
+  { vehicle }: PlanRequest,
+  places: readonly Place[],
+  items: readonly Item[]
+): Promise<DayInput> {
+  const network = await loadRoadNetwork(getAccessLevel(vehicle, date));
+  return { date, network, ...readDayBookings(date, items, places, network) };
+}
+
+export async function loadPlanInput(
+  request: PlanRequest,
+  places: readonly Place[],
+  items: readonly Item[]
+): Promise<PlanInput> {
+  const { startDate, endDate, interests, language, pace } = request;
+  const toWaypoint = (place: Place): Waypoint => ({
+    name: inLanguage(place.name, language),
+    point: place,
+  });
+
+  const startPlace = findStartPlace(places, request.startTown);
+  const days = await Promise.all(
+    datesFromTo(startDate, endDate).map((date) => loadDayInput(date, request, places, items))
+  );
+  if (
+    !isStartPlace(startPlace) ||
+    days.some(({ network }) => network.getGapKm(startPlace) === Infinity)
+  ) {
+    throw new Refusal(
+      422,
+      'town_unreachable',
+      `startTown "${request.startTown}" cannot be reached by car.`
+    );
+  }
+  const fixedStopCount = days.flatMap(({ fixedStops }) => fixedStops).length;
+  if (fixedStopCount > MAX_FIXED_STOP_COUNT) {
+    throw new Refusal(
+      422,
+      'trip_full',
+      `The trip has ${fixedStopCount} stops; the maximum is ${MAX_FIXED_STOP_COUNT}.`
+    );
+  }
+
+  const startTown = toWaypoint(startPlace);
+  const origin = findBookedNight(shiftDate(startDate, -1), items, days[0].network) ?? startTown;
+  const requiredPoints = [
+    startPlace,
+    origin.point,
+    ...days.flatMap(listFixedPoints),
+    ...days.flatMap(({ bookedNight }) => bookedNight?.point ?? []),
+  ];
+  // Ferry timetables are unknown, so a plan visits an island only if it must go there anyway.
+  const needsNoExtraFerry = (place: Place): boolean =>
+    place.access?.by !== 'ferry' ||
+    requiredPoints.some((point) => distanceKm(point, place) < SAME_ISLAND_KM);
+  const excludedIds = new Set([startPlace.id, ...items.map(({ placeId }) => placeId)]);
+  const newPlaces = places.filter(
+    (place) => !excludedIds.has(place.id) && needsNoExtraFerry(place)
+  );
+
+  return {
+    request,
+    limits: LIMITS_BY_PACE[pace],
+    startTown,
+    origin,
+    requiredPoints,
+    days,
+    sights: listSights(newPlaces, interests),
+    bases: listOvernightBases(places).filter(needsNoExtraFerry).map(toWaypoint),
+  };
+}
