@@ -33,9 +33,9 @@ test('a new user enters a code and a name, then returns to the calling screen', 
 test('the action that required sign-in runs afterwards', async ({ openApp, server }) => {
   const { email } = await server.signIn();
   const page = await openApp({ path: '/place/gullfoss' });
-  await page.getByRole('button', { name: 'SAVE_LABEL', exact: true }).click();
+  await page.getByRole('button', { name: 'Save place', exact: true }).click();
   await signInByEmail(page, server, email);
-  await expect(page.getByRole('button', { name: 'UNSAVED_LABEL' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove from saved' })).toBeVisible();
 });
 
 test('an incorrect code shows an error at the field', async ({ openApp, server }) => {
