@@ -44,7 +44,7 @@ test('profile changes made offline reach the server on reconnect', async ({ open
 test('the black theme sets a black background', async ({ openApp }) => {
   const page = await openApp({ path: '/settings' });
   await page.getByRole('radio', { name: 'Black' }).click();
-  await expect(page.getByTestId('app').locator('..')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+  await expect(page.locator('.bg-background').last()).toHaveCSS('background-color', 'rgb(0, 0, 0)');
 });
 
 test('About leads to the licence text of a bundled package', async ({ openApp }) => {

@@ -75,7 +75,7 @@ test('a start with a stored user but no token opens Sign in', async ({ openApp, 
   const user = await server.signIn();
   const page = await openApp({ as: user, path: '/about' });
   await page.evaluate(() => localStorage.removeItem('varda.dev.session-token'));
-  await page.reload();
+  await page.goto('/about');
   await expect(page.getByRole('textbox', { name: 'Email address' })).toHaveValue(user.email);
 });
 
