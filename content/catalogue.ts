@@ -2,10 +2,10 @@ import type { Place } from '@varda/core/places/place';
 import catalogueVersion from './catalogue-version.json';
 import { composeDescription } from './compose-description.ts';
 import { GUIDE, type GuideEntry } from './guide.ts';
-import { KINDS } from './kinds.ts';
 import type { PlaceRow, PlaceTable } from './place-row.ts';
 import table from './places.json';
 import { TOWNS } from './towns.ts';
+import { getDefaultFacts } from './visit-facts.ts';
 
 /** Hash of the output of `loadBundledPlaces`; changes whenever that output changes. */
 export const CATALOGUE_VERSION: string = catalogueVersion.version;
@@ -17,9 +17,9 @@ function toPlace(row: PlaceRow): Place {
   const [id, name, kind, lat, lng, region, townId, townKm, by, walkKm, extras = {}] = row;
   const entry: GuideEntry | undefined = GUIDE[region][id];
   const overrides = entry ? { ...extras, ...entry.facts } : extras;
-  const defaults = KINDS[kind];
   const town = townsById[townId];
   const access = entry?.facts.access ?? { by, walkKm };
+  const defaults = getDefaultFacts(kind, access);
   return {
     id,
     lat,
@@ -39,7 +39,7 @@ function toPlace(row: PlaceRow): Place {
     notability: overrides.notability ?? defaults.notability,
     interests: overrides.interests ?? defaults.interests,
     visitMinutes: overrides.visitMinutes ?? defaults.visitMinutes,
-    season: overrides.season,
+    season: overrides.season ?? defaults.season,
     access,
     bathing: overrides.bathing ?? defaults.bathing,
     hazards: overrides.hazards ?? defaults.hazards,

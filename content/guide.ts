@@ -12,7 +12,7 @@ import type { VisitFacts } from './kinds.ts';
 import type { Access } from './place-row.ts';
 
 export type GuideEntry = {
-  /** Why the place is a hidden gem. A note for editors; it also sets the category. */
+  /** The reason for the `hidden_gem` category, which this field sets. Not shown in the app. */
   gem?: string;
   facts: Partial<VisitFacts> & { access?: Access };
   description: Record<Language, string>;

@@ -1,6 +1,7 @@
 import type { Category, Place } from '@varda/core/places/place';
 import type { Kind } from './kinds.ts';
 
+const SCENERY_CATEGORIES: readonly Category[] = ['viewpoint', 'hike'];
 const LIT_CATEGORIES: readonly Category[] = ['restaurant', 'accommodation', 'fuel', 'museum'];
 const LIT_KINDS: readonly string[] = [
   'town',
@@ -8,10 +9,10 @@ const LIT_KINDS: readonly string[] = [
   'swimming_pool',
   'museum',
   'gallery',
-  'attraction',
+  'indoor_attraction',
   'building',
   'church',
-  'tour',
+  'cafe',
   'grocery',
   'pharmacy',
   'health',
@@ -21,5 +22,6 @@ const LIT_KINDS: readonly string[] = [
 
 /** True if a visit to `place` needs daylight, because it is neither indoors nor lit. */
 export function isOutdoorPlace({ category, kind = '', bathing }: Place): boolean {
+  if (SCENERY_CATEGORIES.includes(category)) return true;
   return !LIT_CATEGORIES.includes(category) && !LIT_KINDS.includes(kind) && bathing !== 'managed';
 }

@@ -1,0 +1,21 @@
+import { KINDS, type Kind, type VisitFacts } from './kinds.ts';
+import type { Access } from './place-row.ts';
+
+/** The months in which the highland roads are usually open. */
+const HIGHLAND_SEASON = { from: 7, to: 9 };
+const WALK_MINUTES_PER_KM = 20;
+const ROUNDING_MINUTES = 5;
+
+function calculateReturnWalkMinutes(walkKm: number): number {
+  return Math.round((2 * walkKm * WALK_MINUTES_PER_KM) / ROUNDING_MINUTES) * ROUNDING_MINUTES;
+}
+
+/** Returns the defaults of `kind`, with `visitMinutes` and `season` adjusted for `access`. */
+export function getDefaultFacts(kind: Kind, access: Access): VisitFacts {
+  const { visitMinutes } = KINDS[kind];
+  return {
+    ...KINDS[kind],
+    visitMinutes: visitMinutes && visitMinutes + calculateReturnWalkMinutes(access.walkKm),
+    season: access.by === '4x4' ? HIGHLAND_SEASON : undefined,
+  };
+}
