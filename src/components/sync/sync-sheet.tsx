@@ -24,6 +24,9 @@ export function SyncSheet({ open, onClose }: Props): ReactNode {
   const { t } = useWording();
   const { status, icon, title, detail } = useQueueStanding();
   const isExpired = useStore(session.state, ({ expired }) => expired);
+  const hasRejections = useStore(sync.state, ({ rejected }) => rejected.length > 0);
+  // "Everything is synced" would contradict a list of rejected changes.
+  const isStatusVisible = status !== 'ready' || !hasRejections;
   const isOnline = useOnline();
   const flush = useAction(async () => {
     if (!(await sync.flush())) showToast(t('sync.stillWaiting'));
@@ -37,7 +40,7 @@ export function SyncSheet({ open, onClose }: Props): ReactNode {
 
   return (
     <Sheet open={open} onClose={onClose} title={t('sync.title')} footer={isOnline && footer}>
-      <StatusRow status={status} icon={icon} title={title} detail={detail} />
+      {isStatusVisible && <StatusRow status={status} icon={icon} title={title} detail={detail} />}
       <RejectedChanges />
       <WaitingChanges />
     </Sheet>
