@@ -13,7 +13,7 @@ export function createSequentialId(sequenceNumber: number) {
 export const TRIP_IDS = [1, 2].map(createSequentialId);
 
 const tripId = fc.constantFrom(...TRIP_IDS);
-const itemId = fc.constantFrom(...[3, 4, 5].map(createSequentialId));
+const itemId = fc.constantFrom(...[3, 4].map(createSequentialId));
 const title = fc.noBias(fc.nat()).map((value) => `Title ${value}`);
 
 const putTrip = fc
@@ -52,7 +52,7 @@ export const scenarioArbitrary = fc.record({
       elapsedMs: fc.constantFrom(0, SECOND_MS, 20 * MINUTE_MS),
       phoneIndex: fc.nat(2),
       edit: fc.oneof(
-        { weight: 8, arbitrary: putItem },
+        { weight: 12, arbitrary: putItem },
         { weight: 3, arbitrary: putTrip },
         { weight: 3, arbitrary: putRating },
         { weight: 3, arbitrary: removeItem },
@@ -61,7 +61,7 @@ export const scenarioArbitrary = fc.record({
       ),
       event: fc.constantFrom(...EVENTS),
     }),
-    { minLength: 1, maxLength: 30, size: 'max' }
+    { minLength: 1, maxLength: 50, size: 'max' }
   ),
 });
 
