@@ -56,5 +56,5 @@ const packages = licences.map((licence) => ({
   paragraphIndexes: licence.paragraphs.map((paragraph) => paragraphs.indexOf(paragraph)),
 }));
 
-writeFileSync(OUTPUT_FILE, `${JSON.stringify({ packages, paragraphs })}\n`);
+writeFileSync(OUTPUT_FILE, `${JSON.stringify({ packages, paragraphs }, null, 2)}\n`);
 console.log(`Wrote ${packages.length} packages to ${OUTPUT_FILE}`);

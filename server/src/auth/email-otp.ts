@@ -6,6 +6,7 @@ import { isAPIError } from 'better-auth/api';
 import { generateRandomString } from 'better-auth/crypto';
 import { betterAuth } from 'better-auth/minimal';
 import { emailOTP } from 'better-auth/plugins/email-otp';
+import pg from 'pg';
 import { users } from '../account/account.tables.ts';
 import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
@@ -51,20 +52,26 @@ function createTimestampHooks(clock: Clock): BetterAuthOptions['databaseHooks'] 
   };
 }
 
+/** better-auth replaces a code with a delete and an insert, which can interleave between requests. */
+function isCodeWriteConflict(error: unknown): boolean {
+  if (isAPIError(error)) return error.body?.code === 'FAILED_TO_CREATE_VERIFICATION';
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof pg.DatabaseError && cause.constraint === 'sign_in_codes_pkey';
+}
+
 function toHttpError(error: unknown): unknown {
-  if (!isAPIError(error)) return error;
-  if (error.body?.code === 'FAILED_TO_CREATE_VERIFICATION') {
+  if (isCodeWriteConflict(error)) {
     return new Refusal(
       429,
       'too_many_requests',
       'code was superseded by a concurrent request for the same email'
     );
   }
+  if (!isAPIError(error) || error.statusCode >= 500) return error;
   if (error.body?.code === 'TOO_MANY_ATTEMPTS') {
     const message = `code was invalidated after ${MAX_ATTEMPTS_PER_CODE} failed attempts`;
     return new Refusal(429, 'too_many_attempts', message);
   }
-  if (error.statusCode >= 500) return error;
   return new Refusal(400, 'invalid_code', 'code is incorrect, already used or expired');
 }
 
