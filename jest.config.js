@@ -25,6 +25,7 @@ function projectFor(platform) {
     setupFiles: [
       '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
       '<rootDir>/test/phones/native-modules.ts',
+      '<rootDir>/test/phones/layout-mocks.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/phones/theme.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/phones/no-styles.json' },
