@@ -1,11 +1,12 @@
 import { report } from '@/lib/report';
+import { createSerialQueue } from '@/lib/serial-queue';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import type { Sync } from '@/services/sync/sync.service';
 
 const RECORD_KINDS = ['savedPlace', 'planItem'];
 
-export async function listSavedAndPlannedPlaceIds(sync: Sync): Promise<string[]> {
+async function listSavedAndPlannedPlaceIds(sync: Sync): Promise<string[]> {
   const savedIds = (await sync.list('savedPlace')).map(({ id }) => id);
   const plannedIds = (await sync.list('planItem')).flatMap(({ placeId }) => placeId ?? []);
   return [...new Set([...savedIds, ...plannedIds])];
@@ -23,17 +24,22 @@ export function startPhotoPrefetch(
   listPhotoUrls: (placeIds: string[]) => string[] | Promise<string[]>
 ): PhotoPrefetch {
   const { conditions, db, device, sync } = dependencies;
+  // A prefetch decodes the full image even on a cache hit, so each URL is prefetched once per
+  // launch, one at a time.
+  const prefetchedUrls = new Set<string>();
+  const enqueue = createSerialQueue();
 
   async function prefetchPhotos(): Promise<void> {
     const placeIds = await listSavedAndPlannedPlaceIds(sync);
-    const urls = await listPhotoUrls(placeIds);
-    // One call per URL, so a broken URL does not cancel the other downloads.
-    await Promise.all(urls.map((url) => device.photos.prefetchImage(url)));
+    for (const url of await listPhotoUrls(placeIds)) {
+      if (prefetchedUrls.has(url)) continue;
+      if (await device.photos.prefetchImage(url)) prefetchedUrls.add(url);
+    }
   }
 
   function trigger(): void {
     const { online, foreground } = conditions.getState();
-    if (online && foreground) prefetchPhotos().catch(report);
+    if (online && foreground) enqueue(prefetchPhotos).catch(report);
   }
 
   const unsubscribeOccasions = onEachOccasion(dependencies, trigger);
