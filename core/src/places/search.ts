@@ -43,7 +43,7 @@ interface Match<T> {
 const MAX_QUERY_LENGTH = 80;
 const MIN_INFIX_LENGTH = 3;
 
-/** Added to an item's boost. Of the terms' scores, only the lowest counts. */
+/** Added to an item's boost. The scores of a query's terms are averaged. */
 const SCORES = { fullName: 2.5, prefix: 0, infix: -2, fuzzy: -5, keyword: -3.5, none: -Infinity };
 
 /** A control character, which `fold` preserves. */
@@ -121,7 +121,8 @@ function findMatches<T>(
     entries = entries.filter(({ index }) => scores[index] !== SCORES.none);
   }
   return entries.map((entry) => {
-    const termScore = Math.min(...scoresByTerm.map((scores) => scores[entry.index]));
+    const termScore =
+      scoresByTerm.reduce((sum, scores) => sum + scores[entry.index], 0) / terms.length;
     const nameScore = entry.names.some(isFullMatch) ? SCORES.fullName : 0;
     return { entry, score: baseScore + entry.boost + termScore + nameScore };
   });

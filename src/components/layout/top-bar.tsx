@@ -31,7 +31,7 @@ export function TopBar({ title, tab, actions }: TopBarProps): ReactNode {
         variant="heading"
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
-        className="flex-1 pr-2 text-lg leading-6">
+        className="min-w-0 flex-1 pr-2 text-lg leading-6">
         {title}
       </Text>
       {!online && (

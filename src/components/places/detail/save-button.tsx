@@ -1,5 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
@@ -13,11 +13,18 @@ export function SaveButton({ placeId }: { placeId: string }): ReactNode {
   const { places } = useApp();
   const requireSignIn = useSignInGate();
   const setSaved = useAction(places.setSaved);
-  const isSaved = useSavedPlaceIds()?.has(placeId) ?? false;
+  const storedValue = useSavedPlaceIds()?.has(placeId) ?? false;
+  // Displayed from the tap until the write is read back or fails.
+  const [optimisticValue, setOptimisticValue] = useState<boolean | null>(null);
+  const isSettled = optimisticValue === storedValue || setSaved.failure !== null;
+  if (optimisticValue !== null && isSettled) setOptimisticValue(null);
+  const isSaved = optimisticValue ?? storedValue;
 
   function toggleSaved(): void {
+    if (setSaved.busy) return;
     tick();
-    requireSignIn(() => setSaved.run(placeId, !isSaved));
+    setOptimisticValue(!isSaved);
+    setSaved.run(placeId, !isSaved);
   }
 
   return (
@@ -26,7 +33,7 @@ export function SaveButton({ placeId }: { placeId: string }): ReactNode {
       filledIcon={isSaved}
       tone={isSaved ? 'primary' : 'foreground'}
       label={t(isSaved ? 'places.unsave' : 'places.save')}
-      onPress={toggleSaved}
+      onPress={() => requireSignIn(toggleSaved)}
     />
   );
 }
