@@ -50,7 +50,7 @@ export const onboarding = defineTexts({
       body: 'Sobald du angemeldet bist, kann Varða dich warnen. Wovor, wählst du in den Einstellungen.',
       quakes: 'Erdbeben',
       quakesDetail: 'Ab der Stärke, die du festlegst',
-      tracking: 'Sicherheits-Tracking',
+      tracking: 'Sicherheitstracking',
       trackingDetail: 'Wenn du oder Freunde überfällig seid',
       action: 'Mitteilungen einschalten',
     },

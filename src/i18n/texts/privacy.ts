@@ -43,7 +43,7 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Dein Standort',
-      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort, keinen Verlauf. Für eine Fahrzeit sendet es Start und Ziel der Fahrt.',
+      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheitstracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort, keinen Verlauf. Für eine Fahrzeit sendet es Start und Ziel der Fahrt.',
     },
     visibility: {
       title: 'Wer was sieht',
