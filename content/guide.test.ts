@@ -40,6 +40,12 @@ test.each(['description', 'tip'] as const)('no %s repeats across entries or lang
   expect(new Set(texts.filter(Boolean)).size).toBe(entries.length * LANGUAGES.length);
 });
 
+test('no entry states a price', () => {
+  const currencyPattern = /[€$£]|(?<!\p{L})(ISK|EUR|kr\.|krón|Kronen|euros?(?!\p{L}))/u;
+  const pricedEntries = entries.filter((entry) => currencyPattern.test(JSON.stringify(entry)));
+  expect(pricedEntries.map(({ id }) => id)).toEqual([]);
+});
+
 test('at least 100 entries are hidden gems', () => {
   expect(entries.filter(({ gem }) => gem).length).toBeGreaterThanOrEqual(100);
 });

@@ -81,7 +81,7 @@ export const placeSchema = pointSchema.extend({
   visitMinutes: z.int().positive().optional(),
   /** The first and last month in which a visit is possible or worth it; may wrap the year. */
   season: z.object({ from: monthSchema, to: monthSchema }).optional(),
-  /** How to get closest, and the straight-line distance from there to the place. */
+  /** How to get closest, and a lower bound for the remaining one-way distance on foot. */
   access: z.object({ by: z.enum(ACCESS_MODES), walkKm: z.number().min(0) }).optional(),
   bathing: z.enum(BATHING).optional(),
   hazards: z.array(z.enum(HAZARDS)).optional(),
