@@ -41,3 +41,8 @@ test('keeps the 4x4 requirement when a walk follows', () => {
   });
   expect(description.en).toContain('needs a 4x4. It lies about 2 km from the nearest road.');
 });
+
+test('locates a town by its region', () => {
+  const description = composeDescription({ ...WATERFALL_NORTH_OF_VIK, kind: 'town', townKm: 0 });
+  expect(description.en).toContain('Town or village in South Iceland.');
+});

@@ -1,6 +1,6 @@
 import { compassPoint, type CompassPoint, type Point } from '@varda/core/geo';
 import type { Language } from '@varda/core/language';
-import type { Town } from '@varda/core/places/place';
+import type { Region, Town } from '@varda/core/places/place';
 import { KIND_LABELS } from './kind-labels.ts';
 import type { Kind } from './kinds.ts';
 import type { Access } from './place-row.ts';
@@ -48,9 +48,28 @@ const ACCESS_SENTENCES: Record<Access['by'], Translations> = {
   },
 };
 
+const REGION_PHRASES: Record<Region, Translations> = {
+  Capital: { en: 'in the capital area', de: 'in der Hauptstadtregion', is: 'á höfuðborgarsvæðinu' },
+  West: { en: 'in West Iceland', de: 'in Westisland', is: 'á Vesturlandi' },
+  Westfjords: { en: 'in the Westfjords', de: 'in den Westfjorden', is: 'á Vestfjörðum' },
+  North: { en: 'in North Iceland', de: 'in Nordisland', is: 'á Norðurlandi' },
+  East: { en: 'in East Iceland', de: 'in Ostisland', is: 'á Austurlandi' },
+  South: { en: 'in South Iceland', de: 'in Südisland', is: 'á Suðurlandi' },
+  Highlands: { en: 'in the highlands', de: 'im Hochland', is: 'á hálendinu' },
+  Reykjanes: { en: 'on Reykjanes', de: 'auf Reykjanes', is: 'á Suðurnesjum' },
+};
+
 function describeLocation(facts: DescriptionFacts): Translations {
   const { town, townKm } = facts;
   const label = KIND_LABELS[facts.kind];
+  if (facts.kind === 'town') {
+    const region = REGION_PHRASES[town.region];
+    return {
+      en: `${label.en} ${region.en}.`,
+      de: `${label.de} ${region.de}.`,
+      is: `${label.is} ${region.is}.`,
+    };
+  }
   if (townKm === 0) {
     return {
       en: `${label.en} in ${town.name}.`,
@@ -75,7 +94,9 @@ function describeAccess({ by, walkKm }: Access): Translations {
     de: `Die nächste Straße ist etwa ${localizedKm} km entfernt.`,
     is: `Næsti vegur er í um ${localizedKm} km fjarlægð.`,
   };
-  return by === 'car' || by === 'foot' ? distanceSentence : joinSentences(modeSentence, distanceSentence);
+  return by === 'car' || by === 'foot'
+    ? distanceSentence
+    : joinSentences(modeSentence, distanceSentence);
 }
 
 function joinSentences(first: Translations, second: Translations): Translations {
