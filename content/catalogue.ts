@@ -2,10 +2,11 @@ import type { Place } from '@varda/core/places/place';
 import catalogueVersion from './catalogue-version.json';
 import { composeDescription } from './compose-description.ts';
 import { GUIDE, type GuideEntry } from './guide.ts';
+import { KINDS } from './kinds.ts';
 import type { PlaceRow, PlaceTable } from './place-row.ts';
 import table from './places.json';
 import { TOWNS } from './towns.ts';
-import { getDefaultFacts } from './visit-facts.ts';
+import { getDefaultSeason, getDefaultVisitMinutes } from './visit-facts.ts';
 
 /** Hash of the output of `loadBundledPlaces`; changes whenever that output changes. */
 export const CATALOGUE_VERSION: string = catalogueVersion.version;
@@ -19,7 +20,7 @@ function toPlace(row: PlaceRow): Place {
   const overrides = entry ? { ...extras, ...entry.facts } : extras;
   const town = townsById[townId];
   const access = entry?.facts.access ?? { by, walkKm };
-  const defaults = getDefaultFacts(kind, access);
+  const defaults = KINDS[kind];
   return {
     id,
     lat,
@@ -38,8 +39,8 @@ function toPlace(row: PlaceRow): Place {
     photoUrls: [],
     notability: overrides.notability ?? defaults.notability,
     interests: overrides.interests ?? defaults.interests,
-    visitMinutes: overrides.visitMinutes ?? defaults.visitMinutes,
-    season: overrides.season ?? defaults.season,
+    visitMinutes: overrides.visitMinutes ?? getDefaultVisitMinutes(kind, access),
+    season: overrides.season ?? getDefaultSeason(access),
     access,
     bathing: overrides.bathing ?? defaults.bathing,
     hazards: overrides.hazards ?? defaults.hazards,

@@ -10,12 +10,12 @@ function calculateReturnWalkMinutes(walkKm: number): number {
   return Math.round((2 * walkKm * WALK_MINUTES_PER_KM) / ROUNDING_MINUTES) * ROUNDING_MINUTES;
 }
 
-/** Returns the defaults of `kind`, with `visitMinutes` and `season` adjusted for `access`. */
-export function getDefaultFacts(kind: Kind, access: Access): VisitFacts {
+/** Returns the default `visitMinutes` of `kind` plus the return walk, if `kind` has a default. */
+export function getDefaultVisitMinutes(kind: Kind, access: Access): VisitFacts['visitMinutes'] {
   const { visitMinutes } = KINDS[kind];
-  return {
-    ...KINDS[kind],
-    visitMinutes: visitMinutes && visitMinutes + calculateReturnWalkMinutes(access.walkKm),
-    season: access.by === '4x4' ? HIGHLAND_SEASON : undefined,
-  };
+  return visitMinutes && visitMinutes + calculateReturnWalkMinutes(access.walkKm);
+}
+
+export function getDefaultSeason(access: Access): VisitFacts['season'] {
+  return access.by === '4x4' ? HIGHLAND_SEASON : undefined;
 }
