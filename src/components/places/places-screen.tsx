@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Place } from '@varda/core/places/place';
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { LocationPrompt } from '@/components/position/location-prompt';
@@ -38,7 +38,9 @@ export function PlacesScreen(): ReactNode {
   const { t } = useWording();
   const { focus } = useLocalSearchParams<{ focus?: 'search' }>();
   const [inputText, setInputText] = useState('');
-  const query = useDeferredValue(inputText.trim());
+  // No `useDeferredValue`: FlashList mutates its state during render, so a discarded concurrent
+  // render leaves it with row indexes outside `data`.
+  const query = inputText.trim();
   const catalogue = useCatalogue();
   const filter = useFilterStore();
   const origin = useSortOrigin();
