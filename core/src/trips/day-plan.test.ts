@@ -55,6 +55,12 @@ describe('schedule', () => {
     expect(entries[1].latestDeparture).toBe(minutesOfTime('13:00'));
   });
 
+  test('projects no arrival after a leg without a route', () => {
+    const items = [buildVisit('waterfall', { startTime: '11:00' }), buildVisit('museum')];
+    const getResult = () => ({ status: 'no_route', reason: 'no_road_nearby' });
+    expect(buildPlan(items, { getResult }).entries[1].expectedStart).toBeNull();
+  });
+
   test('totals the legs of the day', () => {
     const { driving } = buildPlan(['museum', 'waterfall', 'hike'].map((id) => buildVisit(id)));
     expect(driving).toEqual({ minutes: 120, km: 200, isEstimated: false, isPartial: false });
@@ -129,7 +135,8 @@ describe('daylight warnings on 3 December', () => {
 });
 
 describe('4x4 warning', () => {
-  const items = ['museum', 'waterfall', 'hike'].map((id) => buildVisit(id));
+  const summer = { date: '2027-07-15' };
+  const items = ['museum', 'waterfall', 'hike'].map((id) => buildVisit(id, summer));
 
   test.each([
     ['are rejected for 2WD', () => ({ status: 'no_route', reason: 'needs_4x4' })],
@@ -141,7 +148,13 @@ describe('4x4 warning', () => {
   });
 
   test('uses the catalogue access mode for a stop without a leg', () => {
-    expect(listWarnings('needs_4x4', [buildVisit('highland')])).toHaveLength(1);
+    expect(listWarnings('needs_4x4', [buildVisit('highland', summer)])).toHaveLength(1);
+  });
+
+  test('includes the season for a date on which a 4x4 is not sufficient', () => {
+    expect(buildPlan([buildVisit('highland')]).warnings).toMatchObject([
+      { type: 'highland_out_of_season' },
+    ]);
   });
 });
 

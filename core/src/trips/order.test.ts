@@ -58,6 +58,15 @@ describe('insertItems', () => {
     expect(listIds(items, updates).indexOf('new')).toBe(expectedIndex);
   });
 
+  test.each([
+    ['09:00', ['new', 'untimed']],
+    ['19:00', ['untimed', 'new']],
+  ])('orders an item at %s and an untimed item as %j', (startTime, expectedIds) => {
+    const untimedItems = [buildItem('untimed')];
+    const updates = insertItems([buildItem('new', { startTime })], untimedItems);
+    expect(listIds(untimedItems, updates)).toEqual(expectedIds);
+  });
+
   test('preserves the relative order of the existing items', () => {
     const property = fc.property(itemsArbitrary, itemsArbitrary, (existingItems, drafts) => {
       const newItems = drafts.map((item) => ({ ...item, id: `new-${item.id}` }));

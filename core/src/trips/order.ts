@@ -59,13 +59,22 @@ export function findInsertionIndex(
   return precedesHotel ? siblings.length - 1 : siblings.length;
 }
 
+/** An untimed pick-up goes first, and a date's only timed item follows it if it is before noon. */
+function findDefaultIndex(item: Item, siblings: readonly Item[]): number {
+  if (item.kind === 'car_rental' && !item.startTime) return 0;
+  const startsBeforeNoon = item.startTime !== null && item.startTime < '12:00';
+  if (startsBeforeNoon && siblings.every((sibling) => !sibling.startTime)) {
+    return siblings[0]?.kind === 'car_rental' ? 1 : 0;
+  }
+  return findInsertionIndex(item, siblings);
+}
+
 function insertOnSameDate(newItems: readonly Item[], existingItems: readonly Item[]): Item[] {
   let updates: Item[] = [];
   let minIndex = 0;
   for (const item of newItems) {
     const siblings = listSiblings(item, applyUpdates(existingItems, updates));
-    const isUntimedPickUp = item.kind === 'car_rental' && !item.startTime;
-    const index = Math.max(minIndex, isUntimedPickUp ? 0 : findInsertionIndex(item, siblings));
+    const index = Math.max(minIndex, findDefaultIndex(item, siblings));
     updates = applyUpdates(updates, moveToIndex(item, index, siblings));
     minIndex = index + 1;
   }

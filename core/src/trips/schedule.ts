@@ -48,6 +48,7 @@ function propagateTimes(
   return entries.map((entry) => {
     const { departure, deadline, earliestStart, end } = getTimeConstraints(entry);
     if (departure != null) time = Math.max(time ?? 0, departure);
+    if (entry.leg?.status === 'no_route') time = null;
     const arrival = time === null ? null : time + (entry.leg?.minutes ?? 0);
     const start =
       earliestStart != null ? Math.max(arrival ?? 0, earliestStart) : (deadline ?? arrival);

@@ -21,6 +21,7 @@ test('a roadside sight is suggested at the index where the route passes it', () 
 
 test.each([
   ['is far from the road', GULLFOSS],
+  ['is next to a stop', VIK],
   ['is already planned', { id: 'planned' }],
   ['is out of season', { season: { from: 5, to: 9 } }],
   ['needs a 4x4', { access: { by: '4x4', walkKm: 0 } }],
@@ -29,6 +30,12 @@ test.each([
   expect(listSuggestions(day, items, [buildPlace('sight', { ...ROADSIDE, ...fields })])).toEqual(
     []
   );
+});
+
+test('a day without a leg suggests sights near the previous stop', () => {
+  const emptyDay = buildRoutedDays(items)[1];
+  const places = [buildPlace('near', VIK), buildPlace('far', GULLFOSS)];
+  expect(listSuggestions(emptyDay, items, places)).toEqual([{ place: places[0], itemIndex: 0 }]);
 });
 
 test('findClosestDay returns the date with the nearest stop', () => {

@@ -3,13 +3,16 @@ import { inLanguage, type Language } from '../language.ts';
 import type { Place } from '../places/place.ts';
 import { isMonthInSeason } from '../places/season.ts';
 import { shiftDate } from '../wall-time.ts';
-import { isStop, toItemIndex, type TripDay } from './days.ts';
+import { isStop, listLegs, toItemIndex, type TripDay } from './days.ts';
 import type { Item, ItemDraft } from './items.ts';
+import { findInsertionIndex } from './order.ts';
 import { findAlongRoute } from './route-proximity.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_NOTABILITY = 3;
 const MAX_ROAD_DISTANCE_KM = 2;
+const MIN_STOP_DISTANCE_KM = 3;
+const NEARBY_RADIUS_KM = 40;
 const MAX_VISIT_MINUTES = 90;
 
 export interface Suggestion {
@@ -28,32 +31,51 @@ function isRoadsideSight({ notability, kind, access, visitMinutes = 0 }: Place):
   );
 }
 
-/** Returns the most notable sights along the day's routed legs that `tripItems` do not include. */
+function listAlongLegs({ entries }: TripDay, candidates: readonly Place[]): Suggestion[] {
+  const suggestions = new Map<string, Suggestion>();
+  entries.forEach(({ leg }, entryIndex) => {
+    if (leg?.status !== 'routed') return;
+    const itemIndex = toItemIndex(entries, entryIndex);
+    const matches = findAlongRoute(leg.route, candidates, MAX_ROAD_DISTANCE_KM);
+    for (const { candidate: place } of matches) {
+      if (!suggestions.has(place.id)) suggestions.set(place.id, { place, itemIndex });
+    }
+  });
+  // A sight next to a stop belongs to that visit or town, and would displace the roadside ones.
+  const endpoints = entries.flatMap(({ leg }) => (leg ? [leg.request.from, leg.request.to] : []));
+  return [...suggestions.values()].filter(({ place }) =>
+    endpoints.every((point) => distanceKm(point, place) > MIN_STOP_DISTANCE_KM)
+  );
+}
+
+/** Nearest first. */
+function listNearby({ origin, entries }: TripDay, candidates: readonly Place[]): Suggestion[] {
+  const center = (entries.find(isStop) ?? origin)?.point;
+  if (!center) return [];
+  const dayItems = entries.filter((entry) => entry.isSortable).map((entry) => entry.item);
+  const itemIndex = findInsertionIndex({ kind: 'place', startTime: null }, dayItems);
+  return candidates
+    .filter((place) => distanceKm(center, place) <= NEARBY_RADIUS_KM)
+    .sort((a, b) => distanceKm(center, a) - distanceKm(center, b))
+    .map((place) => ({ place, itemIndex }));
+}
+
+/** Returns notable unplanned sights along the day's legs, or nearby if the day has no leg. */
 export function listSuggestions(
-  { date, entries }: TripDay,
+  day: TripDay,
   tripItems: readonly Item[],
   places: readonly Place[]
 ): Suggestion[] {
-  const month = Number(date.slice(5, 7));
+  const month = Number(day.date.slice(5, 7));
   const plannedIds = new Set(tripItems.map((item) => item.placeId));
   const candidates = places.filter(
     (place) =>
       isRoadsideSight(place) && isMonthInSeason(month, place.season) && !plannedIds.has(place.id)
   );
-  const suggestions = new Map<string, Suggestion>();
-  entries.forEach(({ leg }, entryIndex) => {
-    if (leg?.status !== 'routed') return;
-    const itemIndex = toItemIndex(entries, entryIndex);
-    for (const { candidate: place } of findAlongRoute(
-      leg.route,
-      candidates,
-      MAX_ROAD_DISTANCE_KM
-    )) {
-      if (!suggestions.has(place.id)) suggestions.set(place.id, { place, itemIndex });
-    }
-  });
-  return [...suggestions.values()]
-    .sort((a, b) => b.place.notability - a.place.notability || a.itemIndex - b.itemIndex)
+  const suggestions =
+    listLegs([day]).length > 0 ? listAlongLegs(day, candidates) : listNearby(day, candidates);
+  return suggestions
+    .sort((a, b) => b.place.notability - a.place.notability)
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 

@@ -1,5 +1,6 @@
 import type { Point } from '../geo.ts';
 import type { Place } from '../places/place.ts';
+import { ACCESS_LEVEL, getAccessLevel } from '../roads/access-level.ts';
 import { calculateDaylight, isDark } from './daylight.ts';
 import type { FuelGap } from './fuel.ts';
 import type { Item } from './items.ts';
@@ -7,7 +8,7 @@ import type { ScheduledEntry } from './schedule.ts';
 
 export const MAX_FUEL_GAP_KM = 150;
 
-type AccessWarningType = 'needs_4x4' | 'out_of_season';
+type AccessWarningType = 'needs_4x4' | 'out_of_season' | 'highland_out_of_season';
 
 export type DayWarning =
   | { type: 'late'; item: Item; minutes: number }
@@ -76,9 +77,13 @@ function getAccessWarningType({ leg, place }: PlannedEntry): AccessWarningType |
 }
 
 /** Consecutive legs with the same restriction produce one warning. */
-function listAccessWarnings(entries: readonly PlannedEntry[]): DayWarning[] {
+function listAccessWarnings(date: string, entries: readonly PlannedEntry[]): DayWarning[] {
   const stops = entries.filter((entry) => entry.point && entry.phase !== 'check_out');
-  const types = stops.map(getAccessWarningType);
+  // Outside the highland season, "needs a 4x4" alone would imply that a 4x4 is sufficient.
+  const isHighlandSeason = getAccessLevel('4x4', date) === ACCESS_LEVEL.highland;
+  const types = stops
+    .map(getAccessWarningType)
+    .map((type) => (type === 'needs_4x4' && !isHighlandSeason ? 'highland_out_of_season' : type));
   return types.flatMap((type, index) =>
     type && type !== types[index - 1] ? { type, item: stops[index].item } : []
   );
@@ -90,7 +95,7 @@ export function listDayWarnings(
   fuelGap: FuelGap<Place>
 ): DayWarning[] {
   return [
-    ...listAccessWarnings(entries),
+    ...listAccessWarnings(date, entries),
     ...listLateWarnings(entries),
     ...listDarkWarnings(date, entries),
     ...listShortDaylightWarnings(date, entries),

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { countDays } from '@varda/core/trips/date-range';
 import { listLegs, type TripDay } from '@varda/core/trips/days';
 import { sumLegs } from '@varda/core/trips/legs';
 import { router } from 'expo-router';
@@ -82,14 +81,17 @@ function CalendarView({ itinerary: { trip, days } }: { itinerary: RoutedItinerar
         renderItem={({ item: day }) => <AgendaDay day={day} onPress={() => openDay(day.date)} />}
         ListHeaderComponent={
           <View className="px-3 pb-3">
-            <MonthGrid initialDate={selectedDate} getDayState={getDayState} onPress={openDay} />
-            <Text variant="small" tone="muted" className="text-center">
-              {joinLabels(
-                t('trips.days', { count: countDays(trip) }),
-                driving.minutes > 0 &&
-                  t('trips.day.driving', { time: formatDriving(driving, wording) })
-              )}
-            </Text>
+            <MonthGrid
+              compact
+              initialDate={selectedDate}
+              getDayState={getDayState}
+              onPress={openDay}
+            />
+            {driving.minutes > 0 && (
+              <Text variant="small" tone="muted" className="pt-1 text-center">
+                {t('trips.day.driving', { time: formatDriving(driving, wording) })}
+              </Text>
+            )}
           </View>
         }
       />

@@ -1,5 +1,5 @@
 import { inLanguage } from '@varda/core/language';
-import type { TripDay } from '@varda/core/trips/days';
+import { listLegs, type TripDay } from '@varda/core/trips/days';
 import type { Itinerary } from '@varda/core/trips/itinerary';
 import { createPlaceDraft, listSuggestions, type Suggestion } from '@varda/core/trips/suggestions';
 import { router } from 'expo-router';
@@ -58,7 +58,9 @@ export function DaySuggestions({ itinerary: { trip, items }, day }: Props): Reac
   if (suggestions.length === 0) return null;
   return (
     <View className="px-3 pt-4">
-      <Section title={t('trips.day.suggestions')}>{suggestions.map(renderSuggestion)}</Section>
+      <Section title={t(listLegs([day]).length > 0 ? 'trips.day.alongRoute' : 'trips.day.nearby')}>
+        {suggestions.map(renderSuggestion)}
+      </Section>
     </View>
   );
 }

@@ -17,6 +17,7 @@ export const WARNING_ICONS: Record<DayWarning['type'], Glyph> = {
   short_daylight: Moon,
   needs_4x4: Mountain,
   out_of_season: Snowflake,
+  highland_out_of_season: Snowflake,
   fuel: Fuel,
 };
 

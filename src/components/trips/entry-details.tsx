@@ -12,7 +12,7 @@ import { showToast } from '@/stores/toast-store';
 
 function Detail({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View className="shrink grow">
+    <View className="shrink grow pb-2">
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -48,9 +48,9 @@ export function EntryDetails({ item }: { item: Item }): ReactNode {
     time ? `${format.day(date)}, ${time}` : format.day(date);
 
   return (
-    <View className="gap-2">
+    <View>
       {(item.startTime !== null || item.endTime !== null || endDate > item.date) && (
-        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <View className="flex-row flex-wrap gap-x-4">
           <Detail label={t(labels.start)} value={formatDateTime(item.date, item.startTime)} />
           {(item.endTime !== null || endDate > item.date) && (
             <Detail label={t(labels.end)} value={formatDateTime(endDate, item.endTime)} />

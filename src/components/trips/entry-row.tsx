@@ -17,30 +17,25 @@ import { StopBadge, TimelineRow, type TimelineLayout } from './timeline-row';
 
 const PROJECTION_STEP_MINUTES = 5;
 
-/** Shows the entry's own times, or its projected arrival prefixed with "~". */
+/** Shows the entry's own times, or its projected arrival in a muted tone. */
 function EntryTimes({ entry }: { entry: PlannedEntry }): ReactNode {
+  const { t } = useWording();
   const { startTime, endTime, expectedStart, leg } = entry;
-  const projectedStart =
-    !startTime && leg && expectedStart !== null
-      ? Math.round(expectedStart / PROJECTION_STEP_MINUTES) * PROJECTION_STEP_MINUTES
+  const projectedTime =
+    !startTime && !endTime && leg && expectedStart !== null
+      ? timeOfMinutes(Math.round(expectedStart / PROJECTION_STEP_MINUTES) * PROJECTION_STEP_MINUTES)
       : null;
   return (
     <>
-      {startTime !== null && (
-        <Text variant="label" maxFontSizeMultiplier={1.3}>
-          {startTime}
-        </Text>
-      )}
-      {projectedStart !== null && (
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} className="leading-5">
-          ~{timeOfMinutes(projectedStart)}
-        </Text>
-      )}
-      {endTime !== null && (
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-          –{endTime}
-        </Text>
-      )}
+      <Text
+        variant={startTime ? 'label' : 'small'}
+        tone={startTime ? 'foreground' : 'muted'}
+        maxFontSizeMultiplier={1.3}>
+        {startTime ?? projectedTime ?? (endTime && t('trips.day.until'))}
+      </Text>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+        {projectedTime ? t('trips.day.projected') : endTime}
+      </Text>
     </>
   );
 }
@@ -63,8 +58,8 @@ function EntrySubtitle({ entry, date }: { entry: PlannedEntry; date: string }): 
       <Text variant="small" tone="muted" className="flex-1">
         {joinLabels(
           place ? formatKind(place, wording) : formatPhase(entry, date, wording),
-          !entry.endTime && visitMinutes > 0 && `~${wording.format.duration(visitMinutes)}`,
-          entry.isSortable && item.bookingRef
+          !entry.endTime && visitMinutes > 0 && wording.format.duration(visitMinutes),
+          entry.isSortable && !entry.point && wording.t('trips.item.noLocation')
         )}
       </Text>
     </View>
@@ -92,6 +87,7 @@ export function EntryRow({
   ...layout
 }: Props): ReactNode {
   const { item } = entry;
+  const isNote = item.kind === 'note';
   return (
     <View testID="entry" className="flex-row">
       <Pressable
@@ -105,12 +101,16 @@ export function EntryRow({
           badge={<StopBadge stopNumber={entry.stopNumber} icon={ITEM_ICONS[item.kind]} />}>
           <View className="py-2">
             <View className="flex-row items-center gap-1.5">
-              <Text testID="entry-title" variant="strong" numberOfLines={3} className="shrink">
+              <Text
+                testID="entry-title"
+                variant={isNote ? 'body' : 'strong'}
+                numberOfLines={3}
+                className="shrink">
                 {item.title}
               </Text>
               {warning && <Icon glyph={WARNING_ICONS[warning.type]} tone="warning" size={16} />}
             </View>
-            <EntrySubtitle entry={entry} date={date} />
+            {!isNote && <EntrySubtitle entry={entry} date={date} />}
             {entry.isSortable && item.note ? (
               <Text variant="small" tone="muted" numberOfLines={maxNoteLines} className="pt-0.5">
                 {item.note}

@@ -96,6 +96,7 @@ export function EntrySheet({ open, onClose, entry, plan, days }: Props): ReactNo
         <Row
           icon={Pencil}
           title={t('common.edit')}
+          detail={item.startTime ? undefined : t('trips.item.editDetail')}
           onPress={() =>
             closeSheet(() => router.push(`/trip/${item.tripId}/item?itemId=${item.id}`))
           }

@@ -9,6 +9,7 @@ import { FormField } from '@/components/ui/field';
 import { useAction } from '@/hooks/use-action';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useSignInGate } from '@/hooks/use-sign-in-gate';
 import { useWording } from '@/hooks/use-wording';
 import { RescheduleNotice } from './reschedule-notice';
 import { VehicleField } from './vehicle-field';
@@ -34,6 +35,7 @@ export function TripForm<Result>({ itinerary, saveTrip, onSaved }: Props<Result>
   );
   const dates = useController({ control, name: 'dates' });
   const vehicle = useController({ control, name: 'vehicle' }).field;
+  const requireSignIn = useSignInGate();
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const save = useAction(async (details: TripDetails) => {
     const result = await saveTrip(details);
@@ -48,7 +50,7 @@ export function TripForm<Result>({ itinerary, saveTrip, onSaved }: Props<Result>
         <Button
           label={t(trip ? 'common.save' : 'trips.form.create')}
           busy={save.busy}
-          onPress={handleSubmit((details) => save.run(details))}
+          onPress={handleSubmit((details) => requireSignIn(() => save.run(details)))}
         />
       }>
       <FormField control={control} name="title" label={t('trips.form.name')} selectTextOnFocus />

@@ -24,6 +24,8 @@ export interface DayState {
 interface Props {
   /** Any date in the initially visible month. Defaults to today. */
   initialDate?: string;
+  /** Uses only the height of the visible month's weeks. */
+  compact?: boolean;
   getDayState(date: string): DayState;
   onPress(date: string): void;
 }
@@ -31,8 +33,9 @@ interface Props {
 const WEEKDAY_SAMPLE_DATES = datesFromTo('2024-01-01', '2024-01-07');
 const MAX_DOT_COUNT = 4;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
-/** Reserves six week rows, so the layout does not shift between months. */
-const GRID_STYLE = { paddingLeft: 0, paddingRight: 0, minHeight: 6 * 46 };
+const COMPACT_STYLE = { paddingLeft: 0, paddingRight: 0 };
+/** Reserves six week rows, so that a sheet keeps its height between months. */
+const FIXED_HEIGHT_STYLE = { ...COMPACT_STYLE, minHeight: 6 * 46 };
 
 const getMonthStart = (date: string): string => `${date.slice(0, 7)}-01`;
 
@@ -126,7 +129,7 @@ export function MonthGrid(props: Props): ReactNode {
           customHeader={EmptyHeader}
           dayComponent={DayCell}
           theme={THEME}
-          style={GRID_STYLE}
+          style={props.compact ? COMPACT_STYLE : FIXED_HEIGHT_STYLE}
         />
       </GridContext>
     </View>

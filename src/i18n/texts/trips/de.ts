@@ -84,9 +84,12 @@ export const de = {
     noStops: 'Keine Stopps an diesem Tag.',
     straightLines: 'Eine gestrichelte Linie ist keine Straße.',
     origin: 'Start: %{title}',
-    suggestions: 'Auf deinem Weg',
+    alongRoute: 'Auf deinem Weg',
     addSuggestion: '%{title} hinzufügen',
     mapLabel: 'Karte mit den Stopps des Tages',
+    nearby: 'In der Nähe',
+    projected: 'ca.',
+    until: 'bis',
   },
   leg: {
     ferry: 'Fähre: %{names}',
@@ -110,6 +113,8 @@ export const de = {
     short_daylight:
       'Deine Stopps im Freien dauern mit Fahrten etwa %{required}, es ist aber nur %{available} lang hell.',
     fuelAfter: '%{distance} ohne bekannte Tankstelle. Vorher volltanken: %{station}.',
+    highland_out_of_season:
+      '%{title}: Die Fahrt geht nur mit Allrad und nur von Mitte Juni bis Mitte September.',
   },
   kind: {
     place: 'Ort',
@@ -169,6 +174,8 @@ export const de = {
     customPlace: 'Eigenen Ort hinzufügen',
     pickOnMap: 'Auf der Karte wählen',
     pointNear: 'Punkt bei %{town}',
+    noLocation: 'Ohne Ort',
+    editDetail: 'Uhrzeit oder Notiz ergänzen',
   },
   add: {
     action: 'Einplanen',

@@ -83,9 +83,12 @@ export const en = {
     noStops: 'No stops on this day.',
     straightLines: 'A dashed line is not a road.',
     origin: 'Start: %{title}',
-    suggestions: 'On your way',
+    alongRoute: 'On your way',
     addSuggestion: 'Add %{title}',
     mapLabel: 'Map of the day’s stops',
+    nearby: 'Nearby',
+    projected: 'approx.',
+    until: 'until',
   },
   leg: {
     ferry: 'Ferry: %{names}',
@@ -108,6 +111,8 @@ export const en = {
     short_daylight:
       'Your outdoor stops take about %{required} with the drives, but it is light for only %{available}.',
     fuelAfter: '%{distance} without a known fuel station. Fill up at %{station}.',
+    highland_out_of_season:
+      'The drive to %{title} needs a 4x4 and a date from mid-June to mid-September.',
   },
   kind: {
     place: 'Place',
@@ -167,6 +172,8 @@ export const en = {
     customPlace: 'Add a place of your own',
     pickOnMap: 'Choose on the map',
     pointNear: 'Pin near %{town}',
+    noLocation: 'No location',
+    editDetail: 'Add a time or a note',
   },
   add: {
     action: 'Add to trip',

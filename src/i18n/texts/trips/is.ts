@@ -83,9 +83,12 @@ export const is = {
     noStops: 'Engir viðkomustaðir þennan dag.',
     straightLines: 'Brotalína er ekki vegur.',
     origin: 'Upphaf: %{title}',
-    suggestions: 'Á leiðinni',
+    alongRoute: 'Á leiðinni',
     addSuggestion: 'Bæta við: %{title}',
     mapLabel: 'Kort af viðkomustöðum dagsins',
+    nearby: 'Í nágrenninu',
+    projected: 'u.þ.b.',
+    until: 'til',
   },
   leg: {
     ferry: 'Ferja: %{names}',
@@ -108,6 +111,8 @@ export const is = {
     short_daylight:
       'Viðkomustaðir utandyra taka um %{required} með akstri en aðeins er bjart í %{available} þennan dag.',
     fuelAfter: '%{distance} án þekktrar bensínstöðvar. Síðasta stöð: %{station}.',
+    highland_out_of_season:
+      '%{title}: Leiðin er aðeins fyrir jeppa og aðeins frá miðjum júní fram í miðjan september.',
   },
   kind: {
     place: 'Staður',
@@ -167,6 +172,8 @@ export const is = {
     customPlace: 'Bæta við eigin stað',
     pickOnMap: 'Velja á korti',
     pointNear: 'Punktur á korti (%{town})',
+    noLocation: 'Engin staðsetning',
+    editDetail: 'Bættu við tíma eða athugasemd',
   },
   add: {
     action: 'Bæta í ferð',
