@@ -74,7 +74,9 @@ export function DayTimeline({ plan, footer, onPressEntry }: Props): ReactNode {
             <LegRow leg={entry.leg} entry={entry} hasTimeColumn={hasTimeColumn} />
           </View>
         )}
-        <View className={cn(isActive && 'rounded-lg bg-primary-tint')}>
+        <View
+          testID={isActive ? 'dragged-entry' : undefined}
+          className={cn(isActive && 'rounded-lg bg-primary-tint')}>
           <EntryRow
             entry={entry}
             date={plan.date}
