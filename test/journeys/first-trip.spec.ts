@@ -29,7 +29,7 @@ test('a new user finds, saves and plans a place, and has all of it offline', asy
 
   await test.step('download the North region', async () => {
     await getButton('Offline maps').click();
-    await getButton('Download: North').click();
+    await getButton('Download: North Iceland').click();
     await expect(page.getByTestId('region-North')).toContainText('Ready offline', {
       timeout: 60_000,
     });
