@@ -140,7 +140,7 @@ describe('4x4 warning', () => {
 
   test.each([
     ['are rejected for 2WD', () => ({ status: 'no_route', reason: 'needs_4x4' })],
-    ['use an F-road', (request) => buildRoutedResult(request, { fRoads: ['F208'] })],
+    ['use a highland road', (request) => buildRoutedResult(request, { needs4x4: true })],
   ])('is reported once for consecutive legs that %s', (_description, getResult) => {
     expect(listWarnings('needs_4x4', items, { getResult })).toMatchObject([
       { item: { id: 'waterfall' } },

@@ -67,6 +67,12 @@ describe('insertItems', () => {
     expect(listIds(untimedItems, updates)).toEqual(expectedIds);
   });
 
+  test('inserts an item before the trailing drive of an AI plan', () => {
+    const plannedItems = [buildItem('drive', { kind: 'drive', source: 'ai' })];
+    const updates = insertItems([buildItem('new')], plannedItems);
+    expect(listIds(plannedItems, updates)).toEqual(['new', 'drive']);
+  });
+
   test('preserves the relative order of the existing items', () => {
     const property = fc.property(itemsArbitrary, itemsArbitrary, (existingItems, drafts) => {
       const newItems = drafts.map((item) => ({ ...item, id: `new-${item.id}` }));

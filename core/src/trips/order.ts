@@ -42,9 +42,14 @@ export function moveToIndex(item: Item, targetIndex: number, items: readonly Ite
   });
 }
 
-type OrderingFields = Pick<Item, 'kind' | 'startTime'>;
+type OrderingFields = Pick<Item, 'kind' | 'startTime'> & Partial<Pick<Item, 'source'>>;
 
-/** Returns the index before the first later `startTime`, else the end, before a trailing hotel. */
+/** The planner ends a day without a hotel with a drive to the overnight town. */
+function isOvernightStop({ kind, source }: OrderingFields): boolean {
+  return kind === 'hotel' || (kind === 'drive' && source === 'ai');
+}
+
+/** Returns the index before the first later `startTime`, else last but before an overnight stop. */
 export function findInsertionIndex(
   { kind, startTime }: OrderingFields,
   siblings: readonly OrderingFields[]
@@ -54,9 +59,9 @@ export function findInsertionIndex(
     if (laterIndex >= 0) return laterIndex;
   }
   const last = siblings.at(-1);
-  const precedesHotel =
-    kind !== 'hotel' && last?.kind === 'hotel' && !(startTime && last.startTime);
-  return precedesHotel ? siblings.length - 1 : siblings.length;
+  const precedesLast =
+    kind !== 'hotel' && last && isOvernightStop(last) && !(startTime && last.startTime);
+  return precedesLast ? siblings.length - 1 : siblings.length;
 }
 
 /** An untimed pick-up goes first, and a date's only timed item follows it if it is before noon. */

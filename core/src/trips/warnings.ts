@@ -67,7 +67,7 @@ function listShortDaylightWarnings(date: string, entries: readonly PlannedEntry[
 function getAccessWarningType({ leg, place }: PlannedEntry): AccessWarningType | null {
   switch (leg?.status) {
     case 'routed':
-      return leg.route.fRoads.length > 0 || leg.route.fords > 0 ? 'needs_4x4' : null;
+      return leg.route.needs4x4 ? 'needs_4x4' : null;
     case 'no_route':
       return leg.reason === 'needs_4x4' || leg.reason === 'out_of_season' ? leg.reason : null;
     default:

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon';
@@ -49,7 +49,10 @@ export function OfflineButton({ itinerary }: { itinerary: RoutedItinerary }): Re
   const { t, format } = useWording();
   const isOnline = useOnline();
   const [open, setOpen] = useState(false);
-  const { status, legCount, cachedLegCount, maps, prepare } = useOfflineReadiness(itinerary);
+  // Map coverage is recalculated for the whole trip, so the Day view renders an edit first.
+  const deferredItinerary = useDeferredValue(itinerary);
+  const { status, legCount, cachedLegCount, maps, prepare } =
+    useOfflineReadiness(deferredItinerary);
   const isReady = status === 'ready';
   const isDownloading = maps.status === 'downloading';
 

@@ -22,7 +22,7 @@ import type { Foundation } from '@/services/foundation';
 
 export const LEGS_TOPIC = 'legs';
 
-const BATCH_SIZE = 6;
+const BATCH_SIZE = 16;
 const MAX_AGE_MS = 30 * DAY_MS;
 /** Legs that no trip uses are retained up to this count, so that an offline undo finds them. */
 export const MAX_UNUSED_LEG_COUNT = 300;
@@ -111,10 +111,11 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
       const userId = getUserId();
       if (!userId) return;
       const requestsByKey = new Map(requests.map((request) => [createLegKey(request), request]));
-      const fetchTimes = await db.write([], async (sql) => {
-        await deleteUnusedLegs(sql, userId, [...requestsByKey.keys()], MAX_UNUSED_LEG_COUNT);
-        return selectFetchTimes(sql, userId);
-      });
+      const usedKeys = [...requestsByKey.keys()];
+      const fetchTimes = await db.read((sql) => selectFetchTimes(sql, userId));
+      if (fetchTimes.size > usedKeys.length + MAX_UNUSED_LEG_COUNT) {
+        await db.write([], (sql) => deleteUnusedLegs(sql, userId, usedKeys, MAX_UNUSED_LEG_COUNT));
+      }
       const pending = [...requestsByKey]
         .filter(([key, request]) => needsFetch(request, fetchTimes.get(key)))
         .map(([, request]) => request);

@@ -13,6 +13,9 @@ import { createTripEditor, findItinerary, type TripEditor } from './trip-editor'
 
 export const TRIP_TOPICS = ['trip', 'planItem'];
 
+/** Lets a screen read an edit before the leg worker takes the database connection. */
+const DEBOUNCE_MS = 150;
+
 /** An itinerary expanded into days, with legs resolved from the cache. */
 export interface RoutedItinerary extends Itinerary {
   days: TripDay[];
@@ -75,13 +78,17 @@ export function createTrips(dependencies: Foundation & { sync: Sync }): Trips {
       await device.handover.shareFile(file);
     },
     run() {
+      let debounceTimer: ReturnType<typeof setTimeout> | undefined;
       const unsubscribeFromWrites = db.watch((topics) => {
-        if (topics.some((topic) => TRIP_TOPICS.includes(topic))) legWorker.nudge();
+        if (!topics.some((topic) => TRIP_TOPICS.includes(topic))) return;
+        clearTimeout(debounceTimer);
+        debounceTimer = setTimeout(legWorker.nudge, DEBOUNCE_MS);
       });
       const unsubscribeFromNetwork = onEachOccasion(dependencies, legWorker.run);
       return () => {
         unsubscribeFromWrites();
         unsubscribeFromNetwork();
+        clearTimeout(debounceTimer);
         legWorker.stop();
       };
     },
