@@ -47,6 +47,7 @@ export function buildPlace(id: string, overrides: Partial<Place> & Point): Place
     ratingCount: 0,
     photoUrls: [],
     notability: 4,
+    visitMinutes: 30,
     ...overrides,
   };
 }

@@ -25,6 +25,7 @@ test.each([
   ['is already planned', { id: 'planned' }],
   ['is out of season', { season: { from: 5, to: 9 } }],
   ['needs a 4x4', { access: { by: '4x4', walkKm: 0 } }],
+  ['has no visitMinutes', { visitMinutes: undefined }],
   ['has low notability', { notability: 1 }],
 ])('a place that %s is not suggested', (_description, fields) => {
   expect(listSuggestions(day, items, [buildPlace('sight', { ...ROADSIDE, ...fields })])).toEqual(

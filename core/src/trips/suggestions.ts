@@ -21,7 +21,8 @@ export interface Suggestion {
   itemIndex: number;
 }
 
-function isRoadsideSight({ notability, kind, access, visitMinutes = 0 }: Place): boolean {
+/** A place without `visitMinutes` is not known to be visitable. */
+function isRoadsideSight({ notability, kind, access, visitMinutes = Infinity }: Place): boolean {
   const isReachableByCar = (access?.by ?? 'car') === 'car';
   return (
     notability >= MIN_NOTABILITY &&

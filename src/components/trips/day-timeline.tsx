@@ -1,14 +1,12 @@
 import type { DayPlan } from '@varda/core/trips/day-plan';
 import { getDepartureStop, toItemIndex, type Stop } from '@varda/core/trips/days';
 import type { PlannedEntry } from '@varda/core/trips/warnings';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { ITEM_ICONS } from '@/constants/item-icons';
 import { useAction } from '@/hooks/use-action';
@@ -21,8 +19,8 @@ import { EntryRow } from './entry-row';
 import { LegRow } from './leg-row';
 import { StopBadge, TimelineRow } from './timeline-row';
 
-/** Vertical movement that activates the drag gesture. Leaves the back swipe to the navigator. */
-const DRAG_ACTIVATION_DISTANCE = 10;
+/** Exceeds the scroll threshold of iOS and Android, so that a plain swipe scrolls the list. */
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 24 } });
 
@@ -37,6 +35,20 @@ function DepartureRow({ stop, hasTimeColumn }: { stop: Stop; hasTimeColumn: bool
         {t('trips.day.origin', { title: stop.item.title })}
       </Text>
     </TimelineRow>
+  );
+}
+
+function EmptyDay(): ReactNode {
+  const { t } = useWording();
+  return (
+    <View className="mx-3 gap-1 rounded-lg border border-dashed border-outline p-5">
+      <Text variant="heading" className="text-center">
+        {t('trips.day.emptyTitle')}
+      </Text>
+      <Text variant="small" tone="muted" className="text-center">
+        {t('trips.day.emptyBody')}
+      </Text>
+    </View>
   );
 }
 
@@ -115,13 +127,7 @@ export function DayTimeline({ plan, footer, onPressEntry }: Props): ReactNode {
           {departureStop && <DepartureRow stop={departureStop} hasTimeColumn={hasTimeColumn} />}
         </View>
       }
-      ListEmptyComponent={
-        <EmptyState
-          icon={CalendarPlus}
-          title={t('trips.day.emptyTitle')}
-          body={t('trips.day.emptyBody')}
-        />
-      }
+      ListEmptyComponent={EmptyDay}
       ListFooterComponent={footer}
     />
   );
