@@ -30,8 +30,7 @@ function calculateTravelDaylight({ date, origin, entries }: TripDay): Daylight {
     .map((stop) => stop.point)
     .filter((point) => isInside(point, ICELAND));
   const { dawn, sunrise } = calculateDaylight(date, points[0] ?? REYKJAVIK);
-  const { sunset, dusk } = calculateDaylight(date, points.at(-1) ?? REYKJAVIK);
-  return { dawn, sunrise, sunset, dusk };
+  return { ...calculateDaylight(date, points.at(-1) ?? REYKJAVIK), dawn, sunrise };
 }
 
 export function createDayPlan(

@@ -5,7 +5,7 @@ import { instantOf, shiftDate } from '../wall-time.ts';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-/** All values are minutes since midnight. Near midsummer, `sunset` and `dusk` can exceed 1,440. */
+/** Times are minutes since midnight. Near midsummer, `sunset` and `dusk` can exceed 1,440. */
 export interface Daylight {
   /** Null if the sun does not cross the horizon. */
   sunrise: number | null;
@@ -13,6 +13,8 @@ export interface Daylight {
   /** Civil dawn and dusk, or the bounds of the solar day if civil twilight never ends. */
   dawn: number;
   dusk: number;
+  /** False if civil twilight lasts all night. */
+  hasDarkness: boolean;
 }
 
 export function calculateDaylight(date: string, { lat, lng }: Point): Daylight {
@@ -25,6 +27,7 @@ export function calculateDaylight(date: string, { lat, lng }: Point): Daylight {
     sunset: times.sunset && toMinutes(times.sunset),
     dawn: times.dawn ? toMinutes(times.dawn) : solarNoon - MINUTES_PER_DAY / 2,
     dusk: times.dusk ? toMinutes(times.dusk) : solarNoon + MINUTES_PER_DAY / 2,
+    hasDarkness: times.dusk !== null,
   };
 }
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { ITEM_ICONS } from '@/constants/item-icons';
 import { useSelectedDay } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
-import { formatDayTitle, formatDriving, formatPhase, joinLabels } from '@/i18n/trip-labels';
+import { formatDayTitle, formatDriving, formatPhase } from '@/i18n/trip-labels';
 import type { RoutedItinerary } from '@/services/trips/trips.service';
 import { ItineraryLoader } from './itinerary-loader';
 

@@ -59,7 +59,6 @@ interface Props {
 }
 
 export function DayTimeline({ plan, footer, onPressEntry }: Props): ReactNode {
-  const { t } = useWording();
   const { trips } = useApp();
   // Holds the dropped order until the write produces a new `plan`, so that rows do not jump back.
   const [optimistic, setOptimistic] = useState<{ plan: DayPlan; entries: PlannedEntry[] }>();

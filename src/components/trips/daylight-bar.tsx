@@ -2,6 +2,7 @@ import type { DayPlan } from '@varda/core/trips/day-plan';
 import { MINUTES_PER_DAY } from '@varda/core/trips/daylight';
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
+import { cn } from '@/lib/cn';
 
 function toPercentage(minutes: number): DimensionValue {
   return `${(minutes / MINUTES_PER_DAY) * 100}%`;
@@ -18,7 +19,7 @@ function Interval({ start, end, className }: IntervalProps): ReactNode {
   return [0, -MINUTES_PER_DAY].map((offset) => (
     <View
       key={offset}
-      className={`absolute inset-y-0 ${className}`}
+      className={cn('absolute inset-y-0', className)}
       style={{ left: toPercentage(start + offset), width: toPercentage(end - start) }}
     />
   ));
@@ -26,14 +27,18 @@ function Interval({ start, end, className }: IntervalProps): ReactNode {
 
 /** A 24-hour bar of night, twilight and sun, with a dot at the start time of each stop. */
 export function DaylightBar({ plan: { daylight, entries } }: { plan: DayPlan }): ReactNode {
-  const { dawn, sunrise, sunset, dusk } = daylight;
+  const { dawn, sunrise, sunset, dusk, hasDarkness } = daylight;
   const startTimes = entries.flatMap(({ point, expectedStart }) =>
     point && expectedStart !== null && expectedStart <= MINUTES_PER_DAY ? expectedStart : []
   );
 
   return (
     <View aria-hidden className="h-3 justify-center">
-      <View className="bg-night h-2 overflow-hidden rounded-full">
+      <View
+        className={cn(
+          'h-2 overflow-hidden rounded-full',
+          hasDarkness ? 'bg-night' : 'bg-twilight'
+        )}>
         <Interval start={dawn} end={dusk} className="bg-twilight" />
         <Interval start={sunrise ?? dawn} end={sunset ?? dusk} className="bg-daylight" />
       </View>
