@@ -1,12 +1,9 @@
-import {
-  createPlacePredicate,
-  type PlaceFilter,
-  type PlacePredicate,
-} from '@varda/core/places/filter';
+import { type PlaceFilter, type PlacePredicate } from '@varda/core/places/filter';
 import type { Place } from '@varda/core/places/place';
 import { sortByDistance, sortByNotability } from '@varda/core/places/sort';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { createPlacePredicate } from '@/services/places/place-predicate';
 import { useFilterStore } from '@/stores/filter-store';
 import { useApp } from './use-app';
 import { useCatalogue, usePlaces, useSortOrigin } from './use-places';

@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
+import { KINDS, type Kind } from '@varda/content/kinds';
 import { distanceKm } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 
 const AKUREYRI = { lat: 65.6835, lng: -18.0878 };
+
+function isHotSpring({ category, kind }: Place) {
+  return (category === 'hidden_gem' ? KINDS[kind as Kind].category : category) === 'hot_spring';
+}
 
 function openFilter(page: Page) {
   return page.getByRole('button', { name: /^Filter/ }).click();
@@ -19,7 +24,7 @@ test('acceptance 2: hot springs within 50 km are listed nearest first', async ({
 }) => {
   const places: Place[] = (await server.guest.get('/places')).body.places;
   const expectedNames = places
-    .filter((place) => place.category === 'hot_spring' && distanceKm(AKUREYRI, place) <= 50)
+    .filter((place) => isHotSpring(place) && distanceKm(AKUREYRI, place) <= 50)
     .sort((left, right) => distanceKm(AKUREYRI, left) - distanceKm(AKUREYRI, right))
     .map((place) => place.name.en);
   expect(expectedNames.length).toBeGreaterThan(2);

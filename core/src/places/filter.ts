@@ -1,4 +1,3 @@
-import { distanceKm, type Point } from '../geo.ts';
 import type { Category, Place } from './place.ts';
 
 export interface PlaceFilter {
@@ -15,16 +14,4 @@ export const EMPTY_FILTER: PlaceFilter = { categories: [], radiusKm: null, saved
 
 export function countConditions({ categories, radiusKm, savedOnly }: PlaceFilter): number {
   return categories.length + Number(radiusKm !== null) + Number(savedOnly);
-}
-
-/** Ignores `radiusKm` if `origin` is null. Reads `savedIds` only if `savedOnly` is set. */
-export function createPlacePredicate(
-  { categories, radiusKm, savedOnly }: PlaceFilter,
-  origin: Point | null,
-  savedIds: ReadonlySet<string> | undefined
-): PlacePredicate {
-  return (place) =>
-    (categories.length === 0 || categories.includes(place.category)) &&
-    (!savedOnly || savedIds?.has(place.id) === true) &&
-    (radiusKm === null || origin === null || distanceKm(origin, place) <= radiusKm);
 }

@@ -1,6 +1,7 @@
+import { EMPTY_FILTER } from '@varda/core/places/filter';
 import { expect, test } from 'vitest';
-import { createPlace } from '../../../test/support/places.ts';
-import { createPlacePredicate, EMPTY_FILTER } from './filter.ts';
+import { createPlace } from '../../../test/support/places';
+import { createPlacePredicate } from './place-predicate';
 
 const ORIGIN = { lat: 64, lng: -20 };
 // One degree of latitude is 111.2 km.
@@ -39,4 +40,19 @@ test('savedOnly matches the saved ids', () => {
   expect(filterIds({ savedOnly: true }, ORIGIN, new Set(['museum-111km']))).toEqual([
     'museum-111km',
   ]);
+});
+
+test.each([
+  ['hidden_gem', true],
+  ['hot_spring', true],
+  ['waterfall', false],
+])('a hidden gem of kind hot_pool matches the category %s: %s', (category, expected) => {
+  const predicate = createPlacePredicate(
+    { ...EMPTY_FILTER, categories: [category] },
+    null,
+    undefined
+  );
+  expect(predicate(createPlace('gem', { category: 'hidden_gem', kind: 'hot_pool' }))).toBe(
+    expected
+  );
 });
