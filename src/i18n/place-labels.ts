@@ -1,6 +1,7 @@
 import { getKindLabel } from '@varda/content/kind-labels';
 import { inLanguage } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
+import { isMonthInSeason } from '@varda/core/places/season';
 import type { Wording } from './wording';
 
 const MIN_DISPLAYED_WALK_KM = 0.3;
@@ -31,10 +32,7 @@ export function formatSeason(
   const months = [...new Set([from, to])]
     .map((month) => formatMonth(month, 'LLLL', wording))
     .join(' – ');
-  const isInSeason =
-    from <= to
-      ? currentMonth >= from && currentMonth <= to
-      : currentMonth >= from || currentMonth <= to;
+  const isInSeason = isMonthInSeason(currentMonth, { from, to });
   return isInSeason ? months : wording.t('places.visit.outOfSeason', { months });
 }
 
