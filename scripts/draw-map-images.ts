@@ -42,8 +42,8 @@ async function drawPin(category: Category, theme: MapTheme): Promise<string> {
 }
 
 function drawCluster(theme: MapTheme): string {
-  return `<circle cx="16" cy="16" r="14" fill="${theme.outline}" stroke="${theme.mutedLabel}"
-    stroke-opacity="0.55" stroke-width="1.2"/>`;
+  return `<circle cx="16" cy="16" r="16" fill="${theme.accent}" opacity="0.2"/>
+    <circle cx="16" cy="16" r="12.5" fill="${theme.cluster}" stroke="${theme.accent}"/>`;
 }
 
 function drawDestination(theme: MapTheme): string {

@@ -60,11 +60,13 @@ export async function tapFeature(page: Page, layerId: string) {
   await waitForMapIdle(page);
   const { point, properties } = await getMap(page).evaluate(({ map }: MapElement, id) => {
     const candidates = map.queryRenderedFeatures({ layers: [id] }).map((feature) => {
-      const [lng, lat] = feature.geometry.coordinates;
+      const [lng, lat] = (feature.geometry as GeoJSON.Point).coordinates;
       return { point: { lat, lng }, properties: feature.properties };
     });
-    const center = map.getCenter();
-    return candidates.sort((a, b) => center.distanceTo(a.point) - center.distanceTo(b.point))[0];
+    const center = map.project(map.getCenter());
+    return candidates.sort(
+      (a, b) => center.dist(map.project(a.point)) - center.dist(map.project(b.point))
+    )[0];
   }, layerId);
   await tapMapAt(page, point);
   return properties;

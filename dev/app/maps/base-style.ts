@@ -20,6 +20,14 @@ export function buildBaseStyle(theme: MapTheme): StyleSpecification {
     },
     layers: [
       { id: 'base-land', type: 'background', paint: { 'background-color': theme.land } },
+      {
+        id: 'base-lowland',
+        type: 'line',
+        ...water,
+        maxzoom: 11,
+        layout: { 'line-join': 'round' },
+        paint: { 'line-color': theme.vegetation, 'line-width': 44, 'line-blur': 22 },
+      },
       { id: 'base-water', type: 'fill', ...water, paint: { 'fill-color': theme.water } },
       {
         id: 'base-shore',

@@ -1,6 +1,6 @@
 import type { Place } from '@varda/core/places/place';
 import { useDeferredValue, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { NoPlaces } from '@/components/places/no-places';
 import { PlaceRow } from '@/components/places/place-row';
 import { usePlaceResults } from '@/hooks/use-filtered-places';
@@ -19,14 +19,13 @@ export function MapSearchResults({ query, onSelect }: Props): ReactNode {
   const origin = useSortOrigin();
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      className="shrink grow-0 rounded-lg border border-border bg-card"
-      contentContainerClassName="-mb-px px-3">
-      {results.map((place) => (
-        <PlaceRow key={place.id} place={place} origin={origin} onPress={onSelect} />
-      ))}
-      {results.length === 0 && <NoPlaces query={deferredQuery} />}
-    </ScrollView>
+    <View className="shrink overflow-hidden rounded-lg border border-border bg-card">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="-mb-px px-3">
+        {results.map((place) => (
+          <PlaceRow key={place.id} place={place} origin={origin} onPress={onSelect} />
+        ))}
+        {results.length === 0 && <NoPlaces query={deferredQuery} />}
+      </ScrollView>
+    </View>
   );
 }

@@ -84,20 +84,20 @@ export function NavigatePanel({
   });
 
   return (
-    <ScrollView
-      className="max-h-[55%] grow-0 border-t border-border"
-      contentContainerClassName="-mb-px px-3">
-      <View className="border-b border-border py-3">
-        <DistanceAndBearing destination={destination} />
-      </View>
-      <RouteRow {...route} />
-      <Row
-        icon={MapPin}
-        title={coordinates}
-        trailing={
-          <IconButton icon={Copy} label={t('navigate.copy')} onPress={copyCoordinates.run} />
-        }
-      />
-    </ScrollView>
+    <View className="max-h-[55%] border-t border-border">
+      <ScrollView contentContainerClassName="-mb-px px-3">
+        <View className="border-b border-border py-3">
+          <DistanceAndBearing destination={destination} />
+        </View>
+        <RouteRow {...route} />
+        <Row
+          icon={MapPin}
+          title={coordinates}
+          trailing={
+            <IconButton icon={Copy} label={t('navigate.copy')} onPress={copyCoordinates.run} />
+          }
+        />
+      </ScrollView>
+    </View>
   );
 }

@@ -23,6 +23,9 @@ import { fitOverlay } from '@/services/maps/focus';
 import { NavigatePanel } from './navigate-panel';
 import { useNavigationRoute } from './use-navigation-route';
 
+/** Keeps the route clear of the controls on the right. */
+const MAP_PADDING = { top: 56, right: 80, bottom: 40, left: 28 };
+
 function DestinationScreen({ destination }: { destination: Destination }): ReactNode {
   const { handover } = useApp().device;
   const { t } = useWording();
@@ -48,6 +51,7 @@ function DestinationScreen({ destination }: { destination: Destination }): React
         <MapCanvas
           label={t('navigate.mapLabel')}
           focus={camera.focus}
+          padding={MAP_PADDING}
           position={position}
           {...overlay}
           onUserMove={() => camera.setTarget(null)}

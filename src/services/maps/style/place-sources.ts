@@ -8,9 +8,9 @@ import type { MapLayer, MapSource } from '../map-provider';
 import { BOLD_FONT, buildLabelPaint, LABEL_FONT } from './labels';
 import type { MapTheme } from './theme';
 
-const MIN_HIGHLIGHT_NOTABILITY = 3;
+const MIN_HIGHLIGHT_NOTABILITY = 2;
 /** The notability that a place needs to be drawn outside its cluster, by zoom level. */
-const REQUIRED_NOTABILITY: ExpressionSpecification = ['step', ['zoom'], 5, 6, 4, 8, 3];
+const REQUIRED_NOTABILITY: ExpressionSpecification = ['step', ['zoom'], 5, 6, 4, 7, 3, 10, 2];
 const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
 
 function toPlaceFeature(place: Place, language: Language): Feature {
@@ -69,7 +69,7 @@ export function buildPlaceSource(
   return {
     id: 'places',
     data: toFeatureCollection(places.map((place) => toPlaceFeature(place, language))),
-    cluster: { radius: 46, maxZoom: 14 },
+    cluster: { radius: 42, maxZoom: 14 },
     isPressable: true,
     layers: [
       // Circles need no glyphs and never collide, so they mark whatever has no visible symbol.
@@ -88,13 +88,13 @@ export function buildPlaceSource(
         layout: {
           'symbol-sort-key': ['-', 0, ['get', 'point_count']],
           'icon-image': `cluster-${theme.name}`,
-          'icon-size': ['step', ['get', 'point_count'], 0.88, 10, 0.98, 100, 1.1],
+          'icon-size': ['step', ['get', 'point_count'], 0.9, 10, 1.02, 100, 1.2],
           'icon-padding': 0,
           'text-field': ['to-string', ['get', 'point_count_abbreviated']],
           'text-font': BOLD_FONT,
           'text-size': 11,
         },
-        paint: { 'text-color': theme.mutedLabel },
+        paint: { 'text-color': theme.accent },
       },
       buildPinLayer('place-pins', theme, ['!', IS_CLUSTER]),
     ],
