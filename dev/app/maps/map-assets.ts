@@ -1,21 +1,20 @@
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Asset } from 'expo-asset';
+import type { MapViewProps } from '@/services/maps/map-provider';
 import { BOLD_FONT, LABEL_FONT } from '@/services/maps/style/labels';
 
-const bitmapsByUri = new Map<string, Promise<ImageBitmap>>();
+type MapImages = MapViewProps['images'];
+type NamedBitmap = [name: string, bitmap: ImageBitmap];
+
+const bitmapCache = new Map<MapImages, Promise<NamedBitmap[]>>();
 let fontsLoaded: Promise<unknown> | undefined;
 
-async function fetchBitmap(uri: string): Promise<ImageBitmap> {
-  return createImageBitmap(await (await fetch(uri)).blob());
+async function fetchBitmap([name, assetModule]: [string, number]): Promise<NamedBitmap> {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return [name, await createImageBitmap(await response.blob())];
 }
 
-export function loadBitmap(assetModule: number): Promise<ImageBitmap> {
-  const { uri } = Asset.fromModule(assetModule);
-  const bitmap = bitmapsByUri.get(uri) ?? fetchBitmap(uri);
-  bitmapsByUri.set(uri, bitmap);
-  return bitmap;
-}
-
+/** Without a `glyphs` URL MapLibre reads `text-font` as CSS families. Inter takes those names. */
 function registerFont([family]: string[]): Promise<FontFace> {
   const source = `url("${Asset.fromModule(Inter_600SemiBold).uri}")`;
   const font = new FontFace(family, source, { weight: '100 900' });
@@ -23,8 +22,12 @@ function registerFont([family]: string[]): Promise<FontFace> {
   return font.load();
 }
 
-/** Without a `glyphs` URL MapLibre reads `text-font` as CSS families. Inter takes those names. */
-export function loadFonts(): Promise<unknown> {
+/** Loads the fonts and `images`, each once. */
+export async function loadMapAssets(images: MapImages): Promise<NamedBitmap[]> {
   fontsLoaded ??= Promise.all([LABEL_FONT, BOLD_FONT].map(registerFont));
-  return fontsLoaded;
+  const bitmapsLoaded =
+    bitmapCache.get(images) ?? Promise.all(Object.entries(images).map(fetchBitmap));
+  bitmapCache.set(images, bitmapsLoaded);
+  const [bitmaps] = await Promise.all([bitmapsLoaded, fontsLoaded]);
+  return bitmaps;
 }

@@ -13,7 +13,7 @@ import {
   type MapViewProps,
 } from '@/services/maps/map-provider';
 import { BASE_SOURCE_ID, buildBaseStyle } from './base-style';
-import { loadBitmap, loadFonts } from './map-assets';
+import { loadMapAssets } from './map-assets';
 
 type MapOptions = Omit<MapViewProps, 'cameraRef'>;
 
@@ -24,7 +24,7 @@ export interface MapController {
   destroy(): void;
 }
 
-function addSource(map: MapLibreMap, { id, data, layers, cluster }: MapSource): void {
+function addSource(map: MapLibreMap, { id, data, cluster }: MapSource): void {
   map.addSource(id, {
     type: 'geojson',
     data,
@@ -34,6 +34,9 @@ function addSource(map: MapLibreMap, { id, data, layers, cluster }: MapSource): 
       clusterMaxZoom: cluster.maxZoom,
     }),
   });
+}
+
+function addLayers(map: MapLibreMap, { id, layers }: MapSource): void {
   for (const layer of layers) map.addLayer({ ...layer, source: id } as LayerSpecification);
 }
 
@@ -43,16 +46,19 @@ export function createMapController(
   initialOptions: MapOptions
 ): MapController {
   let options = initialOptions;
-  /** The sources in the current style; empty until its images and fonts have loaded. */
+  /** The sources in the current style; empty until it has loaded. */
   let appliedSources: readonly MapSource[] = [];
   let isDestroyed = false;
 
+  // Starts the requests before the constructor blocks on creating the WebGL context.
+  loadMapAssets(options.images).catch(report);
   const map = new MapLibreMap({
     container,
     style: buildBaseStyle(options.theme),
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
+    fadeDuration: matchMedia('(prefers-reduced-motion)').matches ? 0 : 200,
     dragRotate: false,
     interactive: options.interactive,
     attributionControl: false,
@@ -71,17 +77,16 @@ export function createMapController(
 
   async function populateStyle(): Promise<void> {
     const { theme, images } = options;
-    const [bitmaps] = await Promise.all([
-      Promise.all(Object.values(images).map(loadBitmap)),
-      loadFonts(),
-      map.once('style.load'),
-    ]);
-    if (isDestroyed || theme !== options.theme) return;
-    Object.keys(images).forEach((name, index) => {
-      if (!map.hasImage(name)) map.addImage(name, bitmaps[index], { pixelRatio: IMAGE_SCALE });
-    });
+    await map.once('style.load');
+    if (theme !== options.theme) return;
+    // The worker clusters the sources while the images load.
     appliedSources = options.sources;
     for (const source of appliedSources) addSource(map, source);
+
+    const bitmaps = await loadMapAssets(images);
+    if (isDestroyed || theme !== options.theme) return;
+    for (const [name, bitmap] of bitmaps) map.addImage(name, bitmap, { pixelRatio: IMAGE_SCALE });
+    for (const source of appliedSources) addLayers(map, source);
     map.on('render', notifyWhenDrawn);
   }
 
@@ -95,7 +100,8 @@ export function createMapController(
     const margin = HITBOX_SIZE / 2;
     const layers = appliedSources
       .filter(({ isPressable }) => isPressable)
-      .flatMap((source) => source.layers.map(({ id }) => id));
+      .flatMap((source) => source.layers.map(({ id }) => id))
+      .filter((id) => map.getLayer(id));
     const hits = map.queryRenderedFeatures(
       [
         [x - margin, y - margin],

@@ -1,0 +1,102 @@
+import { expect, jest, test } from '@jest/globals';
+import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
+import { act, render, screen } from '@testing-library/react-native';
+import { loadBundledPlaces } from '@varda/content/catalogue';
+import { CATEGORIES } from '@varda/core/places/place';
+import { NativeModules } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { AppContext } from '@/hooks/use-app';
+import { MAX_ZOOM } from '@/services/maps/focus';
+import { createPhoneMaps } from '@/services/maps/phone-maps';
+import { BASE_ROADS_MIN_ZOOM } from '@/services/maps/style/mapbox-base-style';
+import { MapCanvas } from './map-canvas';
+import { MAP_IMAGES } from './map-images';
+
+const PLACES = loadBundledPlaces().slice(0, 3);
+
+function renderCanvas(props = {}, { online = true } = {}) {
+  const app = {
+    device: { maps: createPhoneMaps() },
+    conditions: createStore(() => ({ online })),
+    preferences: { state: createStore(() => ({ language: 'en' })) },
+  };
+  render(<MapCanvas label="Map" places={PLACES} {...props} />, {
+    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
+  });
+  // MapView renders its children after the first layout.
+  const container = screen.UNSAFE_getByType(MapView).children[0];
+  act(() => container.props.onLayout({ nativeEvent: { layout: { width: 360, height: 600 } } }));
+}
+
+function findComponent(type, id) {
+  return screen.UNSAFE_getAllByType(type).find(({ props }) => props.id === id);
+}
+
+test('createPhoneMaps disables telemetry', async () => {
+  createPhoneMaps();
+  await Promise.resolve();
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('the Mapbox logo and attribution are enabled', () => {
+  renderCanvas();
+  expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
+    logoEnabled: true,
+    attributionEnabled: true,
+  });
+});
+
+test('all places are features of one clustered source', () => {
+  renderCanvas();
+  const { cluster, shape } = findComponent(ShapeSource, 'places').props;
+  expect(cluster).toBe(true);
+  expect(shape.features).toHaveLength(PLACES.length);
+});
+
+test.each(['light', 'dark'])('every category has a %s pin image', (themeName) => {
+  const expectedNames = CATEGORIES.map((category) => `${category}-${themeName}`);
+  expect(Object.keys(MAP_IMAGES[themeName])).toEqual(expect.arrayContaining(expectedNames));
+});
+
+test('a press that hits several pins reports the nearest place', () => {
+  const onPressPlace = jest.fn();
+  renderCanvas({ onPressPlace });
+  const { onPress, shape } = findComponent(ShapeSource, 'places').props;
+  onPress({
+    features: shape.features,
+    coordinates: { latitude: PLACES[1].lat, longitude: PLACES[1].lng },
+  });
+  expect(onPressPlace).toHaveBeenCalledWith(PLACES[1].id);
+});
+
+test('a press on the base map reports its point', () => {
+  const onPress = jest.fn();
+  renderCanvas({ onPress });
+  screen.UNSAFE_getByType(MapView).props.onPress({ geometry: { coordinates: [-20, 64] } });
+  expect(onPress).toHaveBeenCalledWith({ lat: 64, lng: -20 });
+});
+
+test('a position change does not render the place source again', () => {
+  renderCanvas({ onPressPlace: jest.fn() });
+  const initialProps = findComponent(ShapeSource, 'places').props;
+  screen.rerender(
+    <MapCanvas label="Map" places={PLACES} position={PLACES[0]} onPressPlace={jest.fn()} />
+  );
+  expect(findComponent(ShapeSource, 'places').props).toBe(initialProps);
+});
+
+test('online, bundled roads end at the zoom level where Mapbox roads begin', () => {
+  renderCanvas();
+  expect(findComponent(LineLayer, 'roads-trunk').props.maxZoomLevel).toBe(BASE_ROADS_MIN_ZOOM);
+});
+
+test('offline, bundled roads are drawn at every zoom level', () => {
+  renderCanvas({}, { online: false });
+  expect(findComponent(LineLayer, 'roads-trunk').props.maxZoomLevel).toBeGreaterThan(MAX_ZOOM);
+});
+
+test('after a tile error, bundled roads are drawn at every zoom level', () => {
+  renderCanvas();
+  act(() => screen.UNSAFE_getByType(MapView).props.onMapLoadingError());
+  expect(findComponent(LineLayer, 'roads-trunk').props.maxZoomLevel).toBeGreaterThan(MAX_ZOOM);
+});
