@@ -34,12 +34,17 @@ async function readCoastline(): Promise<MultiPolygon> {
 export async function createTileEncoder(): Promise<TileEncoder> {
   const islandRings = (await readCoastline()).coordinates.map(([outerRing]) => outerRing);
   const waterIndex = new GeoJSONVT({ type: 'Polygon', coordinates: [WORLD_RING, ...islandRings] });
+  // The lowland band is a wide blurred line, which needs few vertices and a large tile buffer.
+  const lowlandIndex = new GeoJSONVT(
+    { type: 'MultiLineString', coordinates: islandRings },
+    { tolerance: 48, buffer: 256 }
+  );
 
   return (tileKey) => {
     const [zoom, x, y] = tileKey.split('/').map(Number);
     const water = waterIndex.getTile(zoom, x, y);
-    return water
-      ? Buffer.from(fromGeojsonVt({ water }, { version: 2, extent: 4096 })).toString('base64')
-      : '';
+    const lowland = lowlandIndex.getTile(zoom, x, y);
+    const layers = { ...(water && { water }), ...(lowland && { lowland }) };
+    return Buffer.from(fromGeojsonVt(layers, { version: 2, extent: 4096 })).toString('base64');
   };
 }

@@ -1,4 +1,4 @@
-import '@rnmapbox/maps/setup-jest';
+import './mapbox';
 import 'react-native-gesture-handler/jestSetup';
 import { jest } from '@jest/globals';
 

@@ -23,7 +23,8 @@ export function buildBaseStyle(theme: MapTheme): StyleSpecification {
       {
         id: 'base-lowland',
         type: 'line',
-        ...water,
+        source: BASE_SOURCE_ID,
+        'source-layer': 'lowland',
         maxzoom: 11,
         layout: { 'line-join': 'round' },
         paint: { 'line-color': theme.vegetation, 'line-width': 44, 'line-blur': 22 },

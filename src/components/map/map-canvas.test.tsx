@@ -40,10 +40,9 @@ test('createPhoneMaps disables telemetry', async () => {
 
 test('the Mapbox logo and attribution are enabled', () => {
   renderCanvas();
-  expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
-    logoEnabled: true,
-    attributionEnabled: true,
-  });
+  const { logoEnabled, attributionEnabled } = screen.UNSAFE_getByType(MapView).props;
+  expect(logoEnabled).toBe(true);
+  expect(attributionEnabled).toBe(true);
 });
 
 test('all places are features of one clustered source', () => {
@@ -78,11 +77,11 @@ test('a press on the base map reports its point', () => {
 
 test('a position change does not render the place source again', () => {
   renderCanvas({ onPressPlace: jest.fn() });
-  const initialProps = findComponent(ShapeSource, 'places').props;
+  const renderSource = jest.spyOn(findComponent(ShapeSource, 'places').instance, 'render');
   screen.rerender(
     <MapCanvas label="Map" places={PLACES} position={PLACES[0]} onPressPlace={jest.fn()} />
   );
-  expect(findComponent(ShapeSource, 'places').props).toBe(initialProps);
+  expect(renderSource).not.toHaveBeenCalled();
 });
 
 test('online, bundled roads end at the zoom level where Mapbox roads begin', () => {

@@ -50,8 +50,9 @@ export function PhoneMapView({
   const nativeMapRef = useRef<MapView>(null);
   const nativeCameraRef = useRef<Camera>(null);
   const [initialStop] = useState(() => toCameraStop(initialFocus, padding));
-  // A weak signal counts as online, but its tile requests fail.
+  // A weak signal counts as online, but its tile requests fail. Going offline resets the flag.
   const [hasLoadError, setHasLoadError] = useState(false);
+  if (hasLoadError && !online) setHasLoadError(false);
   const bundledRoadsMaxZoom = online && !hasLoadError ? BASE_ROADS_MIN_ZOOM : MAX_ZOOM + 1;
 
   const styleJson = useMemo(() => JSON.stringify(buildMapboxBaseStyle(theme)), [theme]);
@@ -92,7 +93,7 @@ export function PhoneMapView({
       onPress={({ geometry }) => onPress(toPoint(geometry.coordinates as LngLat), [])}
       onCameraChanged={({ gestures }) => gestures.isGestureActive && onGesture()}
       onDidFinishLoadingStyle={onReady}
-      onMapLoadingError={() => setHasLoadError(true)}>
+      onMapLoadingError={() => setHasLoadError(online)}>
       <Camera
         ref={nativeCameraRef}
         defaultSettings={initialStop}

@@ -13,6 +13,8 @@ export const TRIP_TILE_LIMIT = 250;
 const STOP_RADIUS_KM = 1.5;
 const REGION_LOOKUP_RADIUS_KM = 10;
 
+const regionByPointKey = new Map<string, Region>();
+
 export interface TripGeometry {
   stops: readonly Point[];
   lines: readonly (readonly LngLat[])[];
@@ -25,11 +27,19 @@ export interface TripCoverage {
 }
 
 /** Regions have no polygons, so a point belongs to the region of its nearest place. */
-export function findRegion(point: Point): Region {
+function findNearestRegion(point: Point): Region {
   const places = loadBundledPlaces();
   const searchBounds = calculateBounds([point], REGION_LOOKUP_RADIUS_KM);
   const nearbyPlaces = places.filter((place) => isInside(place, searchBounds));
   return findNearest(point, nearbyPlaces.length > 0 ? nearbyPlaces : places).region;
+}
+
+/** Cached, because coverage is recalculated after every edit of a trip. */
+function findRegion(point: Point): Region {
+  const pointKey = `${point.lat},${point.lng}`;
+  const region = regionByPointKey.get(pointKey) ?? findNearestRegion(point);
+  regionByPointKey.set(pointKey, region);
+  return region;
 }
 
 function isInIceland(point: Point): boolean {
