@@ -9,6 +9,7 @@ import {
 } from '../support/map.ts';
 
 const AKUREYRI = { lat: 65.683, lng: -18.1 };
+const REYKJAVIK = { lat: 64.146, lng: -21.94 };
 const VIK = { lat: 63.419, lng: -19.006 };
 const NAVIGATE_PATH = '/navigate?lat=65.6828&lng=-17.5502&name=Goðafoss';
 
@@ -16,9 +17,9 @@ async function countFeatures(page: Page, layerId: string) {
   return (await listRenderedFeatures(page, layerId)).length;
 }
 
-async function downloadNorth(page: Page) {
-  await page.getByRole('button', { name: 'Download: North' }).click();
-  await expect(page.getByTestId('region-North')).toContainText('Ready offline', {
+async function downloadRegion(page: Page, region: string) {
+  await page.getByRole('button', { name: `Download: ${region}` }).click();
+  await expect(page.getByTestId(`region-${region}`)).toContainText('Ready offline', {
     timeout: 60_000,
   });
 }
@@ -32,7 +33,7 @@ test('acceptance check 1: a guest with North downloaded sees its tiles and pins 
   openApp,
 }) => {
   const page = await openApp({ at: AKUREYRI, path: '/offline-maps' });
-  await downloadNorth(page);
+  await downloadRegion(page, 'North');
   await expectAccessible(page);
   await restartOffline(page);
 
@@ -43,9 +44,9 @@ test('acceptance check 1: a guest with North downloaded sees its tiles and pins 
 });
 
 test('after its region is deleted the offline map has roads but no tiles', async ({ openApp }) => {
-  const page = await openApp({ at: AKUREYRI, path: '/offline-maps' });
-  await downloadNorth(page);
-  await page.getByRole('button', { name: 'More actions: North' }).click();
+  const page = await openApp({ at: REYKJAVIK, path: '/offline-maps' });
+  await downloadRegion(page, 'Capital');
+  await page.getByRole('button', { name: 'More actions: Capital' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
   await page
     .getByRole('dialog', { name: /^Delete the map/ })

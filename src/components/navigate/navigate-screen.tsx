@@ -24,7 +24,7 @@ import { NavigatePanel } from './navigate-panel';
 import { useNavigationRoute } from './use-navigation-route';
 
 /** Keeps the route clear of the controls on the right. */
-const MAP_PADDING = { top: 56, right: 80, bottom: 40, left: 28 };
+const MAP_PADDING = { top: 72, right: 80, bottom: 64, left: 28 };
 
 function DestinationScreen({ destination }: { destination: Destination }): ReactNode {
   const { handover } = useApp().device;

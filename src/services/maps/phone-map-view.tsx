@@ -79,7 +79,9 @@ export function PhoneMapView({
       ref={nativeMapRef}
       style={FILL_PARENT}
       styleJSON={styleJson}
+      logoEnabled
       logoPosition={LOGO_POSITION}
+      attributionEnabled
       attributionPosition={ATTRIBUTION_POSITION}
       scaleBarEnabled={false}
       pitchEnabled={false}
