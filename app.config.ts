@@ -55,6 +55,7 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     ...getGoogleSignInPlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     'expo-background-task',
+    './plugins/with-push-service.ts',
     '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-secure-store', { faceIDPermission: false }],

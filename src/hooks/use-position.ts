@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { LocationPermission } from '@/services/position/location-provider';
-import type { PositionState } from '@/services/position/position.service';
+import type { PositionState } from '@/services/position/locator';
 import { useApp } from './use-app';
 
 /** Re-renders on every fix. */

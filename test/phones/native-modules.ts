@@ -11,7 +11,16 @@ process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => {
+  const notifeeMock = jest.requireActual<{ default: object }>('@notifee/react-native/jest-mock');
+  Object.assign(notifeeMock.default, { getInitialNotification: jest.fn(async () => null) });
+  return notifeeMock;
+});
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo/fetch', () => ({ fetch: jest.fn(() => Promise.reject(new Error('offline'))) }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 );

@@ -3,12 +3,19 @@ import { DAY_MS } from '../clock.ts';
 import { instantSchema } from '../fields.ts';
 import { pointSchema } from '../geo.ts';
 
-/** One reading of the phone's position; also the body of `POST /me/position`. */
+/** One reading of the phone's position. */
 export const fixSchema = pointSchema.extend({
   accuracyM: z.number().min(0).max(10_000_000),
   fixAt: instantSchema,
 });
 export type Fix = z.infer<typeof fixSchema>;
+
+/** The body of `POST /me/position`. */
+export const positionReportSchema = fixSchema.extend({
+  /** False from a phone that is not on the safety trip, such as a tablet left at the hotel. */
+  forTracking: z.boolean().default(true),
+});
+export type PositionReport = z.infer<typeof positionReportSchema>;
 
 /** The server deletes a user's last fix at this age. */
 export const FIX_RETENTION_MS = 14 * DAY_MS;

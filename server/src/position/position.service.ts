@@ -1,15 +1,19 @@
-import { clampFixTime, FIX_RETENTION_MS, type Fix } from '@varda/core/position/fix';
+import { clampFixTime, FIX_RETENTION_MS, type PositionReport } from '@varda/core/position/fix';
 import type { Context } from '../context.ts';
 import type { Sweep } from '../jobs/sweeps.ts';
 import { applyFixToOpenTrip } from '../tracking/check-in.service.ts';
 import { clearFixesBefore, updateLastFix } from './position.repo.ts';
 
-export async function recordFix(context: Context, userId: string, reportedFix: Fix): Promise<void> {
+export async function recordFix(
+  context: Context,
+  userId: string,
+  report: PositionReport
+): Promise<void> {
   const now = context.clock.now();
-  const fix = clampFixTime(reportedFix, now);
+  const fix = clampFixTime(report, now);
   if (now.getTime() - Date.parse(fix.fixAt) > FIX_RETENTION_MS) return;
   await updateLastFix(context.db, userId, fix);
-  await applyFixToOpenTrip(context, userId, fix);
+  if (report.forTracking) await applyFixToOpenTrip(context, userId, fix);
 }
 
 export const expiredFixesSweep: Sweep = {

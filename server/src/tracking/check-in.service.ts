@@ -101,9 +101,11 @@ export async function checkIn(
     const tappedAtMs = Math.max(Date.parse(tappedAt), trip.startedAt.getTime());
     const checkedInAt = new Date(Math.min(tappedAtMs, now.getTime()));
     // An extension that ran out while queued offline is no evidence that the traveller is safe.
-    const isExpiredExtension =
-      action === 'extend' && isExtensionExpired(trip.expectedArrival, checkedInAt, now);
-    if (isExpiredExtension) return trip;
+    // It keeps the status, and only moves the time that further queued extensions add to.
+    if (action === 'extend' && isExtensionExpired(trip.expectedArrival, checkedInAt, now)) {
+      const expectedArrival = calculateExtendedArrival(trip.expectedArrival, checkedInAt);
+      return updateTrip(tx, tripId, { expectedArrival });
+    }
 
     const appliedAction = action === 'arrive' && automatic ? 'auto_arrive' : action;
     return applyCheckIn(tx, trip, { action: appliedAction, checkedInAt }, now);

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@varda/core/clock';
-import { clampFixTime, type Fix } from '@varda/core/position/fix';
+import { clampFixTime } from '@varda/core/position/fix';
 import { classifyFix, isStartFix } from '@varda/core/tracking/arrival';
 import {
   calculateAlertAt,
@@ -34,24 +34,19 @@ function validateTimes({ expectedArrival, tappedAt }: StartRequest, now: Date): 
   }
 }
 
-/** Derives the initial position and `departedAt` from the request's fix and the stored one. */
+/** Derives the initial position and `departedAt` from the request's fix, else the stored one. */
 async function findStartPosition(
   db: Db,
   userId: string,
   request: StartRequest,
   startedAt: Date
 ): Promise<Partial<SafetyTripRow>> {
-  const fixes = [await findLastFix(db, userId), request.fix && clampFixTime(request.fix, startedAt)]
-    .filter((fix): fix is Fix => fix !== undefined && isStartFix(fix, startedAt))
-    .sort((a, b) => Date.parse(a.fixAt) - Date.parse(b.fixAt));
-  const latestFix = fixes.at(-1);
-  // An inaccurate fix cannot prove that the traveller is away from the destination either.
-  const mayBeAtDestination =
-    latestFix !== undefined && classifyFix(latestFix, request) !== 'outside';
-  return {
-    ...(latestFix && toFixColumns(latestFix)),
-    departedAt: request.requiresDeparture || mayBeAtDestination ? null : startedAt,
-  };
+  const fix = request.fix ? clampFixTime(request.fix, startedAt) : await findLastFix(db, userId);
+  const departedAt = request.requiresDeparture ? null : startedAt;
+  if (!fix || !isStartFix(fix, startedAt)) return { departedAt };
+  // An inaccurate fix does not prove that the traveller is away from the destination.
+  const isAway = classifyFix(fix, request) === 'outside';
+  return { ...toFixColumns(fix), departedAt: isAway ? departedAt : null };
 }
 
 async function createTrip(

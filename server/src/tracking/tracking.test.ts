@@ -186,6 +186,13 @@ describe('check-ins', () => {
     );
   });
 
+  test('queued extensions that add up to a future time clear the alarm', async () => {
+    const { checkIn, trip, getTrip } = await startSafetyTrip(server);
+    await server.advance(120);
+    for (let count = 0; count < 4; count++) await checkIn('extend', { tappedAt: trip.tappedAt });
+    expect((await getTrip()).status).toBe('active');
+  });
+
   test('a missed extension raises a second alarm', async () => {
     const { checkIn, contact } = await startSafetyTrip(server);
     await server.advance(60);

@@ -1,10 +1,10 @@
+import { formatCoordinates } from '@varda/core/format-coordinates';
 import { ICELAND, isInside, type Point } from '@varda/core/geo';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { usePosition } from '@/hooks/use-position';
 import { useWording } from '@/hooks/use-wording';
-import { formatCoordinates } from '@/lib/format-coordinates';
 import { tick } from '@/lib/touch-feedback';
 import { ICELAND_FOCUS, type MapFocus } from '@/services/maps/focus';
 import type { MapMarker } from '@/services/maps/overlay';

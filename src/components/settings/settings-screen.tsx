@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/screen';
+import { NotificationSection } from '@/components/push/notification-section';
 import { SyncSection } from '@/components/sync/sync-section';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('common.settings')}>
       <AccountSection />
       <DisplaySection />
+      <NotificationSection />
       <SyncSection />
       <Section title={t('settings.app')}>
         <Row

@@ -23,5 +23,7 @@ export { settings } from './settings';
 export { signIn } from './sign-in';
 export { sync } from './sync';
 export { tracking } from './tracking';
+export { trackingForm } from './tracking-form';
 export { trips } from './trips';
 export { warnings } from './warnings';
+export { watch } from './watch';

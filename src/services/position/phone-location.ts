@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@varda/core/clock';
 import type { Fix } from '@varda/core/position/fix';
+import { applyTimeout } from '@varda/core/timeout';
 import * as Location from 'expo-location';
 import { defineTask, isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 import { report } from '@/lib/report';
@@ -10,6 +11,8 @@ export const GEOFENCE_TASK = 'varda-geofence';
 
 /** Assumed for a reading without an accuracy, so that it never counts as an arrival. */
 const UNKNOWN_ACCURACY_M = 10_000;
+/** iOS gives an app about ten seconds after a geofence event. */
+const FIX_TIMEOUT_MS = 6 * SECOND_MS;
 
 const FOREGROUND_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
@@ -66,7 +69,8 @@ export function createPhoneLocation(): LocationProvider {
 
     async getCurrentFix() {
       try {
-        return toFix(await Location.getCurrentPositionAsync(FOREGROUND_OPTIONS));
+        const request = Location.getCurrentPositionAsync(FOREGROUND_OPTIONS);
+        return toFix(await applyTimeout(request, FIX_TIMEOUT_MS));
       } catch (error) {
         report(error);
         return null;
@@ -125,8 +129,6 @@ export function createPhoneLocation(): LocationProvider {
         async ({ data, error }) => {
           if (error) return report(error);
           const { eventType, region } = data;
-          // iOS reports a change to the unknown state as an Exit event.
-          if (region.state === Location.GeofencingRegionState.Unknown) return;
           const isInside = eventType === Location.GeofencingEventType.Enter;
           await handler({ id: String(region.identifier), isInside }).catch(report);
         }

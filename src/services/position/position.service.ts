@@ -1,110 +1,27 @@
-import { MINUTE_MS } from '@varda/core/clock';
-import type { Fix } from '@varda/core/position/fix';
-import { shallow } from 'zustand/vanilla/shallow';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { report } from '@/lib/report';
-import { createSerialQueue } from '@/lib/serial-queue';
-import { readValue, writeValue } from '@/services/db/repositories/values.repo';
-import type { Foundation, Startable } from '@/services/foundation';
-import { NO_LOCATION_PERMISSION, type LocationPermission } from './location-provider';
+import type { Foundation } from '@/services/foundation';
+import { combineUnsubscribes } from '@/services/reconcile';
+import type { Sync } from '@/services/sync/sync.service';
+import { createLocator, type Locator } from './locator';
+import { createReporter, type Reporter } from './reporter';
 
-export interface PositionState {
-  permission: LocationPermission;
-  /** The current fix, else the last stored one. Always null without permission. */
-  fix: Fix | null;
-}
+export type Position = Locator & Reporter;
 
-export interface Position extends Startable {
-  state: StoreApi<PositionState>;
-  /** Shows the system prompt if it is still available. Resolves with `permission.granted`. */
-  requestPermission(): Promise<boolean>;
-  /** Like `requestPermission`, but opens the system settings when no prompt is available. */
-  enableLocation(): Promise<void>;
-  /** Requests a new fix and resolves with `state.fix`. */
-  refreshFix(): Promise<Fix | null>;
-}
+export function createPosition(dependencies: Foundation & { sync: Sync }): Position {
+  const { device, started, sync } = dependencies;
+  const locator = createLocator(dependencies);
+  const reporter = createReporter(dependencies, locator);
 
-const LAST_FIX_KEY = 'last-fix';
-const PERSIST_INTERVAL_MS = MINUTE_MS;
-
-export function createPosition({ device, db, clock, conditions }: Foundation): Position {
-  const { location } = device;
-  const state = createStore<PositionState>(() => ({
-    permission: NO_LOCATION_PERMISSION,
-    fix: null,
-  }));
-  const enqueue = createSerialQueue();
-  let stopWatching: (() => void) | undefined;
-  let persistedAtMs = 0;
-  let isRunning = false;
-
-  async function acceptFix(fix: Fix): Promise<void> {
-    const { fix: currentFix, permission } = state.getState();
-    if (!permission.granted) return;
-    const nowMs = clock.now().getTime();
-    const currentMs = currentFix ? Date.parse(currentFix.fixAt) : 0;
-    if (Date.parse(fix.fixAt) < currentMs && currentMs <= nowMs) return;
-    state.setState({ fix });
-    if (Math.abs(nowMs - persistedAtMs) < PERSIST_INTERVAL_MS) return;
-    persistedAtMs = nowMs;
-    await db.write([], (sql) => writeValue(sql, LAST_FIX_KEY, fix));
-  }
-
-  async function updateWatcher(): Promise<void> {
-    const shouldWatch =
-      isRunning && conditions.getState().foreground && state.getState().permission.granted;
-    if (shouldWatch) {
-      stopWatching ??= await location.watchFixes((fix) => acceptFix(fix).catch(report));
-    } else {
-      stopWatching?.();
-      stopWatching = undefined;
-    }
-  }
-
-  async function refreshPermission(): Promise<void> {
-    const permission = await location.getPermission();
-    if (!shallow(permission, state.getState().permission)) {
-      state.setState(permission.granted ? { permission } : { permission, fix: null });
-    }
-    await enqueue(updateWatcher);
-  }
-
-  async function requestPermission(): Promise<boolean> {
-    await location.requestForegroundPermission();
-    await refreshPermission();
-    return state.getState().permission.granted;
-  }
+  device.location.onBackgroundFixes(async (fixes) => {
+    await started;
+    for (const fix of fixes) await locator.acceptFix(fix);
+    // Retry timers do not run in a suspended app, so the task itself sends queued check-ins.
+    const hasQueuedRequests = sync.state.getState().waiting > 0;
+    await Promise.all([reporter.reportIfDue(), hasQueuedRequests && sync.flush()]);
+  });
 
   return {
-    state,
-    requestPermission,
-    async enableLocation() {
-      if (state.getState().permission.canRequest) await requestPermission();
-      else await device.handover.openSettings();
-    },
-    async refreshFix() {
-      const fix = state.getState().permission.granted ? await location.getCurrentFix() : null;
-      if (fix) await acceptFix(fix);
-      return state.getState().fix;
-    },
-    async load() {
-      const [permission, fix] = await Promise.all([
-        location.getPermission(),
-        db.read((sql) => readValue<Fix>(sql, LAST_FIX_KEY)),
-      ]);
-      state.setState({ permission, fix: permission.granted ? fix : null });
-    },
-    run() {
-      isRunning = true;
-      enqueue(updateWatcher).catch(report);
-      const unsubscribe = conditions.subscribe((current, previous) => {
-        if (current.foreground !== previous.foreground) refreshPermission().catch(report);
-      });
-      return () => {
-        isRunning = false;
-        unsubscribe();
-        enqueue(updateWatcher).catch(report);
-      };
-    },
+    ...locator,
+    ...reporter,
+    run: () => combineUnsubscribes([locator.run(), reporter.run()]),
   };
 }

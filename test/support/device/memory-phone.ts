@@ -1,7 +1,7 @@
 import { createApp, type App } from '@/services/create-app';
 import type { Sql } from '@/services/db/database';
 import type { Conditions, Device } from '@/services/device/device';
-import { createMemoryAlerts } from './alerts.ts';
+import { createNotificationCenter } from '../../../dev/app/notification-center.ts';
 import { createMemoryLocation } from './location.ts';
 import { createMemoryMaps } from './maps.ts';
 import { createMemoryPhotos } from './photos.ts';
@@ -28,7 +28,7 @@ export async function createMemoryPhone(apiUrl: string, replaced: Partial<Device
   const providers = {
     location: createMemoryLocation(),
     maps: createMemoryMaps(),
-    alerts: createMemoryAlerts(),
+    alerts: createNotificationCenter(),
     social: createMemorySocial(),
     photos: createMemoryPhotos(),
   };

@@ -41,7 +41,7 @@ export const en: PushTexts = {
     body: `Your contact for the trip to ${destName} is no longer available. Nobody will be alerted until you choose another in Varða.`,
   }),
   safety_arrived: ({ destName }) => ({
-    title: `You have arrived at ${destName}`,
+    title: `You have arrived: ${destName}`,
     body: 'Safety tracking has ended. Start it again if you are travelling on.',
   }),
 

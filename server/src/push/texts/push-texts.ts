@@ -1,5 +1,5 @@
+import { formatCoordinates } from '@varda/core/format-coordinates';
 import type { PushDataByKind, PushKind, SafetyAlertData } from '@varda/core/push/payload';
-import { formatCoordinates } from '@varda/core/emergency';
 
 export interface PushText {
   title: string;

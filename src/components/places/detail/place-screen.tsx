@@ -6,6 +6,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
+import { TrackToPlaceRow } from '@/components/tracking/track-to-place-row';
 import { AddToTripButton } from '@/components/trips/add-to-trip-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -58,6 +59,7 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
           <PlaceWarnings place={place} />
           <PlaceDescription place={place} />
           <VisitSection place={place} />
+          <TrackToPlaceRow placeId={place.id} />
           <HoursSection place={place} />
           <ContactSection place={place} />
           <NearbySection place={place} />

@@ -5,7 +5,6 @@ import { photosMigrations } from './photos';
 import { placesMigrations } from './places';
 import { pushMigrations } from './push';
 import { syncMigrations } from './sync';
-import { trackingMigrations } from './tracking';
 import { tripsMigrations } from './trips';
 import { valuesMigrations } from './values';
 
@@ -17,6 +16,5 @@ export const MIGRATIONS: Migration[] = [
   ...tripsMigrations,
   ...photosMigrations,
   ...pushMigrations,
-  ...trackingMigrations,
   ...journalMigrations,
 ];

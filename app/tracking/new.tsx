@@ -1,0 +1,1 @@
+export { StartTrackingScreen as default } from '@/components/tracking/start/start-tracking-screen';

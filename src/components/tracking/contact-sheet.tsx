@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
+import { useWording } from '@/hooks/use-wording';
+
+interface Props {
+  open: boolean;
+  onClose(): void;
+  selectedId?: string | null;
+  onSelect(contactUserId: string): void;
+}
+
+export function ContactSheet({ open, onClose, selectedId, onSelect }: Props): ReactNode {
+  const { t } = useWording();
+  const contacts = useStore(useApp().tracking.state, (state) => state.contacts);
+
+  function selectContact(contactUserId: string): void {
+    onClose();
+    onSelect(contactUserId);
+  }
+
+  function openCommunity(): void {
+    onClose();
+    router.dismissTo('/community');
+  }
+
+  return (
+    <Sheet open={open} onClose={onClose} title={t('trackingForm.contact.label')}>
+      <Text tone="muted">{t('trackingForm.contact.explanation')}</Text>
+      <View>
+        {contacts.map(({ id, displayName }) => (
+          <Row
+            key={id}
+            icon={id === selectedId ? Check : UserRound}
+            tone={id === selectedId ? 'primary' : undefined}
+            title={displayName}
+            chevron={false}
+            onPress={() => selectContact(id)}
+          />
+        ))}
+      </View>
+      <Button
+        variant="outline"
+        icon={UserPlus}
+        label={t('trackingForm.contact.findFriends')}
+        onPress={openCommunity}
+      />
+    </Sheet>
+  );
+}

@@ -1,3 +1,0 @@
-export function createMemoryAlerts() {
-  return { requestPermission: async () => true };
-}
