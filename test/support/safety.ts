@@ -15,6 +15,10 @@ export function moveNorth({ lat, lng }: Point, distanceM: number): Point {
   return { lat: lat + distanceM / METRES_PER_DEGREE_LAT, lng };
 }
 
+export function createFix(point: Point, fixAt = new Date()) {
+  return { ...point, accuracyM: 10, fixAt: fixAt.toISOString() };
+}
+
 export function addMinutes(instant: Date | string, minutes: number): string {
   return new Date(new Date(instant).getTime() + minutes * MINUTE_MS).toISOString();
 }

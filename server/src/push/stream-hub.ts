@@ -33,6 +33,7 @@ export function createStreamHub(context: Context): StreamHub {
   const subscribersByUser = new Map<string, Subscriber[]>();
   const pendingAnnouncements: BatchAnnouncement[] = [];
   let isDelivering = false;
+  let isClosed = false;
 
   const listener = createBatchListener(context.pool, {
     onAnnouncement(announcement) {
@@ -109,6 +110,7 @@ export function createStreamHub(context: Context): StreamHub {
   return {
     async subscribe(subscriber, cursor) {
       const { userId, stream } = subscriber;
+      if (isClosed) return stream.close();
       const subscribers = [...listSubscribers([userId]), subscriber];
       subscribersByUser.set(userId, subscribers);
       stream.onClose(() => removeSubscriber(subscriber));
@@ -122,6 +124,7 @@ export function createStreamHub(context: Context): StreamHub {
       }
     },
     async close() {
+      isClosed = true;
       clearInterval(heartbeatTimer);
       listSubscribers().forEach(removeSubscriber);
       await listener.close();

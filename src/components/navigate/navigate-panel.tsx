@@ -1,3 +1,4 @@
+import { formatCoordinates } from '@varda/core/format-coordinates';
 import { MINUTE_MS } from '@varda/core/clock';
 import { bearingDegrees, compassPoint, distanceKm, type Point } from '@varda/core/geo';
 import { setStringAsync } from 'expo-clipboard';
@@ -18,7 +19,6 @@ import { useNow } from '@/hooks/use-now';
 import { usePosition } from '@/hooks/use-position';
 import { useWording } from '@/hooks/use-wording';
 import { formatRouteNotes } from '@/i18n/trip-labels';
-import { formatCoordinates } from '@/lib/format-coordinates';
 import { showToast } from '@/stores/toast-store';
 import { BearingDial } from './bearing-dial';
 import type { NavigationRoute } from './use-navigation-route';

@@ -5,7 +5,7 @@ export const safety = defineTexts({
     call: {
       action: 'Call 112',
       services: 'Rescue, ambulance, police, fire',
-      needsSignal: 'Needs phone signal, but no account or mobile data.',
+      needsSignal: 'Needs phone signal, but no account or data.',
       confirmTitle: 'Call %{number}?',
       confirmBody:
         'Say where it is, what has happened and who you are. Let the operator end the call.',

@@ -33,7 +33,7 @@ export const tracking = defineTexts({
       unsent:
         'Until it gets through, the alarm time stays %{time}. Find signal and keep Varða open.',
       unconfirmed:
-        'Nobody knows of this trip yet. Varða keeps trying. Find signal before you set off.',
+        'Your trip hasn’t got through. Varða keeps trying. Find signal before you set off.',
       noContact: 'Your contact is no longer available. Nobody is alerted until you choose another.',
       alerted: '%{contact} gets an all-clear as soon as you check in.',
       alertDue: '%{contact} was due to be alerted at %{time}. Check in as soon as you can.',
@@ -119,7 +119,7 @@ export const tracking = defineTexts({
       unsent:
         'Bis sie ankommt, bleibt die Alarmzeit %{time}. Such Empfang und lass Varða geöffnet.',
       unconfirmed:
-        'Noch weiß niemand von dieser Tour. Varða versucht es weiter. Such Empfang, bevor du aufbrichst.',
+        'Deine Tour ist noch nicht übermittelt. Varða versucht es weiter. Such Empfang, bevor du aufbrichst.',
       noContact:
         'Dein Kontakt ist nicht mehr verfügbar. Bis du einen anderen wählst, wird niemand alarmiert.',
       alerted: '%{contact} bekommt eine Entwarnung, sobald du dich meldest.',
@@ -208,7 +208,7 @@ export const tracking = defineTexts({
       unsent:
         'Þar til hún berst er viðvörunartíminn áfram kl. %{time}. Finndu samband og hafðu Vörðu opna.',
       unconfirmed:
-        'Enginn veit af ferðinni enn. Varða reynir áfram. Finndu samband áður en þú leggur af stað.',
+        'Ferðin hefur ekki komist til skila. Varða reynir áfram. Finndu samband áður en þú leggur af stað.',
       noContact:
         'Tengiliðurinn er ekki lengur tiltækur. Enginn fær viðvörun fyrr en þú velur annan.',
       alerted: '%{contact} fær að vita að allt sé í lagi um leið og þú lætur vita af þér.',

@@ -20,8 +20,7 @@ interface Props {
 
 export function ArrivalField({ value, onChange, error }: Props): ReactNode {
   const { t, format } = useWording();
-  const now = useNow(SECOND_MS);
-  const expectedArrival = resolveArrival(value, now);
+  const now = useNow();
   const dates = datesFromTo(wallDateOf(now), wallDateOf(new Date(now.getTime() + MAX_LEAD_MS)));
 
   return (
@@ -54,19 +53,26 @@ export function ArrivalField({ value, onChange, error }: Props): ReactNode {
           />
         </>
       )}
-      <View className="gap-0.5">
-        {expectedArrival && (
-          <Text variant="label">
-            {t('trackingForm.arrival.summary', {
-              arrival: format.moment(expectedArrival),
-              alarm: wallTimeOf(calculateAlertAt(expectedArrival, now)),
-            })}
-          </Text>
-        )}
-        <Text variant="small" tone="muted">
-          {t('trackingForm.arrival.signalAdvice')}
-        </Text>
-      </View>
+      <Text variant="small" tone="muted">
+        {t('trackingForm.arrival.signalAdvice')}
+      </Text>
     </View>
+  );
+}
+
+/** The arrival and alarm times that `value` results in. */
+export function ArrivalSummary({ value }: Pick<Props, 'value'>): ReactNode {
+  const { t, format } = useWording();
+  const now = useNow(SECOND_MS);
+  const expectedArrival = resolveArrival(value, now);
+  if (!expectedArrival) return null;
+
+  return (
+    <Text variant="label" className="text-center">
+      {t('trackingForm.arrival.summary', {
+        arrival: format.moment(expectedArrival),
+        alarm: wallTimeOf(calculateAlertAt(expectedArrival, now)),
+      })}
+    </Text>
   );
 }

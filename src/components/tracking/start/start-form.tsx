@@ -17,7 +17,7 @@ import type { TrackingState } from '@/services/tracking/tracking-store';
 import { ContactSheet } from '../contact-sheet';
 import { LocationWarning } from '../location-warning';
 import { RescueNotice } from '../rescue-notice';
-import { ArrivalField } from './arrival-field';
+import { ArrivalField, ArrivalSummary } from './arrival-field';
 import { DestinationField, toNamedPoint } from './destination-field';
 
 const DEFAULT_DURATION_MINUTES = 120;
@@ -54,11 +54,14 @@ export function StartForm({ state }: { state: TrackingState }): ReactNode {
     <Screen
       title={t('tracking.title')}
       footer={
-        <Button
-          label={t('tracking.start')}
-          busy={startTrip.busy}
-          onPress={handleSubmit((plan) => startTrip.run(plan))}
-        />
+        <>
+          <ArrivalSummary value={arrival.field.value} />
+          <Button
+            label={t('tracking.start')}
+            busy={startTrip.busy}
+            onPress={handleSubmit((plan) => startTrip.run(plan))}
+          />
+        </>
       }>
       <DestinationField
         value={destination.field.value}
