@@ -6,7 +6,7 @@ import { feed } from './feed/feed.routes.ts';
 import { friends } from './friends/friends.routes.ts';
 import { identify } from './identify/identify.routes.ts';
 import { imports } from './imports/imports.routes.ts';
-import { leaving } from './leaving/leaving.routes.ts';
+import { links } from './links/links.routes.ts';
 import { media } from './media/media.routes.ts';
 import { places } from './places/places.routes.ts';
 import { planner } from './planner/planner.routes.ts';
@@ -18,6 +18,7 @@ import { roads } from './roads/roads.routes.ts';
 import { sync } from './sync/sync.routes.ts';
 import { tracking } from './tracking/tracking.routes.ts';
 import { trips } from './trips/trips.routes.ts';
+import { userData } from './user-data/user-data.routes.ts';
 import { warnings } from './warnings/warnings.routes.ts';
 
 /** Push comes last, so that one round of sweeps also delivers what the others queued. */
@@ -34,7 +35,8 @@ export const FEATURES: Feature[] = [
   ratings,
   media,
   feed,
-  leaving,
+  links,
+  userData,
   quakes,
   warnings,
   tracking,

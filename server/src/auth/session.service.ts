@@ -25,7 +25,7 @@ export function toBearerToken({ settings }: Context, sessionKey: string): string
 }
 
 /** Returns undefined if the signature of `bearerToken` is invalid. */
-function parseSessionKey(context: Context, bearerToken: string): string | undefined {
+export function parseSessionKey(context: Context, bearerToken: string): string | undefined {
   const [sessionKey] = bearerToken.split('.', 1);
   const actual = Buffer.from(bearerToken);
   const expected = Buffer.from(toBearerToken(context, sessionKey));

@@ -23,5 +23,9 @@ export const mailOutbox = pgTable(
     retryAt: instant(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('mail_outbox_thread').on(table.threadKey)]
+  (table) => [
+    index('mail_outbox_thread').on(table.threadKey),
+    index('mail_outbox_user').on(table.userId),
+    index('mail_outbox_sender').on(table.senderId),
+  ]
 );

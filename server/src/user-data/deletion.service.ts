@@ -1,0 +1,38 @@
+import { parseSessionKey } from '../auth/session.service.ts';
+import type { Context } from '../context.ts';
+import { lockUserFriendships } from '../friends/friendships.repo.ts';
+import type { Sweep } from '../jobs/sweeps.ts';
+import { wakeOutbox } from '../mail/outbox.service.ts';
+import { handleAccountDeletion } from '../tracking/contact.service.ts';
+import {
+  deleteUser,
+  isDeletedSession,
+  lockSyncHead,
+  pruneDeletedSessions,
+  recordDeletedSessions,
+} from './deletion.repo.ts';
+
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const { db, clock } = context;
+  await db.transaction(async (tx) => {
+    // Other writers lock these rows before the users row. The same order prevents a deadlock.
+    await lockUserFriendships(tx, userId);
+    await lockSyncHead(tx, userId);
+    await handleAccountDeletion(tx, userId, clock.now());
+    await recordDeletedSessions(tx, userId);
+    await deleteUser(tx, userId);
+  });
+  await wakeOutbox(db);
+}
+
+/** Returns whether `bearerToken` was valid when its account was deleted. */
+export async function isAccountDeleted(context: Context, bearerToken: string): Promise<boolean> {
+  const sessionKey = parseSessionKey(context, bearerToken);
+  return sessionKey !== undefined && isDeletedSession(context.db, sessionKey);
+}
+
+export const deletedSessionsSweep: Sweep = {
+  name: 'prune_deleted_sessions',
+  everyMinutes: 30,
+  run: ({ db }, now) => pruneDeletedSessions(db, now),
+};

@@ -1,0 +1,30 @@
+import { accountStatusSchema, userDataExportSchema } from '@varda/core/account/user-data';
+import type { Feature } from '../feature.ts';
+import { getBearerToken } from '../http/access.ts';
+import { deleteAccount, deletedSessionsSweep, isAccountDeleted } from './deletion.service.ts';
+import { exportUserData } from './export.service.ts';
+
+export const userData: Feature = {
+  routes(api, context) {
+    api.delete('/me', { config: { access: 'traveller' } }, async ({ userId }, reply) => {
+      await deleteAccount(context, userId);
+      return reply.status(204).send();
+    });
+
+    api.get(
+      '/me/export',
+      { config: { access: 'traveller' }, schema: { response: { 200: userDataExportSchema } } },
+      ({ userId }, reply) => {
+        reply.header('cache-control', 'no-store');
+        return exportUserData(context, userId);
+      }
+    );
+
+    api.get(
+      '/auth/account-status',
+      { config: { access: 'guest' }, schema: { response: { 200: accountStatusSchema } } },
+      async (request) => ({ isDeleted: await isAccountDeleted(context, getBearerToken(request)) })
+    );
+  },
+  sweeps: [deletedSessionsSweep],
+};

@@ -1,0 +1,111 @@
+import { readdir } from 'node:fs/promises';
+import { afterAll, expect, test } from 'vitest';
+import { callerOf } from '../support/client.ts';
+import { createFriendPair, createShareRequest } from '../support/community.ts';
+import { listPushKinds, startSafetyTrip } from '../support/safety.ts';
+import { startTestServer } from '../support/server.ts';
+import { createPut, createTrip } from '../support/sync/fixtures.ts';
+import { findTablesContaining, listUserReferences } from './schema.ts';
+import { seedUser } from './seeders.ts';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+async function listMediaFiles() {
+  const options = { recursive: true, withFileTypes: true } as const;
+  const entries = await readdir(server.environment.MEDIA_DIR, options);
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+test('the seeders cover every table that references users', async () => {
+  const { user } = await seedUser(server);
+  const seededTables = await findTablesContaining(server, user.id);
+  const references = await listUserReferences(server);
+  expect(references.filter(({ table }) => !seededTables.includes(table))).toEqual([]);
+});
+
+test('every foreign key to users has an index, so the cascade scans no table', async () => {
+  const references = await listUserReferences(server);
+  expect(references.filter(({ isIndexed }) => !isIndexed)).toEqual([]);
+});
+
+test('no table contains the id, email address or import key of a deleted user', async () => {
+  const { user } = await seedUser(server);
+  const [importKey] = user.user.importAddress.split('@');
+
+  expect((await user.delete('/me')).status).toBe(204);
+
+  expect(await findTablesContaining(server, user.id)).toEqual([]);
+  expect(await findTablesContaining(server, user.email)).toEqual([]);
+  expect(await findTablesContaining(server, importKey)).toEqual([]);
+});
+
+test('no media file of a deleted user remains', async () => {
+  const filesBefore = await listMediaFiles();
+  const { user, friend } = await seedUser(server);
+  await user.delete('/me');
+  await friend.delete('/me');
+  expect((await listMediaFiles()).sort()).toEqual(filesBefore.sort());
+});
+
+test('deletion keeps the data of a friend', async () => {
+  const { user, friend } = await seedUser(server);
+  await user.delete('/me');
+  expect((await friend.get('/me/export')).body).toMatchObject({
+    ratings: expect.arrayContaining([expect.objectContaining({ id: 'gullfoss' })]),
+    safetyTrips: [{ status: 'active', contactUserId: null }],
+  });
+});
+
+test('deletion revokes the tokens of all devices', async () => {
+  const firstDevice = await server.signIn();
+  const secondDevice = await server.signIn(firstDevice.email);
+  await firstDevice.delete('/me');
+  expect((await secondDevice.get('/me')).status).toBe(401);
+});
+
+test('account-status reports deletion only for the tokens of a deleted account', async () => {
+  const [deletedUser, signedOutUser] = await Promise.all([server.signIn(), server.signIn()]);
+  await deletedUser.delete('/me');
+  await signedOutUser.post('/auth/sign-out');
+  const unsignedCaller = callerOf(server.url, deletedUser.token.split('.')[0]);
+
+  expect((await deletedUser.get('/auth/account-status')).body).toEqual({ isDeleted: true });
+  for (const caller of [signedOutUser, unsignedCaller, server.guest]) {
+    expect((await caller.get('/auth/account-status')).body).toEqual({ isDeleted: false });
+  }
+});
+
+test('the email address of a deleted user signs in to a new account', async () => {
+  const user = await server.signIn();
+  await user.delete('/me');
+  expect((await server.signIn(user.email)).id).not.toBe(user.id);
+});
+
+test('a traveller is warned when the emergency contact deletes the account', async () => {
+  const { traveller, contact } = await startSafetyTrip(server);
+  await contact.delete('/me');
+  expect(await listPushKinds(server, traveller)).toEqual(['safety_contact_lost']);
+});
+
+test('the emergency contact is released when the traveller deletes the account', async () => {
+  const { traveller, contact } = await startSafetyTrip(server);
+  await traveller.delete('/me');
+  expect(await listPushKinds(server, contact)).toEqual(['safety_released']);
+});
+
+test('deletion succeeds during concurrent writes by the user and a friend', async () => {
+  for (let round = 0; round < 5; round++) {
+    const { anna, bjorn } = await createFriendPair(server);
+    const pushTrip = () => anna.post('/sync/edits', { edits: [createPut('trip', createTrip())] });
+    await pushTrip();
+    const writes = [
+      pushTrip(),
+      anna.post('/shares', createShareRequest(bjorn)),
+      bjorn.post('/shares', createShareRequest(anna)),
+    ];
+    const deletions = await Promise.all([anna.delete('/me'), bjorn.delete('/me')]);
+    await Promise.all(writes);
+    expect(deletions.map(({ status }) => status)).toEqual([204, 204]);
+  }
+});
