@@ -118,6 +118,21 @@ CREATE TABLE "user_search_keys" (
 	"key" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "identifications" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"scientific_name" text,
+	"type" text NOT NULL,
+	"confidence" text NOT NULL,
+	"explanation" text NOT NULL,
+	"language" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "identifications_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "identifications_media_unique" UNIQUE("media_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sweep_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"succeeded_at" timestamp (3) with time zone NOT NULL
@@ -141,6 +156,28 @@ CREATE TABLE "mail_outbox" (
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"retry_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_private" boolean NOT NULL,
+	"byte_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media_deletions" (
+	"media_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_photos_media_unique" UNIQUE("media_id")
 );
 --> statement-breakpoint
 CREATE TABLE "place_bundle_loads" (
@@ -224,6 +261,14 @@ CREATE TABLE "pushes" (
 	CONSTRAINT "pushes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "rating_totals" (
+	"place_id" text PRIMARY KEY NOT NULL,
+	"star_counts" integer[] NOT NULL,
+	"rating_sum" integer NOT NULL,
+	"rating_count" integer NOT NULL,
+	"recommend_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ratings" (
 	"user_id" uuid NOT NULL,
 	"place_id" text NOT NULL,
@@ -232,7 +277,25 @@ CREATE TABLE "ratings" (
 	"recommend" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"removed_comment" text,
 	CONSTRAINT "ratings_user_id_place_id_pk" PRIMARY KEY("user_id","place_id")
+);
+--> statement-breakpoint
+CREATE TABLE "comment_reports" (
+	"author_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "comment_reports_author_id_place_id_reporter_id_pk" PRIMARY KEY("author_id","place_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photo_reports" (
+	"photo_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "photo_reports_photo_id_reporter_id_pk" PRIMARY KEY("photo_id","reporter_id")
 );
 --> statement-breakpoint
 CREATE TABLE "sync_clamped_edits" (
@@ -318,11 +381,21 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" 
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_search_keys" ADD CONSTRAINT "user_search_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identifications" ADD CONSTRAINT "identifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identifications" ADD CONSTRAINT "identifications_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_photos" ADD CONSTRAINT "user_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_photos" ADD CONSTRAINT "user_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_reports" ADD CONSTRAINT "comment_reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_reports" ADD CONSTRAINT "comment_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_reports" ADD CONSTRAINT "comment_reports_rating_fk" FOREIGN KEY ("author_id","place_id") REFERENCES "public"."ratings"("user_id","place_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_reports" ADD CONSTRAINT "photo_reports_photo_id_user_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."user_photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_reports" ADD CONSTRAINT "photo_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_clamped_edits" ADD CONSTRAINT "sync_clamped_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_past_commits" ADD CONSTRAINT "sync_past_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -344,11 +417,18 @@ CREATE INDEX "friendships_requester" ON "friendships" USING btree ("requester_id
 CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
 CREATE INDEX "user_search_keys_user" ON "user_search_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "user_search_keys_key" ON "user_search_keys" USING btree ("key" collate "C","user_id");--> statement-breakpoint
+CREATE INDEX "identifications_user" ON "identifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_thread" ON "mail_outbox" USING btree ("thread_key");--> statement-breakpoint
 CREATE INDEX "mail_outbox_user" ON "mail_outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_sender" ON "mail_outbox" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "media_user" ON "media" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "media_expiry" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "user_photos_place" ON "user_photos" USING btree ("place_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "user_photos_user" ON "user_photos" USING btree ("user_id","place_id");--> statement-breakpoint
 CREATE INDEX "pushes_sender" ON "pushes" USING btree ("sender_id") WHERE "pushes"."sender_id" is not null;--> statement-breakpoint
-CREATE INDEX "ratings_place" ON "ratings" USING btree ("place_id","updated_at","user_id");--> statement-breakpoint
+CREATE INDEX "ratings_place" ON "ratings" USING btree ("place_id","updated_at","user_id") WHERE "ratings"."recommend" or "ratings"."comment" <> '';--> statement-breakpoint
+CREATE INDEX "comment_reports_reporter" ON "comment_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "photo_reports_reporter" ON "photo_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "sync_records_version" ON "sync_records" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "sync_records_parent" ON "sync_records" USING btree ("parent_id","user_id") WHERE "sync_records"."parent_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "safety_trips_open" ON "safety_trips" USING btree ("user_id") WHERE "safety_trips"."ended_at" is null;--> statement-breakpoint

@@ -8,12 +8,14 @@ import { identify } from './identify/identify.routes.ts';
 import { imports } from './imports/imports.routes.ts';
 import { links } from './links/links.routes.ts';
 import { media } from './media/media.routes.ts';
+import { photos } from './photos/photos.routes.ts';
 import { places } from './places/places.routes.ts';
 import { planner } from './planner/planner.routes.ts';
 import { position } from './position/position.routes.ts';
 import { push } from './push/push.routes.ts';
 import { quakes } from './quakes/quakes.routes.ts';
 import { ratings } from './ratings/ratings.routes.ts';
+import { reports } from './reports/reports.routes.ts';
 import { roads } from './roads/roads.routes.ts';
 import { sync } from './sync/sync.routes.ts';
 import { tracking } from './tracking/tracking.routes.ts';
@@ -34,6 +36,8 @@ export const FEATURES: Feature[] = [
   position,
   ratings,
   media,
+  photos,
+  reports,
   feed,
   links,
   userData,

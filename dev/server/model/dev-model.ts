@@ -1,12 +1,12 @@
 import type { Model, Question } from '@varda/server/ai/model';
-import { identify } from './identify.ts';
+import { identifySubject } from './identify.ts';
 import { planDay } from './plan-day.ts';
 import { readBooking } from './read-booking.ts';
 
 const ANSWERS: Record<Question<unknown>['task'], (input: never) => unknown> = {
   plan_day: planDay,
   read_booking: readBooking,
-  identify,
+  identify: identifySubject,
 };
 
 export const devModel: Model = {

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import {
   fastify,
@@ -50,6 +51,7 @@ export async function createApi(context: Context): Promise<Api> {
   // Callers prove who they are with a bearer token, never a cookie, so any origin may ask.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await api.register(multipart);
   await api.register(swagger, {
     openapi: {
       info: { title: 'Varða API', version: manifest.version },

@@ -1,3 +1,24 @@
+import { placeIdSchema } from '@varda/core/places/place';
+import { ratingsPageSchema } from '@varda/core/ratings/rating';
+import { z } from 'zod';
 import type { Feature } from '../feature.ts';
+import { pageQuerySchema } from '../http/pagination.ts';
+import { listPlaceRatings } from './ratings.service.ts';
 
-export const ratings: Feature = {};
+/** Ratings are written through sync, so this domain only reads. */
+export const ratings: Feature = {
+  routes(api, context) {
+    api.get(
+      '/places/:id/ratings',
+      {
+        config: { access: 'guest' },
+        schema: {
+          params: z.object({ id: placeIdSchema }),
+          querystring: pageQuerySchema,
+          response: { 200: ratingsPageSchema },
+        },
+      },
+      ({ params, query }) => listPlaceRatings(context, params.id, query.cursor)
+    );
+  },
+};

@@ -1,8 +1,18 @@
-import { boolean, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../account/account.tables.ts';
 import { instant } from '../db/columns.ts';
 
-/** The live `rating` rows of `sync_records`. Only the trigger in 0002_sync.sql writes it. */
+/** The live `rating` rows of `sync_records`, written by the trigger in 0002_sync.sql. */
 export const ratings = pgTable(
   'ratings',
   {
@@ -15,9 +25,23 @@ export const ratings = pgTable(
     recommend: boolean().notNull(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
+    /** Set by a curator. A trigger blanks `comment` whenever it equals this text. */
+    removedComment: text(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.placeId] }),
-    index('ratings_place').on(table.placeId, table.updatedAt, table.userId),
+    index('ratings_place')
+      .on(table.placeId, table.updatedAt, table.userId)
+      .where(sql`${table.recommend} or ${table.comment} <> ''`),
   ]
 );
+
+/** Anonymous counts per place, written by the triggers in 0005_ratings.sql. */
+export const ratingTotals = pgTable('rating_totals', {
+  placeId: text().primaryKey(),
+  /** The number of ratings with 1, 2, 3, 4 and 5 stars. */
+  starCounts: integer().array().notNull(),
+  ratingSum: integer().notNull(),
+  ratingCount: integer().notNull(),
+  recommendCount: integer().notNull(),
+});

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { SECOND_MS } from '@varda/core/clock';
+import { MAX_UPLOAD_PIXELS } from '@varda/core/media/media';
+
+const WORKER_URL = new URL('./heic-worker.js', import.meta.url);
+const TIMEOUT_MS = 60 * SECOND_MS;
+
+export interface DecodedHeic {
+  width: number;
+  height: number;
+  /** Upright RGBA. Null if `width * height` exceeds `MAX_UPLOAD_PIXELS`. */
+  pixels: Uint8ClampedArray | null;
+}
+
+/**
+ * sharp has no HEVC codec, and the WebAssembly decoder is synchronous, so it runs in a worker
+ * thread. Each image gets a new worker, because WebAssembly memory is freed only on exit.
+ */
+export async function decodeHeic(bytes: Buffer): Promise<DecodedHeic> {
+  const worker = new Worker(WORKER_URL, {
+    workerData: { bytes, maxPixels: MAX_UPLOAD_PIXELS },
+    execArgv: [],
+    // The decoder prints parse errors, which would corrupt the JSON log.
+    stdout: true,
+  });
+  try {
+    const [image] = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    return image as DecodedHeic;
+  } finally {
+    await worker.terminate();
+  }
+}

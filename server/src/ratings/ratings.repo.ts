@@ -1,0 +1,38 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { users } from '../account/account.tables.ts';
+import type { Db } from '../db/connect.ts';
+import { isBeforeKeyset } from '../db/keyset.ts';
+import type { PageRange } from '../http/pagination.ts';
+import { ratings, ratingTotals } from './ratings.tables.ts';
+
+export interface AuthoredRating {
+  rating: typeof ratings.$inferSelect;
+  displayName: string;
+}
+export type TotalsRow = typeof ratingTotals.$inferSelect;
+
+/** Lists the ratings that have a comment or a recommendation, most recently edited first. */
+export function listRatings(
+  db: Db,
+  placeId: string,
+  { before, limit }: PageRange
+): Promise<AuthoredRating[]> {
+  return db
+    .select({ rating: ratings, displayName: users.displayName })
+    .from(ratings)
+    .innerJoin(users, eq(users.id, ratings.userId))
+    .where(
+      and(
+        eq(ratings.placeId, placeId),
+        sql`(${ratings.recommend} or ${ratings.comment} <> '')`,
+        isBeforeKeyset(ratings.updatedAt, ratings.userId, before)
+      )
+    )
+    .orderBy(desc(ratings.updatedAt), desc(ratings.userId))
+    .limit(limit);
+}
+
+export async function findTotals(db: Db, placeId: string): Promise<TotalsRow | undefined> {
+  const [row] = await db.select().from(ratingTotals).where(eq(ratingTotals.placeId, placeId));
+  return row;
+}
