@@ -1,5 +1,6 @@
 import { ACCOUNT_CASES } from './cases/account.ts';
 import { COMMUNITY_CASES } from './cases/community.ts';
+import { MEDIA_CASES } from './cases/media.ts';
 import { PLACE_CASES } from './cases/places.ts';
 import { SAFETY_CASES } from './cases/safety.ts';
 import { TRIP_CASES } from './cases/trips.ts';
@@ -11,6 +12,7 @@ export const ROUTE_CASES: RouteCases = {
   'GET /openapi.json': { expected: allowEveryone() },
   ...ACCOUNT_CASES,
   ...COMMUNITY_CASES,
+  ...MEDIA_CASES,
   ...PLACE_CASES,
   ...SAFETY_CASES,
   ...TRIP_CASES,

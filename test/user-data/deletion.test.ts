@@ -1,7 +1,7 @@
-import { readdir } from 'node:fs/promises';
 import { afterAll, expect, test } from 'vitest';
 import { callerOf } from '../support/client.ts';
 import { createFriendPair, createShareRequest } from '../support/community.ts';
+import { listMediaFiles } from '../support/images.ts';
 import { listPushKinds, startSafetyTrip } from '../support/safety.ts';
 import { startTestServer } from '../support/server.ts';
 import { createPut, createTrip } from '../support/sync/fixtures.ts';
@@ -10,12 +10,6 @@ import { seedUser } from './seeders.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-async function listMediaFiles() {
-  const options = { recursive: true, withFileTypes: true } as const;
-  const entries = await readdir(server.environment.MEDIA_DIR, options);
-  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
-}
 
 test('the seeders cover every table that references users', async () => {
   const { user } = await seedUser(server);
@@ -41,11 +35,11 @@ test('no table contains the id, email address or import key of a deleted user', 
 });
 
 test('no media file of a deleted user remains', async () => {
-  const filesBefore = await listMediaFiles();
+  const filesBefore = await listMediaFiles(server.environment.MEDIA_DIR);
   const { user, friend } = await seedUser(server);
   await user.delete('/me');
   await friend.delete('/me');
-  expect((await listMediaFiles()).sort()).toEqual(filesBefore.sort());
+  expect((await listMediaFiles(server.environment.MEDIA_DIR)).sort()).toEqual(filesBefore.sort());
 });
 
 test('deletion keeps the data of a friend', async () => {

@@ -7,6 +7,7 @@ import {
   shareLocation,
   sharePlace,
 } from '../support/community.ts';
+import { addPhoto, createJpeg, createUploadForm } from '../support/images.ts';
 import { addMinutes, DESTINATION, ON_THE_WAY } from '../support/safety.ts';
 import type { TestServer } from '../support/server.ts';
 import { createItem, createPut, createSavedPlace, createTrip } from '../support/sync/fixtures.ts';
@@ -59,6 +60,19 @@ async function seedCommunity({ server, user, friend }: SeedFixture) {
   }
 }
 
+async function seedMedia({ user, friend }: SeedFixture) {
+  await requireSuccess(user.post('/ai/identify', createUploadForm(await createJpeg())));
+  for (const [author, reporter] of [
+    [user, friend],
+    [friend, user],
+  ]) {
+    const { id: photoId } = await addPhoto(author, 'gullfoss');
+    const comment = { authorId: author.id, placeId: 'gullfoss' };
+    await requireSuccess(reporter.post('/reports/photos', { photoId, reason: 'privacy' }));
+    await requireSuccess(reporter.post('/reports/comments', { ...comment, reason: 'unsafe' }));
+  }
+}
+
 async function seedSafetyTrips({ server, user, friend }: SeedFixture) {
   const now = await server.now();
   for (const [traveller, contact] of [
@@ -83,6 +97,7 @@ const SEEDERS = [
   seedAccount,
   seedSyncedRecords,
   seedCommunity,
+  seedMedia,
   // Last, because a seeder that runs the sweeps would empty mail_outbox.
   seedSafetyTrips,
 ];

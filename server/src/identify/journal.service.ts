@@ -77,3 +77,13 @@ export async function deleteIdentification(
   const { mediaId } = await getOwnRow(context, userId, id);
   await deleteMedia(context, mediaId);
 }
+
+export async function exportIdentifications(
+  context: Context,
+  userId: string
+): Promise<Identification[]> {
+  const rows = await repo.listIdentifications(context.db, userId, {
+    limit: Number.MAX_SAFE_INTEGER,
+  });
+  return rows.map((row) => toIdentification(context, row));
+}

@@ -2,7 +2,9 @@ import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
 import type { Db } from '../db/connect.ts';
 import { isBeforeKeyset } from '../db/keyset.ts';
+import { buildNotBlockedCondition } from '../friends/blocks.repo.ts';
 import type { PageRange } from '../http/pagination.ts';
+import { media } from '../media/media.tables.ts';
 import { userPhotos } from './photos.tables.ts';
 
 export type PhotoRow = typeof userPhotos.$inferSelect;
@@ -12,8 +14,10 @@ export interface AuthoredPhoto {
   displayName: string;
 }
 
+/** Lists photos newest first. `viewerId` is '' for a guest. */
 export function listPhotos(
   db: Db,
+  viewerId: string,
   placeId: string,
   { before, limit }: PageRange
 ): Promise<AuthoredPhoto[]> {
@@ -24,6 +28,7 @@ export function listPhotos(
     .where(
       and(
         eq(userPhotos.placeId, placeId),
+        viewerId ? buildNotBlockedCondition(viewerId, userPhotos.userId) : undefined,
         isBeforeKeyset(userPhotos.createdAt, userPhotos.id, before)
       )
     )
@@ -60,4 +65,17 @@ export async function insertPhoto(
 export async function findPhoto(db: Db, id: string): Promise<PhotoRow | undefined> {
   const [row] = await db.select().from(userPhotos).where(eq(userPhotos.id, id));
   return row;
+}
+
+/** `placeId` is null for an upload that was never added to a place. */
+export function listPublicUploads(
+  db: Db,
+  userId: string
+): Promise<{ mediaId: string; placeId: string | null; createdAt: Date }[]> {
+  return db
+    .select({ mediaId: media.id, placeId: userPhotos.placeId, createdAt: media.createdAt })
+    .from(media)
+    .leftJoin(userPhotos, eq(userPhotos.mediaId, media.id))
+    .where(and(eq(media.userId, userId), eq(media.isPrivate, false)))
+    .orderBy(media.createdAt);
 }

@@ -31,7 +31,7 @@ export const photos: Feature = {
           response: { 200: photosPageSchema },
         },
       },
-      ({ params, query }) => listPlacePhotos(context, params.id, query.cursor)
+      ({ userId, params, query }) => listPlacePhotos(context, userId, params.id, query.cursor)
     );
 
     api.get(
@@ -40,7 +40,9 @@ export const photos: Feature = {
         config: { access: 'traveller' },
         schema: { querystring: batchQuerySchema, response: { 200: photoBatchSchema } },
       },
-      async ({ query }) => ({ pages: await listFirstPages(context, query.placeIds) })
+      async ({ userId, query }) => ({
+        pages: await listFirstPages(context, userId, query.placeIds),
+      })
     );
 
     api.post(

@@ -22,8 +22,16 @@ function toUserPhoto(context: Context, { photo, displayName }: repo.AuthoredPhot
   };
 }
 
-async function readPage(context: Context, placeId: string, before?: Keyset): Promise<PhotosPage> {
-  const rows = await repo.listPhotos(context.db, placeId, { before, limit: PAGE_SIZE + 1 });
+async function readPage(
+  context: Context,
+  viewerId: string,
+  placeId: string,
+  before?: Keyset
+): Promise<PhotosPage> {
+  const rows = await repo.listPhotos(context.db, viewerId, placeId, {
+    before,
+    limit: PAGE_SIZE + 1,
+  });
   const { items, next } = splitPage(rows, PAGE_SIZE, ({ photo }) => ({
     timestamp: photo.createdAt,
     id: photo.id,
@@ -33,17 +41,22 @@ async function readPage(context: Context, placeId: string, before?: Keyset): Pro
 
 export async function listPlacePhotos(
   context: Context,
+  viewerId: string,
   placeId: string,
   before?: Keyset
 ): Promise<PhotosPage> {
   await getPlace(context, placeId);
-  return readPage(context, placeId, before);
+  return readPage(context, viewerId, placeId, before);
 }
 
 /** Reads sequentially, so one request holds at most one pool connection. */
-export async function listFirstPages(context: Context, placeIds: string[]): Promise<PhotosPage[]> {
+export async function listFirstPages(
+  context: Context,
+  viewerId: string,
+  placeIds: string[]
+): Promise<PhotosPage[]> {
   const pages: PhotosPage[] = [];
-  for (const placeId of placeIds) pages.push(await readPage(context, placeId));
+  for (const placeId of placeIds) pages.push(await readPage(context, viewerId, placeId));
   return pages;
 }
 
@@ -80,4 +93,9 @@ export async function deletePhoto(context: Context, userId: string, id: string):
   const photo = await repo.findPhoto(context.db, id);
   if (photo?.userId !== userId) throw notFound(`photo with id ${id}`);
   await deleteMedia(context, photo.mediaId);
+}
+
+export async function exportPhotos(context: Context, userId: string): Promise<object[]> {
+  const uploads = await repo.listPublicUploads(context.db, userId);
+  return uploads.map((upload) => ({ ...upload, ...toUploadedMedia(context, upload.mediaId) }));
 }

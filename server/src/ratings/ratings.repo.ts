@@ -2,6 +2,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
 import type { Db } from '../db/connect.ts';
 import { isBeforeKeyset } from '../db/keyset.ts';
+import { buildNotBlockedCondition } from '../friends/blocks.repo.ts';
 import type { PageRange } from '../http/pagination.ts';
 import { ratings, ratingTotals } from './ratings.tables.ts';
 
@@ -11,9 +12,10 @@ export interface AuthoredRating {
 }
 export type TotalsRow = typeof ratingTotals.$inferSelect;
 
-/** Lists the ratings that have a comment or a recommendation, most recently edited first. */
+/** Lists ratings with a comment or a recommendation, newest first. `viewerId` is '' for a guest. */
 export function listRatings(
   db: Db,
+  viewerId: string,
   placeId: string,
   { before, limit }: PageRange
 ): Promise<AuthoredRating[]> {
@@ -25,6 +27,7 @@ export function listRatings(
       and(
         eq(ratings.placeId, placeId),
         sql`(${ratings.recommend} or ${ratings.comment} <> '')`,
+        viewerId ? buildNotBlockedCondition(viewerId, ratings.userId) : undefined,
         isBeforeKeyset(ratings.updatedAt, ratings.userId, before)
       )
     )

@@ -18,7 +18,7 @@ export const ratings: Feature = {
           response: { 200: ratingsPageSchema },
         },
       },
-      ({ params, query }) => listPlaceRatings(context, params.id, query.cursor)
+      ({ userId, params, query }) => listPlaceRatings(context, userId, params.id, query.cursor)
     );
   },
 };

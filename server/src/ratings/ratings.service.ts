@@ -33,11 +33,12 @@ function toPublicRating({ rating, displayName }: AuthoredRating): PublicRating {
 
 export async function listPlaceRatings(
   context: Context,
+  viewerId: string,
   placeId: string,
   before?: Keyset
 ): Promise<RatingsPage> {
   const [rows, totals] = await Promise.all([
-    listRatings(context.db, placeId, { before, limit: PAGE_SIZE + 1 }),
+    listRatings(context.db, viewerId, placeId, { before, limit: PAGE_SIZE + 1 }),
     findTotals(context.db, placeId),
     getPlace(context, placeId),
   ]);

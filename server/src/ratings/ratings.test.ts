@@ -132,3 +132,11 @@ test.each([
 ])('GET %s responds with %i', async (path, expectedStatus) => {
   expect((await server.guest.get(path)).status).toBe(expectedStatus);
 });
+
+test('the rating of a blocked user is hidden from the blocker', async () => {
+  const [author, viewer] = await Promise.all([server.signIn(), server.signIn()]);
+  const placeId = unusedPlaceIds.pop();
+  await pushEdits(author, createEdit(placeId, 1));
+  await viewer.put(`/blocks/${author.id}`);
+  expect((await viewer.get(`/places/${placeId}/ratings`)).body.ratings).toEqual([]);
+});

@@ -37,3 +37,13 @@ export function insertCommentReport(db: Db, report: CommentReport): Promise<bool
     return true;
   });
 }
+
+export async function listOwnReports(
+  db: Db,
+  reporterId: string
+): Promise<(PhotoReport | CommentReport)[]> {
+  return [
+    ...(await db.select().from(photoReports).where(eq(photoReports.reporterId, reporterId))),
+    ...(await db.select().from(commentReports).where(eq(commentReports.reporterId, reporterId))),
+  ];
+}

@@ -3,6 +3,7 @@ import type { Context } from '../context.ts';
 import { lockUserFriendships } from '../friends/friendships.repo.ts';
 import type { Sweep } from '../jobs/sweeps.ts';
 import { wakeOutbox } from '../mail/outbox.service.ts';
+import { purgeDeletedFiles } from '../media/media.service.ts';
 import { handleAccountDeletion } from '../tracking/contact.service.ts';
 import {
   deleteUser,
@@ -23,6 +24,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await deleteUser(tx, userId);
   });
   await wakeOutbox(db);
+  await purgeDeletedFiles(context);
 }
 
 /** Returns whether `bearerToken` was valid when its account was deleted. */

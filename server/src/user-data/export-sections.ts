@@ -3,8 +3,11 @@ import { readUser } from '../account/account.service.ts';
 import type { Context } from '../context.ts';
 import { listShares } from '../feed/shares.service.ts';
 import { getFriendList } from '../friends/friend-list.service.ts';
+import { exportIdentifications } from '../identify/journal.service.ts';
+import { exportPhotos } from '../photos/photos.service.ts';
 import { findPushesSince } from '../push/push.repo.ts';
 import { toPushMessage } from '../push/render-push.ts';
+import { listOwnReports } from '../reports/reports.repo.ts';
 import {
   findDailyUses,
   findOwnSafetyTrips,
@@ -55,6 +58,13 @@ export const EXPORT_SECTIONS: ExportSection[] = [
     // Expired pushes are omitted: a withdrawn alarm contains another user's position.
     read: async ({ db, clock }, userId) =>
       (await findPushesSince(db, userId, new Date(0), clock.now())).map(toPushMessage),
+  },
+  { name: 'photos', tables: ['media', 'user_photos'], read: exportPhotos },
+  { name: 'identifications', tables: ['identifications'], read: exportIdentifications },
+  {
+    name: 'reports',
+    tables: ['photo_reports', 'comment_reports'],
+    read: ({ db }, userId) => listOwnReports(db, userId),
   },
   { name: 'aiUsage', tables: ['daily_uses'], read: ({ db }, userId) => findDailyUses(db, userId) },
 ];
