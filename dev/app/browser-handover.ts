@@ -16,4 +16,6 @@ export const browserHandover: Handover = {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  // A download leaves no temporary copy.
+  deleteSharedFiles() {},
 };

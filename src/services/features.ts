@@ -17,6 +17,7 @@ import { createWarnings, type Warnings } from './safety/warnings.service';
 import { createSync, type Sync } from './sync/sync.service';
 import { createTracking, type Tracking } from './tracking/tracking.service';
 import { createTrips, type Trips } from './trips/trips.service';
+import { createUserData, type UserData } from './user-data/user-data.service';
 
 export interface Features {
   sync: Sync;
@@ -28,6 +29,7 @@ export interface Features {
   trips: Trips;
   friends: Friends;
   feed: Feed;
+  userData: UserData;
   ratings: Ratings;
   photos: Photos;
   quakes: Quakes;
@@ -61,6 +63,7 @@ export function createFeatures(foundation: Foundation): Features {
   return {
     ...shared,
     feed: createFeed(needs),
+    userData: createUserData(needs),
     ratings: createRatings(needs),
     quakes: createQuakes(needs),
     warnings: createWarnings(needs),

@@ -19,3 +19,6 @@ export const placeShareSchema = shareRequestSchema.extend({
   readAt: instantSchema.nullable(),
 });
 export type PlaceShare = z.infer<typeof placeShareSchema>;
+
+export const shareFormSchema = shareRequestSchema.pick({ toUserId: true, note: true });
+export type ShareForm = z.infer<typeof shareFormSchema>;

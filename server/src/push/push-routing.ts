@@ -33,7 +33,7 @@ export function getPushRouting({ kind, data }: PushPayload): PushRouting {
       return createRouting(`quake:${data.quakeId}`, 'quake', '/quakes');
     case 'friend_request':
     case 'friend_accepted':
-      return createRouting(`${kind}:${data.friendshipId}`, 'community', '/community');
+      return createRouting(`${kind}:${data.friendshipId}`, 'community', '/community?view=friends');
     case 'place_shared': {
       const path = `/place/${encodeURIComponent(data.placeId)}`;
       return createRouting(`${kind}:${data.shareId}`, 'community', path);

@@ -5,6 +5,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { CommunityBadge } from '@/components/community/community-badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
@@ -49,6 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               className={cn(active && 'font-strong')}>
               {t(label)}
             </Text>
+            {name === 'community' && <CommunityBadge />}
           </Pressable>
         );
       })}

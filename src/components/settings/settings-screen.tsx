@@ -3,10 +3,12 @@ import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/screen';
+import { LocationSharingSection } from '@/components/location-sharing/sharing-section';
 import { NotificationSection } from '@/components/push/notification-section';
 import { SyncSection } from '@/components/sync/sync-section';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
+import { UserDataSection } from '@/components/user-data/user-data-section';
 import { useWording } from '@/hooks/use-wording';
 import { AccountSection } from './account-section';
 import { DisplaySection } from './display-section';
@@ -19,6 +21,7 @@ export function SettingsScreen(): ReactNode {
       <AccountSection />
       <DisplaySection />
       <NotificationSection />
+      <LocationSharingSection />
       <SyncSection />
       <Section title={t('settings.app')}>
         <Row
@@ -33,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/about')}
         />
       </Section>
+      <UserDataSection />
       <SignOutButton />
     </Screen>
   );

@@ -28,9 +28,9 @@ export function ContactSheet({ open, onClose, selectedId, onSelect }: Props): Re
     onSelect(contactUserId);
   }
 
-  function openCommunity(): void {
+  function openFindFriends(): void {
     onClose();
-    router.dismissTo('/community');
+    router.push('/find-friends');
   }
 
   return (
@@ -52,7 +52,7 @@ export function ContactSheet({ open, onClose, selectedId, onSelect }: Props): Re
         variant="outline"
         icon={UserPlus}
         label={t('trackingForm.contact.findFriends')}
-        onPress={openCommunity}
+        onPress={openFindFriends}
       />
     </Sheet>
   );

@@ -27,6 +27,8 @@ export interface Handover {
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** Deletes the temporary copy that `shareFile` leaves on the device. */
+  deleteSharedFiles(): void;
 }
 
 /** Everything that the app asks of the phone. An entry point hands it in. */

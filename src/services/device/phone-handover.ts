@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Handover } from './device';
 
+const getShareDirectory = (): Directory => new Directory(Paths.cache, 'handover');
+
 export const phoneHandover: Handover = {
   async openUrl(url) {
     await openURL(url);
@@ -14,10 +16,14 @@ export const phoneHandover: Handover = {
   },
   async shareFile({ name, mimeType, text }) {
     // The receiving app may read the file after the sheet has closed, so it stays until the next.
-    const folder = new Directory(Paths.cache, 'handover');
-    folder.create({ overwrite: true });
-    const file = new File(folder, name);
+    const directory = getShareDirectory();
+    directory.create({ overwrite: true });
+    const file = new File(directory, name);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+  deleteSharedFiles() {
+    const directory = getShareDirectory();
+    if (directory.exists) directory.delete();
   },
 };

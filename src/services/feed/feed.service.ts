@@ -1,7 +1,78 @@
+import {
+  feedPageSchema,
+  unreadCountSchema,
+  type FeedItem,
+  type FeedPage,
+  type FeedScope,
+  type ReadMarks,
+} from '@varda/core/community/feed';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { report } from '@/lib/report';
+import { createSerialQueue } from '@/lib/serial-queue';
+import type { Method } from '@/services/api/api-client';
 import type { Foundation, Startable } from '@/services/foundation';
+import { onEachOccasion } from '@/services/occasions';
+import type { PushService } from '@/services/push/push.service';
+import { combineUnsubscribes } from '@/services/reconcile';
+import type { Sync } from '@/services/sync/sync.service';
+import { createShares, type Shares } from './shares';
 
-export type Feed = Startable;
+export interface Feed extends Shares, Startable {
+  state: StoreApi<{ unreadCount: number }>;
+  fetchPage(scope: FeedScope, cursor?: string, signal?: AbortSignal): Promise<FeedPage>;
+  /** Does nothing for a guest. */
+  refreshUnreadCount(): Promise<void>;
+  markItemsRead(items: readonly FeedItem[]): Promise<void>;
+}
 
-export function createFeed(_needs: Foundation): Feed {
-  return {};
+function toReadMarks(items: readonly FeedItem[]): ReadMarks {
+  return {
+    shareIds: items.flatMap(({ shareId }) => shareId ?? []),
+    recommendations: items
+      .filter(({ shareId }) => shareId === null)
+      .map(({ author, placeId }) => ({ authorId: author.id, placeId })),
+  };
+}
+
+export function createFeed(dependencies: Foundation & { push: PushService; sync: Sync }): Feed {
+  const { api, push, session } = dependencies;
+  const state = createStore(() => ({ unreadCount: 0 }));
+  const enqueue = createSerialQueue();
+  const getUserId = (): string | undefined => session.state.getState().user?.id;
+
+  /** Requests run one at a time, so an older count cannot overwrite a newer one. */
+  function updateUnreadCount(method: Method, path: string, body?: ReadMarks): Promise<void> {
+    const userId = getUserId();
+    return enqueue(async () => {
+      if (!userId || userId !== getUserId()) return;
+      const response = await api.call(method, path, { body, reply: unreadCountSchema });
+      if (userId === getUserId()) state.setState(response);
+    });
+  }
+
+  const refreshUnreadCount = (): Promise<void> => updateUnreadCount('GET', '/feed/unread');
+
+  session.state.subscribe((current, previous) => {
+    if (current.user?.id !== previous.user?.id) state.setState({ unreadCount: 0 });
+  });
+
+  return {
+    ...createShares(dependencies),
+    state,
+    refreshUnreadCount,
+    fetchPage: (scope, cursor, signal) =>
+      api.call('GET', '/feed', { params: { scope, cursor }, signal, reply: feedPageSchema }),
+    async markItemsRead(items) {
+      const unreadItems = items.filter(({ isUnread }) => isUnread);
+      if (unreadItems.length === 0) return;
+      await updateUnreadCount('POST', '/feed/read', toReadMarks(unreadItems));
+    },
+    run: () =>
+      combineUnsubscribes([
+        onEachOccasion(dependencies, () => void refreshUnreadCount().catch(report)),
+        push.onReceive(({ kind }) => {
+          if (kind === 'place_shared') refreshUnreadCount().catch(report);
+        }),
+      ]),
+  };
 }

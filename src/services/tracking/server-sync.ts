@@ -89,6 +89,8 @@ export function createServerSync(
         () => clearInterval(timer),
         lane.stop,
         onEachOccasion(dependencies, () => void lane.run()),
+        // The possible contacts are the accepted friends.
+        dependencies.friends.state.subscribe(() => void lane.run()),
         push.onReceive(({ kind }) => {
           if (kind.startsWith('safety_') || kind === 'friend_accepted') void lane.run();
         }),

@@ -64,6 +64,7 @@ export async function createMemoryPhone(apiUrl: string, replaced: Partial<Device
         openSettings: handOver,
         shareText: handOver,
         shareFile: handOver,
+        deleteSharedFiles: () => void handedOver.splice(0),
       },
       ...providers,
       ...replaced,

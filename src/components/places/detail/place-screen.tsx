@@ -5,6 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ShareButton } from '@/components/feed/share-button';
 import { Screen } from '@/components/layout/screen';
 import { TrackToPlaceRow } from '@/components/tracking/track-to-place-row';
 import { AddToTripButton } from '@/components/trips/add-to-trip-button';
@@ -35,7 +36,12 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
     <Screen
       fill
       title={isScrolled ? name : t(`places.region.${place.region}`)}
-      actions={<SaveButton placeId={place.id} />}
+      actions={
+        <>
+          <ShareButton place={place} />
+          <SaveButton placeId={place.id} />
+        </>
+      }
       footer={
         <View className="flex-row flex-wrap gap-2">
           <Button

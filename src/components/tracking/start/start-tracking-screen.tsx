@@ -24,7 +24,7 @@ export function StartTrackingScreen(): ReactNode {
         body={t('trackingForm.contact.explanation')}>
         <Button
           label={t('trackingForm.contact.findFriends')}
-          onPress={() => router.dismissTo('/community')}
+          onPress={() => router.push('/find-friends')}
         />
       </EmptyState>
       <RescueNotice />

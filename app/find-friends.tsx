@@ -1,0 +1,1 @@
+export { FindFriendsScreen as default } from '@/components/friends/find-friends-screen';

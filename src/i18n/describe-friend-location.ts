@@ -1,0 +1,24 @@
+import { findNearestTown } from '@varda/content/towns';
+import type { FriendLocation } from '@varda/core/community/location';
+import { distanceKm, ICELAND, isInside, type Point } from '@varda/core/geo';
+import type { Wording } from './wording';
+
+const MAX_NEAR_DISTANCE_KM = 10;
+
+function describeArea(point: Point, { t, format }: Wording): string {
+  if (!isInside(point, ICELAND)) return t('locationSharing.abroad');
+  const town = findNearestTown(point);
+  const townDistanceKm = distanceKm(point, town);
+  if (townDistanceKm < MAX_NEAR_DISTANCE_KM) return t('locationSharing.near', { town: town.name });
+  const distance = format.distance(townDistanceKm);
+  return t('locationSharing.awayFrom', { town: town.name, distance });
+}
+
+/** Returns text such as "Near Vík · 5 minutes ago". */
+export function describeFriendLocation(
+  location: FriendLocation,
+  wording: Wording,
+  now: Date
+): string {
+  return `${describeArea(location, wording)} · ${wording.format.age(location.lastSeenAt, now)}`;
+}
