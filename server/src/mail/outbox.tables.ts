@@ -27,5 +27,10 @@ export const mailOutbox = pgTable(
     index('mail_outbox_thread').on(table.threadKey),
     index('mail_outbox_user').on(table.userId),
     index('mail_outbox_sender').on(table.senderId),
+    index('mail_outbox_priority').on(
+      table.isUrgent.desc().nullsFirst(),
+      table.attemptCount,
+      table.sequence
+    ),
   ]
 );

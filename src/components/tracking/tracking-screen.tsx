@@ -50,6 +50,8 @@ function FailedStartScreen({ failedStart }: { failedStart: FailedStart }): React
 
 function getEndTextKey(trip: LocalTrip, isUnsent: boolean): TextKey {
   if (isUnsent) return 'tracking.ended.unsent';
+  const hadAlarm = trip.contactUserId && trip.endedAt && trip.endedAt > trip.alertAt;
+  if (hadAlarm) return 'tracking.ended.afterAlarm';
   return trip.arrivedAutomatically ? 'tracking.ended.automatic' : 'tracking.ended.sent';
 }
 

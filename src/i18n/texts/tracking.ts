@@ -58,6 +58,7 @@ export const tracking = defineTexts({
     ended: {
       cancelled: 'You cancelled tracking',
       sent: 'Tracking has ended. No further alarm will be sent.',
+      afterAlarm: 'Your contact had been alerted and now gets an all-clear. Give them a call too.',
       automatic: 'Your phone came within 300 m, so tracking has ended.',
       unsent: 'Not sent yet. It goes out as soon as you have signal.',
       startAnother: 'Track the next leg',
@@ -146,6 +147,8 @@ export const tracking = defineTexts({
     ended: {
       cancelled: 'Du hast das Tracking abgebrochen',
       sent: 'Das Tracking ist beendet. Es wird kein Alarm mehr gesendet.',
+      afterAlarm:
+        'Dein Kontakt war schon alarmiert und bekommt jetzt eine Entwarnung. Ruf am besten auch an.',
       automatic: 'Dein Telefon war näher als 300 m am Ziel, daher ist das Tracking beendet.',
       unsent: 'Noch nicht gesendet. Das geschieht, sobald du Empfang hast.',
       startAnother: 'Nächste Etappe absichern',
@@ -234,6 +237,8 @@ export const tracking = defineTexts({
     ended: {
       cancelled: 'Þú hættir vöktun',
       sent: 'Vöktun er lokið. Engin frekari viðvörun verður send.',
+      afterAlarm:
+        'Tengiliðurinn hafði fengið viðvörun og fær nú að vita að allt sé í lagi. Hringdu líka.',
       automatic: 'Síminn kom innan við 300 m frá áfangastað, svo vöktun er lokið.',
       unsent: 'Ekki sent enn. Það gerist um leið og þú nærð sambandi.',
       startAnother: 'Vakta næsta legg',

@@ -14,12 +14,24 @@ interface Reminder {
   fireAt: Date;
 }
 
+/** Differs from the overdue push's id, which must still be displayed after a late start. */
+function getUnconfirmedReminderId(tripId: string): string {
+  return `safety_overdue:${tripId}:unconfirmed`;
+}
+
+function getUnconfirmedTrip({ trip }: TrackingState): TripSummary | null {
+  return trip && isOpen(trip) && !trip.isConfirmed ? trip : null;
+}
+
 function createReminder(
   phase: Exclude<TripPhase, 'failed'>,
   trip: TripSummary,
   t: Translate
 ): Reminder {
-  const id = getOverduePushId(trip.id, trip.expectedArrival);
+  const id =
+    phase === 'unconfirmed'
+      ? getUnconfirmedReminderId(trip.id)
+      : getOverduePushId(trip.id, trip.expectedArrival);
   return {
     notification: { id, channel: 'alarm', path: '/tracking', ...describePhase(phase, trip, t) },
     fireAt: calculateOverdueAt(new Date(trip.expectedArrival)),
@@ -27,18 +39,15 @@ function createReminder(
 }
 
 /** A reminder follows the server's deadline, so it also fires while a check-in is still queued. */
-function listReminders(
-  { ownTrip, trip, hasUnsentCheckIn }: TrackingState,
-  t: Translate
-): Reminder[] {
+function listReminders(state: TrackingState, t: Translate): Reminder[] {
+  const { ownTrip, hasUnsentCheckIn } = state;
+  const unconfirmedTrip = getUnconfirmedTrip(state);
   const reminders: Reminder[] = [];
   if (ownTrip && isOpen(ownTrip)) {
     const phase = ownTrip.contactUserId ? 'overdue' : 'noContact';
     reminders.push(createReminder(hasUnsentCheckIn ? 'unsent' : phase, ownTrip, t));
   }
-  if (trip && isOpen(trip) && !trip.isConfirmed) {
-    reminders.push(createReminder('unconfirmed', trip, t));
-  }
+  if (unconfirmedTrip) reminders.push(createReminder('unconfirmed', unconfirmedTrip, t));
   return reminders;
 }
 
@@ -79,7 +88,12 @@ export function runReminders(dependencies: TrackingDependencies, store: Tracking
       applyTarget: scheduleReminders,
     }),
     store.state.subscribe((current, previous) => {
-      push.dismissNotifications(listObsoleteIds(current.ownTrip, previous.ownTrip)).catch(report);
+      const ids = listObsoleteIds(current.ownTrip, previous.ownTrip);
+      const unconfirmedId = getUnconfirmedTrip(previous)?.id;
+      if (unconfirmedId && unconfirmedId !== getUnconfirmedTrip(current)?.id) {
+        ids.push(getUnconfirmedReminderId(unconfirmedId));
+      }
+      push.dismissNotifications(ids).catch(report);
     }),
   ]);
 }

@@ -91,6 +91,16 @@ describe('the local reminder', () => {
       .toMatchObject([{ fireAt: new Date(addMinutes(tappedAt, 120)) }]);
   });
 
+  test('of an unconfirmed trip is dismissed once the start is confirmed', async () => {
+    const { phone, tappedAt } = await startOnPhone({ online: false });
+    await expect.poll(() => listReminders(phone), POLL).toHaveLength(1);
+    phone.alerts.fireDueNotifications(new Date(addMinutes(tappedAt, 90)));
+    expect(listTitles(phone)).toEqual(['Not protected yet']);
+
+    phone.set({ online: true });
+    await expect.poll(phone.alerts.listDisplayedIds, POLL).toEqual([]);
+  });
+
   test('stays at the server’s deadline while an arrival is unsent', async () => {
     const { phone, app, tappedAt } = await startOnPhone();
     phone.set({ online: false });
