@@ -421,6 +421,7 @@ CREATE INDEX "identifications_user" ON "identifications" USING btree ("user_id",
 CREATE INDEX "mail_outbox_thread" ON "mail_outbox" USING btree ("thread_key");--> statement-breakpoint
 CREATE INDEX "mail_outbox_user" ON "mail_outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_sender" ON "mail_outbox" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "mail_outbox_priority" ON "mail_outbox" USING btree ("is_urgent" DESC NULLS FIRST,"attempt_count","sequence");--> statement-breakpoint
 CREATE INDEX "media_user" ON "media" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_expiry" ON "media" USING btree ("expires_at") WHERE "media"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "user_photos_place" ON "user_photos" USING btree ("place_id","created_at","id");--> statement-breakpoint
