@@ -78,6 +78,7 @@ export async function generatePlan(
       days.push(toPlanDay(applyChoice(batch[index], choice), choice, request, router));
       await setImmediate();
     }
+    signal?.throwIfAborted();
   }
   return { startsAt: toNamedPoint(input.origin), days };
 }

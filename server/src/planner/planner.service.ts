@@ -50,8 +50,9 @@ export async function createPlan(
       );
     });
   } catch (error) {
+    if (signal.aborted) throw new Refusal(499, 'cancelled', 'The client closed the connection.');
     if (!(error instanceof ModelFailure)) throw error;
-    if (!signal.aborted) log.warn({ reason: error.message }, 'plan_day model call failed');
+    log.warn({ reason: error.message }, 'plan_day model call failed');
     throw new Refusal(503, 'plan_failed', "Couldn't create a plan, try again");
   }
 }

@@ -2,11 +2,12 @@ import { listLegs, type TripDay } from '@varda/core/trips/days';
 import { sumLegs } from '@varda/core/trips/legs';
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import Route from 'lucide-react-native/icons/route';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { MapCanvas } from '@/components/map/map-canvas';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
@@ -25,7 +26,7 @@ interface MapProps {
   days: readonly TripDay[];
   /** Null shows the whole route. */
   selectedDate: string | null;
-  onSelectDate(date: string): void;
+  onSelectDate(date: string | null): void;
 }
 
 function PreviewMap({ days, selectedDate, onSelectDate }: MapProps): ReactNode {
@@ -46,6 +47,15 @@ function PreviewMap({ days, selectedDate, onSelectDate }: MapProps): ReactNode {
         lines={overlay.lines}
         onPressMarker={selectedDate ? undefined : onSelectDate}
       />
+      {selectedDate !== null && (
+        <IconButton
+          icon={Route}
+          variant="outline"
+          label={t('planner.preview.showRoute')}
+          className="absolute top-2 right-3"
+          onPress={() => onSelectDate(null)}
+        />
+      )}
     </View>
   );
 }

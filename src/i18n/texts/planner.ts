@@ -37,7 +37,7 @@ export const planner = defineTexts({
     },
     note: {
       start: 'You set off from here.',
-      night: 'Spend the night here. No bed is booked yet.',
+      night: 'A good place to look for a bed tonight.',
       end: 'Back where you started.',
     },
     failure: {
@@ -89,7 +89,7 @@ export const planner = defineTexts({
     },
     note: {
       start: 'Hier geht es los.',
-      night: 'Hier übernachtest du. Es ist noch nichts gebucht.',
+      night: 'Ein guter Ort, um eine Unterkunft zu suchen.',
       end: 'Zurück am Ausgangspunkt.',
     },
     failure: {
@@ -144,7 +144,7 @@ export const planner = defineTexts({
     },
     note: {
       start: 'Hér hefst ferðin.',
-      night: 'Hér er gist. Gisting hefur ekki verið bókuð.',
+      night: 'Hér er gott að leita að gistingu fyrir nóttina.',
       end: 'Aftur á upphafsstað.',
     },
     failure: {
