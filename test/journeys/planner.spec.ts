@@ -97,7 +97,7 @@ test('the form keeps its values while offline, after a failure and after a disca
   await getButton(page, 'Create plan').click();
   await expect(page.getByTestId('plan-day')).toHaveCount(3);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Discard' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByRole('checkbox', { name: 'Hiking' })).toBeChecked();
 });
 

@@ -1,9 +1,10 @@
 import { distanceKm, type Point } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
-import { listFixedPoints, type Waypoint } from './bookings.ts';
+import { listFixedPoints } from './bookings.ts';
 import type { DayLimits } from './day-limits.ts';
 import type { DayInput, PlanInput } from './plan-input.ts';
 import type { DriveTimeLookup } from './road-network.ts';
+import type { DayLayout } from './route-layout.ts';
 import { scheduleDay, sumDurations, type RoutedDay, type Schedule } from './schedule.ts';
 import {
   isAccessible,
@@ -86,13 +87,13 @@ function selectPool(
 /** Returns the day at `dayIndex` without visits, and the pool of sights that could join it. */
 export function createEmptyDraft(
   input: PlanInput,
-  nights: Waypoint[],
+  layout: DayLayout[],
   dayIndex: number
 ): { draft: DayDraft; pool: Sight[] } {
   const dayInput = input.days[dayIndex];
   const { date, network } = dayInput;
-  const start = nights[dayIndex - 1] ?? input.origin;
-  const end = nights[dayIndex];
+  const start = layout[dayIndex - 1]?.end ?? input.origin;
+  const { end, highlights } = layout[dayIndex];
   const path = [start.point, ...listFixedPoints(dayInput), end.point];
 
   const getPathMinutes = network.createLookup(path);
@@ -124,8 +125,8 @@ export function createEmptyDraft(
     .sort((a, b) => b.gain - a.gain)
     .map(({ sight }) => sight);
 
-  const sameBaseDayCount = nights.filter(({ name }) => name === end.name).length;
-  const pool = selectPool(input, rankedSights, sameBaseDayCount);
+  const sameBaseDayCount = layout.filter((day) => day.end.name === end.name).length;
+  const pool = [...new Set([...highlights, ...selectPool(input, rankedSights, sameBaseDayCount)])];
   const getDriveMinutes = network.createLookup([...path, ...pool.map(({ place }) => place)]);
   const day = { ...dayInput, start, end, limits, getDriveMinutes };
   const schedule = scheduleDay(day, []);

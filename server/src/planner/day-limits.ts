@@ -1,4 +1,9 @@
-import { MAX_DRIVE_MINUTES, MAX_ITEMS_PER_DAY, type Pace } from '@varda/core/planner/plan';
+import {
+  MAX_DRIVE_MINUTES,
+  MAX_ITEMS_PER_DAY,
+  type Pace,
+  type PlanRequest,
+} from '@varda/core/planner/plan';
 import { minutesOfTime } from '@varda/core/wall-time';
 
 export interface DayLimits {
@@ -13,7 +18,9 @@ export interface DayLimits {
   latestArrival: number;
 }
 
-export const LIMITS_BY_PACE: Record<Pace, DayLimits> = {
+export const MEAL_MINUTES = 60;
+
+const LIMITS_BY_PACE: Record<Pace, DayLimits> = {
   relaxed: {
     minStopCount: 2,
     maxStopCount: 4,
@@ -39,3 +46,14 @@ export const LIMITS_BY_PACE: Record<Pace, DayLimits> = {
     latestArrival: minutesOfTime('22:00'),
   },
 };
+
+/** With the `food` interest, a daily meal comes on top of the pace's sights. */
+export function getDayLimits({ pace, interests }: PlanRequest): DayLimits {
+  const limits = LIMITS_BY_PACE[pace];
+  if (!interests.includes('food')) return limits;
+  return {
+    ...limits,
+    maxStopCount: Math.min(limits.maxStopCount + 1, MAX_ITEMS_PER_DAY),
+    maxActiveMinutes: limits.maxActiveMinutes + MEAL_MINUTES,
+  };
+}

@@ -14,10 +14,11 @@ import {
   type DayBookings,
   type Waypoint,
 } from './bookings.ts';
-import { LIMITS_BY_PACE, type DayLimits } from './day-limits.ts';
-import { listOvernightBases } from './overnight-bases.ts';
+import { getDayLimits, type DayLimits } from './day-limits.ts';
+import { listOvernightBases, type OvernightBase } from './overnight-bases.ts';
 import { loadRoadNetwork, type RoadNetwork } from './road-network.ts';
-import { listSights, type Sight } from './sights.ts';
+import { rankSights } from './sight-ranking.ts';
+import type { Sight } from './sights.ts';
 
 export interface DayInput extends DayBookings {
   date: string;
@@ -35,12 +36,16 @@ export interface PlanInput {
   requiredPoints: Point[];
   days: DayInput[];
   sights: Sight[];
-  bases: Waypoint[];
+  bases: OvernightBase[];
 }
 
 /** Bounds the size of the drive-time matrix. */
 const MAX_FIXED_STOP_COUNT = 200;
 const SAME_ISLAND_KM = 8;
+
+export function toWaypoint(place: Place, { language }: PlanRequest): Waypoint {
+  return { name: inLanguage(place.name, language), point: place };
+}
 
 function findStartPlace(places: readonly Place[], startTown: string): Place {
   const towns = places.filter((place) => place.kind === 'town' || isStartPlace(place));
@@ -69,12 +74,7 @@ export async function loadPlanInput(
   places: readonly Place[],
   items: readonly Item[]
 ): Promise<PlanInput> {
-  const { startDate, endDate, interests, language, pace } = request;
-  const toWaypoint = (place: Place): Waypoint => ({
-    name: inLanguage(place.name, language),
-    point: place,
-  });
-
+  const { startDate, endDate, interests } = request;
   const startPlace = findStartPlace(places, request.startTown);
   const days = await Promise.all(
     datesFromTo(startDate, endDate).map((date) => loadDayInput(date, request, places, items))
@@ -98,7 +98,7 @@ export async function loadPlanInput(
     );
   }
 
-  const startTown = toWaypoint(startPlace);
+  const startTown = toWaypoint(startPlace, request);
   const origin = findBookedNight(shiftDate(startDate, -1), items, days[0].network) ?? startTown;
   const requiredPoints = [
     startPlace,
@@ -117,12 +117,12 @@ export async function loadPlanInput(
 
   return {
     request,
-    limits: LIMITS_BY_PACE[pace],
+    limits: getDayLimits(request),
     startTown,
     origin,
     requiredPoints,
     days,
-    sights: listSights(newPlaces, interests),
-    bases: listOvernightBases(places).filter(needsNoExtraFerry).map(toWaypoint),
+    sights: rankSights(newPlaces, interests),
+    bases: listOvernightBases(places).filter(({ place }) => needsNoExtraFerry(place)),
   };
 }

@@ -3,11 +3,26 @@ import { bearingDegrees, type Point } from '@varda/core/geo';
 import type { Pace } from '@varda/core/planner/plan';
 import { Refusal } from '../http/refusal.ts';
 import type { Waypoint } from './bookings.ts';
-import { createDayEstimator, loadDriveMatrix, type DriveMatrix } from './day-estimator.ts';
-import type { PlanInput } from './plan-input.ts';
-import { DIRECTION, searchRoute, type RouteNode, type SearchDay } from './route-search.ts';
+import { createDayBudget, getExcessMinutes } from './day-estimate.ts';
+import { loadDriveMatrix, type DriveMatrix, type SearchArea } from './drive-matrix.ts';
+import type { OvernightBase } from './overnight-bases.ts';
+import { toWaypoint, type PlanInput } from './plan-input.ts';
+import { refineRoute } from './route-refinement.ts';
+import { DIRECTION, searchRoute } from './route-search.ts';
+import {
+  calculateRouteValue,
+  type RouteNode,
+  type RouteStage,
+  type SearchDay,
+} from './route-stage.ts';
 import { isWinter } from './seasons.ts';
-import { isAccessible, type Sight } from './sights.ts';
+import { isAccessible, isMeal, type Sight } from './sights.ts';
+
+/** Where a day ends, and the sights that the route was chosen for. */
+export interface DayLayout {
+  end: Waypoint;
+  highlights: Sight[];
+}
 
 const ICELAND_CENTRE = { lat: 64.9, lng: -18.6 };
 const MIN_RING_ROAD_DAYS: Record<Pace, number> = { relaxed: 10, normal: 8, packed: 7 };
@@ -38,86 +53,103 @@ async function findPointsInRange(input: PlanInput, candidates: Point[]): Promise
   return new Set(points);
 }
 
-async function selectSearchArea(
+async function selectCandidates(
   input: PlanInput
-): Promise<{ highlights: Sight[]; bases: Waypoint[] }> {
+): Promise<{ highlights: Sight[]; bases: OvernightBase[] }> {
   const { days } = input;
   const sights = input.sights.filter(
     ({ place }) =>
       place.notability >= MIN_LAYOUT_NOTABILITY &&
+      !isMeal(place) &&
       days.some(({ date, network }) => isAccessible(place, date, network))
   );
   const pointsInRange = await findPointsInRange(input, [
     ...sights.map(({ place }) => place),
-    ...input.bases.map(({ point }) => point),
+    ...input.bases.map(({ place }) => place),
   ]);
   const { base, perDay, max } = HIGHLIGHT_COUNT;
   return {
     highlights: sights
       .filter(({ place }) => pointsInRange.has(place))
       .slice(0, Math.min(max, base + perDay * days.length)),
-    bases: input.bases.filter(({ point }) => pointsInRange.has(point)),
+    bases: input.bases.filter(({ place }) => pointsInRange.has(place)),
   };
 }
 
-/** Chooses where each day ends. */
-export async function layOutRoute(input: PlanInput): Promise<Waypoint[]> {
-  const { highlights, bases } = await selectSearchArea(input);
-  const points = [
-    ...new Set([
-      ...highlights.map(({ place }) => place),
-      ...bases.map(({ point }) => point),
-      ...input.requiredPoints,
-    ]),
-  ];
-  const toNode = (waypoint: Waypoint): RouteNode => ({
+function createNode({ points }: SearchArea, waypoint: Waypoint, score = 0): RouteNode {
+  const { point } = waypoint;
+  return {
     waypoint,
-    index: points.indexOf(waypoint.point),
-    bearing: bearingDegrees(ICELAND_CENTRE, waypoint.point),
-  });
-  const baseNodes = bases.map(toNode);
-  const maxTransferMinutes = input.limits.maxDriveMinutes * MAX_TRANSFER_RATIO;
+    score,
+    index: points.indexOf(point),
+    bearing: bearingDegrees(ICELAND_CENTRE, point),
+  };
+}
 
+async function loadSearchDays(
+  input: PlanInput,
+  area: SearchArea,
+  bases: OvernightBase[]
+): Promise<SearchDay[]> {
+  const { maxDriveMinutes } = input.limits;
+  const baseNodes = bases.map(({ place, score }) =>
+    createNode(area, toWaypoint(place, input.request), score)
+  );
   const matricesByLevel: DriveMatrix[] = [];
-  const searchDays: SearchDay[] = [];
-  for (const day of input.days) {
-    const { network, bookedNight, fixedStops } = day;
-    matricesByLevel[network.accessLevel] ??= await loadDriveMatrix(
-      input,
-      network,
-      points,
-      highlights
-    );
-    const matrix = matricesByLevel[network.accessLevel];
-    const fixedEnd = bookedNight ?? (day === input.days.at(-1) ? input.startTown : null);
-    const endNodes = fixedEnd ? [toNode(fixedEnd)] : baseNodes;
-    const isUnconstrained = !fixedEnd && fixedStops.length === 0;
-    searchDays.push({
-      estimateDay: createDayEstimator(input, day, matrix, points, highlights),
-      listNextNodes: (from) =>
-        isUnconstrained
-          ? endNodes.filter(({ index }) => matrix.minutes[from.index][index] <= maxTransferMinutes)
-          : endNodes,
-    });
+  for (const { network } of input.days) {
+    matricesByLevel[network.accessLevel] ??= await loadDriveMatrix(area, network, maxDriveMinutes);
   }
 
-  const origin = toNode(input.origin);
-  if (hasTimeForRingRoad(input)) {
-    const ringRoute = [
-      await searchRoute(origin, searchDays, DIRECTION.anticlockwise, highlights.length),
-      await searchRoute(origin, searchDays, DIRECTION.clockwise, highlights.length),
-    ]
-      .flatMap((route) => (route?.excessMinutes === 0 ? route : []))
-      .sort((a, b) => b.value - a.value)
-      .at(0);
-    if (ringRoute) return ringRoute.nights;
-  }
-  const route = await searchRoute(origin, searchDays, DIRECTION.any, highlights.length);
+  return input.days.map((day) => {
+    const matrix = matricesByLevel[day.network.accessLevel];
+    const fixedEnd = day.bookedNight ?? (day === input.days.at(-1) ? input.startTown : null);
+    const fixedEndNode = fixedEnd && createNode(area, fixedEnd);
+    const maxTransferMinutes =
+      day.fixedStops.length > 0 ? Infinity : maxDriveMinutes * MAX_TRANSFER_RATIO;
+    const findEndNodes = (start: RouteNode): RouteNode[] =>
+      fixedEndNode
+        ? [fixedEndNode]
+        : baseNodes.filter(({ index }) => matrix.minutes[start.index][index] <= maxTransferMinutes);
+    const endNodesByStart = new Array<RouteNode[] | undefined>(area.points.length);
+    return {
+      budget: createDayBudget(input, day, area, matrix),
+      listEndNodes: (start) => (endNodesByStart[start.index] ??= findEndNodes(start)),
+    };
+  });
+}
+
+/** Returns the better direction around the island, unless bookings rule both out. */
+async function searchRingRoute(
+  origin: RouteNode,
+  days: SearchDay[]
+): Promise<RouteStage[] | undefined> {
+  return [
+    await searchRoute(origin, days, DIRECTION.anticlockwise),
+    await searchRoute(origin, days, DIRECTION.clockwise),
+  ]
+    .filter((stages) => stages !== null)
+    .filter((stages) => stages.every(({ estimate }) => getExcessMinutes(estimate) === 0))
+    .sort((a, b) => calculateRouteValue(b) - calculateRouteValue(a))
+    .at(0);
+}
+
+export async function layOutRoute(input: PlanInput): Promise<DayLayout[]> {
+  const { highlights, bases } = await selectCandidates(input);
+  const places = [...highlights, ...bases].map(({ place }) => place);
+  const area = { highlights, points: [...new Set([...places, ...input.requiredPoints])] };
+  const days = await loadSearchDays(input, area, bases);
+  const origin = createNode(area, input.origin);
+
+  const ringRoute = hasTimeForRingRoad(input) ? await searchRingRoute(origin, days) : undefined;
+  const route = ringRoute ?? (await searchRoute(origin, days, DIRECTION.any));
   if (!route)
     throw new Refusal(
       422,
       'hotel_unreachable',
       'No permitted road connects the bookings of tripId.'
     );
-  return route.nights;
+  return (await refineRoute(route, days)).map(({ end, estimate }) => ({
+    end: end.waypoint,
+    highlights: estimate.sightIndexes.map((sightIndex) => highlights[sightIndex]),
+  }));
 }

@@ -4,7 +4,7 @@ import type { DayLimits } from './day-limits.ts';
 import type { DayInput } from './plan-input.ts';
 import type { DriveTimeLookup } from './road-network.ts';
 import { isWinter } from './seasons.ts';
-import { isBath } from './sights.ts';
+import { isBath, isMeal } from './sights.ts';
 import type { Visit } from './visits.ts';
 
 // All times in this file are minutes since midnight.
@@ -35,6 +35,7 @@ interface PartialSchedule extends Schedule {
   fixedStopCount: number;
   /** True if a visit precedes the next timed stop. Other lateness is not caused by the plan. */
   hasVisitSinceTimedStop: boolean;
+  hasHadLunch: boolean;
 }
 
 const TIME_STEP_MINUTES = 5;
@@ -42,6 +43,9 @@ const PARKING_MINUTES = 3;
 /** Road times assume dry roads and no breaks. */
 const DRIVE_TIME_MARGINS = { summer: 1.05, winter: 1.2 };
 const BOOKING_LEAD_MINUTES = 15;
+const LUNCH_TIME = 12 * 60;
+/** Winter daylight is too short for a break. */
+const LUNCH_BREAK_MINUTES = { summer: 40, winter: 0 };
 const COST_PER_WAIT_MINUTE = 0.1;
 /** A bath is best at the end of the day. */
 const COST_PER_VISIT_AFTER_BATH = 4;
@@ -68,7 +72,7 @@ export function sumDurations(stops: readonly { durationMinutes: number }[]): num
  */
 export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule | null {
   const { fixedStops, limits, getDriveMinutes } = day;
-  const margin = DRIVE_TIME_MARGINS[isWinter(day.date) ? 'winter' : 'summer'];
+  const season = isWinter(day.date) ? 'winter' : 'summer';
   const maxDriveMinutes = Math.min(
     limits.maxDriveMinutes,
     limits.maxActiveMinutes - sumDurations(visits) - sumDurations(fixedStops)
@@ -76,7 +80,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
   let best: Schedule | null = null;
 
   function calculateArrival({ endTime }: PartialSchedule, driveMinutes: number): number {
-    return endTime + driveMinutes * margin + PARKING_MINUTES;
+    return endTime + driveMinutes * DRIVE_TIME_MARGINS[season] + PARKING_MINUTES;
   }
 
   function appendVisit(
@@ -85,7 +89,9 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
     laterVisitCount: number
   ): PartialSchedule | null {
     const driveMinutes = getDriveMinutes(partial.position, visit.place);
-    const arrival = calculateArrival(partial, driveMinutes);
+    const isLunchDue = !partial.hasHadLunch && partial.endTime >= LUNCH_TIME;
+    const breakMinutes = isLunchDue && !isMeal(visit.place) ? LUNCH_BREAK_MINUTES[season] : 0;
+    const arrival = calculateArrival(partial, driveMinutes) + breakMinutes;
     const start = findVisitStart(visit, arrival);
     if (start === null) return null;
     const waitCost = partial.hasVisitSinceTimedStop ? (start - arrival) * COST_PER_WAIT_MINUTE : 0;
@@ -98,6 +104,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
       position: visit.place,
       fixedStopCount: partial.fixedStopCount,
       hasVisitSinceTimedStop: true,
+      hasHadLunch: partial.hasHadLunch || isLunchDue || isMeal(visit.place),
     };
   }
 
@@ -116,6 +123,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
       position: point,
       fixedStopCount: partial.fixedStopCount + 1,
       hasVisitSinceTimedStop: partial.hasVisitSinceTimedStop && fixedStop.start === null,
+      hasHadLunch: partial.hasHadLunch,
     };
   }
 
@@ -154,6 +162,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
       position: day.start.point,
       fixedStopCount: 0,
       hasVisitSinceTimedStop: false,
+      hasHadLunch: false,
     },
     visits
   );

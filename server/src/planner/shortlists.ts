@@ -1,178 +1,152 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Place } from '@varda/core/places/place';
-import type { Waypoint } from './bookings.ts';
 import { addVisit, createEmptyDraft, type DayDraft } from './day-draft.ts';
 import type { PlanInput } from './plan-input.ts';
-import { isSameSight, rankOptions, type SightOption } from './sight-options.ts';
-import { MIN_HIGHLIGHT_NOTABILITY, SCORE_PER_DRIVE_MINUTE, servesInterest } from './sights.ts';
+import type { DayLayout } from './route-layout.ts';
+import {
+  addBestVisit,
+  hasMatchingVisit,
+  reservePlace,
+  type DayState,
+  type PlaceFilter,
+} from './sight-assignment.ts';
+import { rankOptions } from './sight-options.ts';
+import { compareByScore } from './sight-ranking.ts';
+import { isMustSee, servesInterest } from './sights.ts';
 import { createVisit, type Visit } from './visits.ts';
 
 /** What the model may choose for one day. No sight is on two shortlists. */
 export interface Shortlist {
   /** The day with the visits that the plan keeps regardless of the model's choice. */
   requiredDraft: DayDraft;
-  /** Best first. Each one fits into `requiredDraft`, but not all of them together. */
+  /** Best first. They do not all fit into the day together. */
   optionalVisits: Visit[];
 }
 
-interface DayState {
-  draft: DayDraft;
-  options: SightOption[];
+/** A plan needs one visit that matches, and should have one in every `intervalDays`. */
+interface Goal {
+  isMatch: PlaceFilter;
+  intervalDays: number;
 }
-
-type PlaceFilter = (place: Place) => boolean;
 
 /** Keeps the prompt within a context of 4,096 tokens. */
 const MAX_SHORTLIST_LENGTH = 10;
-const DAYS_PER_HIDDEN_GEM = 3;
 const INTERESTS_PER_DAY = 2;
+const HIDDEN_GEM_GOAL: Goal = {
+  isMatch: ({ category }) => category === 'hidden_gem',
+  intervalDays: 3,
+};
 
-const isHighlight: PlaceFilter = ({ notability }) => notability >= MIN_HIGHLIGHT_NOTABILITY;
-const isHiddenGem: PlaceFilter = ({ category }) => category === 'hidden_gem';
-const isAnyPlace: PlaceFilter = () => true;
+function listGoals({ request: { interests }, days }: PlanInput): Goal[] {
+  const goals = interests.map((interest): Goal => ({
+    isMatch: (place) => servesInterest(place, interest),
+    intervalDays: interest === 'food' ? 1 : Math.ceil(interests.length / INTERESTS_PER_DAY),
+  }));
+  return days.length > 1 ? [...goals, HIDDEN_GEM_GOAL] : goals;
+}
 
-function splitIntoChunks<T>(items: T[], chunkSize: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize)
+async function meetGoalsOnce(allDays: DayState[], goals: Goal[]): Promise<void> {
+  for (const { isMatch } of goals) {
+    if (!hasMatchingVisit(allDays, isMatch))
+      await addBestVisit(allDays, { isMatch, isForced: true });
+  }
+}
+
+async function repeatGoals(allDays: DayState[], goals: Goal[]): Promise<void> {
+  for (const { isMatch, intervalDays } of [...goals].sort(
+    (a, b) => a.intervalDays - b.intervalDays
+  )) {
+    for (let dayIndex = 0; dayIndex < allDays.length; dayIndex += intervalDays) {
+      const days = allDays.slice(dayIndex, dayIndex + intervalDays);
+      if (!hasMatchingVisit(days, isMatch)) await addBestVisit(allDays, { days, isMatch });
+    }
+  }
+}
+
+/** Adds the layout's highlights and meets each goal. A goal that they crowd out is retried first. */
+async function assignHighlights(
+  emptyDays: DayState[],
+  layout: DayLayout[],
+  goals: Goal[],
+  priorityGoals: Goal[] = []
+): Promise<DayState[]> {
+  const allDays = emptyDays.map((day) => ({ ...day }));
+  await meetGoalsOnce(allDays, priorityGoals);
+  for (const [dayIndex, { highlights }] of layout.entries()) {
+    for (const highlight of [...highlights].sort(compareByScore)) {
+      const isMatch: PlaceFilter = (place) => place === highlight.place;
+      await addBestVisit(allDays, { days: [allDays[dayIndex]], isMatch, isForced: true });
+    }
+  }
+  await meetGoalsOnce(allDays, goals);
+
+  const unmetGoals = goals.filter(
+    (goal) => !priorityGoals.includes(goal) && !hasMatchingVisit(allDays, goal.isMatch)
   );
+  if (unmetGoals.length === 0) return allDays;
+  return assignHighlights(emptyDays, layout, goals, [...priorityGoals, ...unmetGoals]);
 }
 
-function findBestOption(
-  states: DayState[],
-  isMatch: PlaceFilter
-): { state: DayState; option: SightOption } | undefined {
-  return states
-    .flatMap((state) => {
-      const option = state.options.find(({ sight, mayFit }) => mayFit && isMatch(sight.place));
-      return option ? { state, option } : [];
-    })
-    .sort((a, b) => b.option.gain - a.option.gain)
-    .at(0);
+async function fillDays(allDays: DayState[]): Promise<void> {
+  let hasAddedVisit = true;
+  while (hasAddedVisit) hasAddedVisit = await addBestVisit(allDays, {});
+  for (const day of allDays) {
+    const { minStopCount } = day.draft.day.limits;
+    for (let count = day.draft.visits.length; count < minStopCount; count++) {
+      await addBestVisit(allDays, { days: [day], isForced: true });
+    }
+  }
 }
 
-/** Assigns sights to the days of a route, greedily by gain, and returns a shortlist per day. */
-export async function createShortlists(input: PlanInput, nights: Waypoint[]): Promise<Shortlist[]> {
-  const allStates: DayState[] = [];
-  for (const dayIndex of input.days.keys()) {
-    const { draft, pool } = createEmptyDraft(input, nights, dayIndex);
-    allStates.push({ draft, options: rankOptions(draft, pool) });
+/** Returns the most notable sights and the best visit for each goal. */
+function selectRequiredVisits(allDays: DayState[], goals: Goal[]): Set<Visit> {
+  const visits = allDays.flatMap(({ draft }) => draft.visits).sort(compareByScore);
+  return new Set([
+    ...visits.filter(({ place }) => isMustSee(place)),
+    ...goals.flatMap(({ isMatch }) => visits.find(({ place }) => isMatch(place)) ?? []),
+  ]);
+}
+
+function reserveAlternatives(allDays: DayState[], day: DayState, requiredDraft: DayDraft): Visit[] {
+  const alternatives: Visit[] = [];
+  for (const option of day.options) {
+    if (option.gain <= 0 || day.draft.visits.length + alternatives.length >= MAX_SHORTLIST_LENGTH)
+      break;
+    const visit = createVisit(option.sight, requiredDraft.day.date);
+    if (!day.options.includes(option) || !addVisit(requiredDraft, visit)) continue;
+    alternatives.push(visit);
+    reservePlace(allDays, visit.place);
+  }
+  return alternatives;
+}
+
+/** Builds a complete plan without the model, then offers its visits and some alternatives. */
+export async function createShortlists(
+  input: PlanInput,
+  layout: DayLayout[]
+): Promise<Shortlist[]> {
+  const emptyDays: DayState[] = [];
+  for (const dayIndex of layout.keys()) {
+    const { draft, pool } = createEmptyDraft(input, layout, dayIndex);
+    emptyDays.push({ draft, options: rankOptions(draft, pool) });
     await setImmediate();
   }
 
-  function reservePlace(place: Place): void {
-    for (const state of allStates) {
-      state.options = state.options.filter(({ sight }) => !isSameSight(place, sight.place));
-    }
-  }
+  const goals = listGoals(input);
+  const allDays = await assignHighlights(emptyDays, layout, goals);
+  await repeatGoals(allDays, goals);
+  await fillDays(allDays);
 
-  /** Adds the best feasible match to one of `states`. Returns false if there is none. */
-  async function addBestVisit(
-    states: DayState[],
-    isMatch: PlaceFilter,
-    minGain: number
-  ): Promise<boolean> {
-    for (
-      let best = findBestOption(states, isMatch);
-      best && best.option.gain > minGain;
-      best = findBestOption(states, isMatch)
-    ) {
-      await setImmediate();
-      const { state, option } = best;
-      const draft = addVisit(state.draft, createVisit(option.sight, state.draft.day.date));
-      state.options = state.options.filter((other) => other !== option);
-      if (!draft) continue;
-      // Opening hours can force a longer detour than the estimate.
-      const addedMinutes = draft.schedule.driveMinutes - state.draft.schedule.driveMinutes;
-      if (option.score - addedMinutes * SCORE_PER_DRIVE_MINUTE <= minGain) continue;
-
-      reservePlace(option.sight.place);
-      state.draft = draft;
-      state.options = rankOptions(
-        draft,
-        state.options.map(({ sight }) => sight)
-      );
-      return true;
-    }
-    return false;
-  }
-
-  async function ensureVisit(
-    states: DayState[],
-    isMatch: PlaceFilter,
-    minGain: number
-  ): Promise<void> {
-    const hasMatch = states.some(({ draft }) => draft.visits.some(({ place }) => isMatch(place)));
-    if (!hasMatch) await addBestVisit(states, isMatch, minGain);
-  }
-
-  async function addWorthwhileVisits(isMatch: PlaceFilter): Promise<void> {
-    if (await addBestVisit(allStates, isMatch, 0)) await addWorthwhileVisits(isMatch);
-  }
-
-  function countOptions(isMatch: PlaceFilter): number {
-    return allStates
-      .flatMap(({ options }) => options)
-      .filter(({ sight, gain }) => gain > 0 && isMatch(sight.place)).length;
-  }
-
-  function selectAlternatives(state: DayState, requiredDraft: DayDraft): Visit[] {
-    const alternatives: Visit[] = [];
-    for (const option of state.options) {
-      if (
-        option.gain <= 0 ||
-        state.draft.visits.length + alternatives.length >= MAX_SHORTLIST_LENGTH
-      )
-        break;
-      const visit = createVisit(option.sight, requiredDraft.day.date);
-      if (!state.options.includes(option) || !addVisit(requiredDraft, visit)) continue;
-      alternatives.push(visit);
-      reservePlace(visit.place);
-    }
-    return alternatives;
-  }
-
-  // The rarest interest goes first, while the days still have driving time for it.
-  const interestFilters = input.request.interests
-    .map(
-      (interest): PlaceFilter =>
-        (place) =>
-          servesInterest(place, interest)
-    )
-    .sort((a, b) => countOptions(a) - countOptions(b));
-
-  for (const isMatch of interestFilters) await ensureVisit(allStates, isMatch, -Infinity);
-  await addWorthwhileVisits(({ notability }) => notability > MIN_HIGHLIGHT_NOTABILITY);
-  await ensureVisit(allStates, isHiddenGem, 0);
-  await addWorthwhileVisits(isHighlight);
-  const requiredDrafts = allStates.map(({ draft }) => draft);
-
-  for (const states of splitIntoChunks(
-    allStates,
-    Math.ceil(interestFilters.length / INTERESTS_PER_DAY)
-  )) {
-    for (const isMatch of interestFilters) await ensureVisit(states, isMatch, 0);
-  }
-  for (const states of splitIntoChunks(allStates, DAYS_PER_HIDDEN_GEM))
-    await ensureVisit(states, isHiddenGem, 0);
-  await addWorthwhileVisits(isAnyPlace);
-
+  const requiredVisits = selectRequiredVisits(allDays, goals);
   const shortlists: Shortlist[] = [];
-  for (const state of allStates) {
-    for (
-      let count = state.draft.visits.length;
-      count < state.draft.day.limits.minStopCount;
-      count++
-    ) {
-      await addBestVisit([state], isAnyPlace, -Infinity);
-    }
-  }
-  for (const [dayIndex, state] of allStates.entries()) {
-    const requiredDraft = requiredDrafts[dayIndex];
-    const suggestedVisits = state.draft.visits.slice(requiredDraft.visits.length);
-    shortlists.push({
-      requiredDraft,
-      optionalVisits: [...suggestedVisits, ...selectAlternatives(state, requiredDraft)],
-    });
+  for (const [dayIndex, day] of allDays.entries()) {
+    const requiredDraft = day.draft.visits
+      .filter((visit) => requiredVisits.has(visit))
+      .reduce((draft, visit) => addVisit(draft, visit) ?? draft, emptyDays[dayIndex].draft);
+    const optionalVisits = [
+      ...day.draft.visits.filter((visit) => !requiredDraft.visits.includes(visit)),
+      ...reserveAlternatives(allDays, day, requiredDraft),
+    ];
+    shortlists.push({ requiredDraft, optionalVisits });
     await setImmediate();
   }
   return shortlists;

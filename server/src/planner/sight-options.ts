@@ -7,9 +7,8 @@ import { SCORE_PER_DRIVE_MINUTE, servesInterest, type Sight } from './sights.ts'
 /** A sight rated as an addition to one day. */
 export interface SightOption {
   sight: Sight;
-  /** The sight's score, reduced for each visit of the same kind on the day. */
-  score: number;
-  /** `score` minus the estimated detour. */
+  detourMinutes: number;
+  /** The sight's score, reduced for each visit of the same kind on the day, minus the detour. */
   gain: number;
   /** False if the estimate already rules the addition out. */
   mayFit: boolean;
@@ -42,7 +41,7 @@ export function rankOptions(draft: DayDraft, sights: readonly Sight[]): SightOpt
         hasSlotFor(draft, place) &&
         schedule.driveMinutes + detourMinutes <= day.limits.maxDriveMinutes &&
         activeMinutes + detourMinutes + durationMinutes <= day.limits.maxActiveMinutes;
-      return { sight, score, gain: score - detourMinutes * SCORE_PER_DRIVE_MINUTE, mayFit };
+      return { sight, detourMinutes, gain: score - detourMinutes * SCORE_PER_DRIVE_MINUTE, mayFit };
     })
     .sort((a, b) => b.gain - a.gain);
 }

@@ -16,8 +16,14 @@ function createWindow(startTime: string, endTime: string): TimeWindow {
 
 const ALL_DAY = [{ start: 0, end: MINUTES_PER_DAY }];
 const MEAL_TIMES = [createWindow('11:30', '14:45'), createWindow('17:30', '21:30')];
-const ASSUMED_BATH_HOURS = [createWindow('13:00', '19:00')];
-const ASSUMED_INDOOR_HOURS = [createWindow('11:00', '17:00')];
+const SNACK_TIMES = [createWindow('10:30', '21:30')];
+/** For places without `openingHours`. */
+const ASSUMED_HOURS = {
+  spa: [createWindow('11:00', '20:00')],
+  pool: [createWindow('14:00', '19:00')],
+  tour: [createWindow('09:00', '17:30')],
+  indoor: [createWindow('10:00', '17:00')],
+};
 /** The ends of civil twilight are too dark for sightseeing. */
 const TWILIGHT_MARGIN_MINUTES = 20;
 
@@ -30,14 +36,18 @@ function intersectWindows(first: TimeWindow[], second: TimeWindow[]): TimeWindow
 }
 
 function getAssumedHours(place: Place): TimeWindow[] {
-  if (isBath(place)) return ASSUMED_BATH_HOURS;
-  return place.kind === 'restaurant' || isOutdoorPlace(place) ? ALL_DAY : ASSUMED_INDOOR_HOURS;
+  if (isBath(place)) return place.kind === 'spa' ? ASSUMED_HOURS.spa : ASSUMED_HOURS.pool;
+  if (place.kind === 'tour') return ASSUMED_HOURS.tour;
+  const isUnrestricted =
+    place.kind === 'restaurant' || place.kind === 'town' || isOutdoorPlace(place);
+  return isUnrestricted ? ALL_DAY : ASSUMED_HOURS.indoor;
 }
 
 function getSuitableTimes(place: Place, date: string): TimeWindow[] {
   const { category, kind } = place;
   if (kind === 'restaurant') return MEAL_TIMES;
-  if (category === 'restaurant' || category === 'museum') return ALL_DAY;
+  if (category === 'restaurant') return SNACK_TIMES;
+  if (category === 'museum') return ALL_DAY;
   if (category === 'hot_spring' && isBath(place)) return ALL_DAY;
   const { dawn, dusk } = calculateDaylight(date, place);
   return [{ start: dawn + TWILIGHT_MARGIN_MINUTES, end: dusk - TWILIGHT_MARGIN_MINUTES }];

@@ -1,0 +1,131 @@
+import { calculateDaylight } from '@varda/core/trips/daylight';
+import { listFixedPoints } from './bookings.ts';
+import { MEAL_MINUTES } from './day-limits.ts';
+import type { DriveMatrix, SearchArea } from './drive-matrix.ts';
+import type { DayInput, PlanInput } from './plan-input.ts';
+import { sumDurations } from './schedule.ts';
+import { isAccessible, isBath, SCORE_PER_DRIVE_MINUTE, type Sight } from './sights.ts';
+
+// The route search rates tens of thousands of days, so this estimate ignores opening hours,
+// addresses points by matrix index and is mutated in place.
+
+export interface DayBudget {
+  matrix: DriveMatrix;
+  highlights: Sight[];
+  /** Indexed like `highlights`. */
+  isAvailable: boolean[];
+  fixedIndexes: number[];
+  maxStopCount: number;
+  maxDriveMinutes: number;
+  maxActiveMinutes: number;
+}
+
+export interface DayEstimate {
+  budget: DayBudget;
+  path: number[];
+  sightIndexes: number[];
+  driveMinutes: number;
+  visitMinutes: number;
+  score: number;
+  hasBath: boolean;
+}
+
+export interface Insertion {
+  pathIndex: number;
+  addedMinutes: number;
+}
+
+/** Driving and indoor stops can use this much time outside daylight. */
+const ACTIVE_MINUTES_IN_DARKNESS = 45;
+const SCORE_PER_EXCESS_MINUTE = 10;
+
+export function createDayBudget(
+  { limits, origin, request }: PlanInput,
+  day: DayInput,
+  { points, highlights }: SearchArea,
+  matrix: DriveMatrix
+): DayBudget {
+  const { dawn, dusk } = calculateDaylight(day.date, origin.point);
+  const mealCount = request.interests.includes('food') ? 1 : 0;
+  const activeMinutes = Math.min(
+    limits.maxActiveMinutes - mealCount * MEAL_MINUTES,
+    dusk - dawn + ACTIVE_MINUTES_IN_DARKNESS
+  );
+  return {
+    matrix,
+    highlights,
+    isAvailable: highlights.map(({ place }) => isAccessible(place, day.date, day.network)),
+    fixedIndexes: listFixedPoints(day).map((point) => points.indexOf(point)),
+    maxStopCount: limits.maxStopCount - day.activityCount - mealCount,
+    maxDriveMinutes: limits.maxDriveMinutes,
+    maxActiveMinutes: activeMinutes - sumDurations(day.fixedStops),
+  };
+}
+
+export function createEmptyEstimate(budget: DayBudget, from: number, to: number): DayEstimate {
+  const path = [from, ...budget.fixedIndexes, to];
+  let driveMinutes = 0;
+  for (let index = 1; index < path.length; index++)
+    driveMinutes += budget.matrix.minutes[path[index - 1]][path[index]];
+  return {
+    budget,
+    path,
+    sightIndexes: [],
+    driveMinutes,
+    visitMinutes: 0,
+    score: 0,
+    hasBath: false,
+  };
+}
+
+export function isFull({ budget, sightIndexes }: DayEstimate): boolean {
+  return sightIndexes.length >= budget.maxStopCount;
+}
+
+/** Returns where a sight adds the least driving, or null if it exceeds the day's budget. */
+export function findInsertion(estimate: DayEstimate, sightIndex: number): Insertion | null {
+  const { budget, path, driveMinutes, visitMinutes } = estimate;
+  if (isFull(estimate) || !budget.isAvailable[sightIndex]) return null;
+  const { place, durationMinutes } = budget.highlights[sightIndex];
+  const spareMinutes =
+    Math.min(budget.maxDriveMinutes, budget.maxActiveMinutes - visitMinutes - durationMinutes) -
+    driveMinutes;
+  if (spareMinutes < 0 || (estimate.hasBath && isBath(place))) return null;
+
+  const { minutes } = budget.matrix;
+  let pathIndex = 0;
+  let addedMinutes = Infinity;
+  for (let index = 1; index < path.length; index++) {
+    const previousRow = minutes[path[index - 1]];
+    const detourMinutes =
+      previousRow[sightIndex] + minutes[sightIndex][path[index]] - previousRow[path[index]];
+    if (detourMinutes >= addedMinutes) continue;
+    pathIndex = index;
+    addedMinutes = detourMinutes;
+  }
+  return addedMinutes <= spareMinutes ? { pathIndex, addedMinutes } : null;
+}
+
+export function insertSight(
+  estimate: DayEstimate,
+  sightIndex: number,
+  { pathIndex, addedMinutes }: Insertion
+): void {
+  const { place, score, durationMinutes } = estimate.budget.highlights[sightIndex];
+  estimate.path.splice(pathIndex, 0, sightIndex);
+  estimate.sightIndexes.push(sightIndex);
+  estimate.driveMinutes += addedMinutes;
+  estimate.visitMinutes += durationMinutes;
+  estimate.score += score;
+  estimate.hasBath ||= isBath(place);
+}
+
+/** Returns the driving above the pace's limit, which only bookings can make necessary. */
+export function getExcessMinutes({ budget, driveMinutes }: DayEstimate): number {
+  return Math.max(0, driveMinutes - budget.maxDriveMinutes);
+}
+
+export function calculateEstimateValue(estimate: DayEstimate): number {
+  const excessPenalty = getExcessMinutes(estimate) * SCORE_PER_EXCESS_MINUTE;
+  return estimate.score - estimate.driveMinutes * SCORE_PER_DRIVE_MINUTE - excessPenalty;
+}

@@ -1,0 +1,50 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Point } from '@varda/core/geo';
+import type { RoadNetwork } from './road-network.ts';
+import { SCORE_PER_DRIVE_MINUTE, type Sight } from './sights.ts';
+
+/** The points of the route search. Indexes below `highlights.length` are those sights. */
+export interface SearchArea {
+  points: Point[];
+  highlights: Sight[];
+}
+
+export interface DriveMatrix {
+  minutes: Float32Array[];
+  /** Returns the indexes of the best highlights between two points, best first. */
+  listHighlightsBetween(from: number, to: number): number[];
+}
+
+const MAX_HIGHLIGHTS_PER_PAIR = 32;
+/** Sights in a cluster share one detour, so each is ranked with only part of it. */
+const SHARED_DETOUR_RATIO = 0.4;
+
+export async function loadDriveMatrix(
+  { points, highlights }: SearchArea,
+  network: RoadNetwork,
+  maxDriveMinutes: number
+): Promise<DriveMatrix> {
+  const getDriveMinutes = network.createLookup(points);
+  const minutes: Float32Array[] = [];
+  for (const from of points) {
+    minutes.push(new Float32Array(points.map((to) => getDriveMinutes(from, to))));
+    await setImmediate();
+  }
+
+  function rankHighlights(from: number, to: number): number[] {
+    const minutesVia = highlights.map((_, index) => minutes[from][index] + minutes[index][to]);
+    const gains = highlights.map(
+      ({ score }, index) => score - minutesVia[index] * SCORE_PER_DRIVE_MINUTE * SHARED_DETOUR_RATIO
+    );
+    return [...highlights.keys()]
+      .filter((index) => minutesVia[index] <= maxDriveMinutes)
+      .sort((a, b) => gains[b] - gains[a])
+      .slice(0, MAX_HIGHLIGHTS_PER_PAIR);
+  }
+
+  const rankings = points.map(() => new Array<number[] | undefined>(points.length));
+  return {
+    minutes,
+    listHighlightsBetween: (from, to) => (rankings[from][to] ??= rankHighlights(from, to)),
+  };
+}
