@@ -16,12 +16,7 @@ export interface ShortestPathTree {
   getIncomingArc(junction: number): Arc | undefined;
 }
 
-/** With `targets`, the search stops early and the tree is exact only for those junctions. */
-export type Dijkstra = (
-  sources: SearchSource[],
-  accessLevel: AccessLevel,
-  targets?: number[]
-) => ShortestPathTree;
+export type Dijkstra = (sources: SearchSource[], accessLevel: AccessLevel) => ShortestPathTree;
 
 const NO_ARC = -1;
 
@@ -41,7 +36,7 @@ export function createDijkstra(arcs: Arc[]): Dijkstra {
   const arcMinutes = new Float64Array(arcs.map(({ minutes }) => minutes));
   const arcLevels = new Uint8Array(arcs.map(({ section }) => section.accessLevel));
 
-  return (sources, accessLevel, targets) => {
+  return (sources, accessLevel) => {
     const costs = new Float64Array(junctionCount).fill(Infinity);
     const minutes = new Float64Array(junctionCount);
     const incomingArcIndexes = new Int32Array(junctionCount).fill(NO_ARC);
@@ -55,13 +50,9 @@ export function createDijkstra(arcs: Arc[]): Dijkstra {
       queue.push(source.junction, source.cost);
     }
 
-    let settledTargetCount = 0;
     for (let tail = queue.pop(); tail !== undefined; tail = queue.pop()) {
       if (isSettled[tail]) continue;
       isSettled[tail] = 1;
-      while (targets && isSettled[targets[settledTargetCount]]) settledTargetCount++;
-      if (settledTargetCount === targets?.length) break;
-
       for (let index = firstArcIndexes[tail]; index !== NO_ARC; index = nextArcIndexes[index]) {
         const head = arcHeads[index];
         const cost = costs[tail] + arcCosts[index];

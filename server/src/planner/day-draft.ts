@@ -3,7 +3,7 @@ import type { Place } from '@varda/core/places/place';
 import { listFixedPoints } from './bookings.ts';
 import type { DayLimits } from './day-limits.ts';
 import type { DayInput, PlanInput } from './plan-input.ts';
-import type { DriveTimeLookup } from './road-network.ts';
+import type { RoadNetwork } from './road-network.ts';
 import type { DayLayout } from './route-layout.ts';
 import { scheduleDay, sumDurations, type RoutedDay, type Schedule } from './schedule.ts';
 import {
@@ -34,7 +34,7 @@ const BOOKED_DAY_ALLOWANCE = { driveMinutes: 15, activeMinutes: 60 };
 export function estimateDetourMinutes(
   path: Point[],
   place: Place,
-  getDriveMinutes: DriveTimeLookup
+  { getDriveMinutes }: RoadNetwork
 ): number {
   let minMinutes = Infinity;
   for (let index = 1; index < path.length; index++) {
@@ -96,10 +96,9 @@ export function createEmptyDraft(
   const { end, highlights } = layout[dayIndex];
   const path = [start.point, ...listFixedPoints(dayInput), end.point];
 
-  const getPathMinutes = network.createLookup(path);
   const requiredMinutes = path
     .slice(1)
-    .reduce((sum, to, index) => sum + getPathMinutes(path[index], to), 0);
+    .reduce((sum, to, index) => sum + network.getDriveMinutes(path[index], to), 0);
   const limits = adjustLimits(input.limits, dayInput, requiredMinutes);
 
   const maxKm = limits.maxDriveMinutes * MAX_KM_PER_MINUTE;
@@ -108,14 +107,10 @@ export function createEmptyDraft(
       distanceKm(start.point, place) + distanceKm(place, end.point) <= maxKm &&
       isAccessible(place, date, network)
   );
-  const getNearbyMinutes = network.createLookup([
-    ...path,
-    ...nearbySights.map(({ place }) => place),
-  ]);
   const rankedSights = nearbySights
     .map((sight) => ({
       sight,
-      detourMinutes: estimateDetourMinutes(path, sight.place, getNearbyMinutes),
+      detourMinutes: estimateDetourMinutes(path, sight.place, network),
     }))
     .filter(({ detourMinutes }) => requiredMinutes + detourMinutes <= limits.maxDriveMinutes)
     .map(({ sight, detourMinutes }) => ({
@@ -127,8 +122,7 @@ export function createEmptyDraft(
 
   const sameBaseDayCount = layout.filter((day) => day.end.name === end.name).length;
   const pool = [...new Set([...highlights, ...selectPool(input, rankedSights, sameBaseDayCount)])];
-  const getDriveMinutes = network.createLookup([...path, ...pool.map(({ place }) => place)]);
-  const day = { ...dayInput, start, end, limits, getDriveMinutes };
+  const day = { ...dayInput, start, end, limits };
   const schedule = scheduleDay(day, []);
   if (!schedule) throw new Error(`The day without visits is infeasible on date ${date}`);
   return { draft: { day, visits: [], schedule }, pool };

@@ -24,10 +24,9 @@ export async function loadDriveMatrix(
   network: RoadNetwork,
   maxDriveMinutes: number
 ): Promise<DriveMatrix> {
-  const getDriveMinutes = network.createLookup(points);
   const minutes: Float32Array[] = [];
   for (const from of points) {
-    minutes.push(new Float32Array(points.map((to) => getDriveMinutes(from, to))));
+    minutes.push(new Float32Array(points.map((to) => network.estimateDriveMinutes(from, to))));
     await setImmediate();
   }
 

@@ -1,10 +1,10 @@
 import { distanceKm, type Point } from '@varda/core/geo';
 import { inLanguage } from '@varda/core/language';
-import type { Place } from '@varda/core/places/place';
+import { INTERESTS, type Place } from '@varda/core/places/place';
 import { createSearch } from '@varda/core/places/search';
 import { isStartPlace, type PlanRequest } from '@varda/core/planner/plan';
 import { getAccessLevel } from '@varda/core/roads/access-level';
-import type { Item } from '@varda/core/trips/items';
+import { getItemPoint, type Item } from '@varda/core/trips/items';
 import { datesFromTo, shiftDate } from '@varda/core/wall-time';
 import { Refusal } from '../http/refusal.ts';
 import {
@@ -17,7 +17,7 @@ import {
 import { getDayLimits, type DayLimits } from './day-limits.ts';
 import { listOvernightBases, type OvernightBase } from './overnight-bases.ts';
 import { loadRoadNetwork, type RoadNetwork } from './road-network.ts';
-import { rankSights } from './sight-ranking.ts';
+import { isProposable, rankSights } from './sight-ranking.ts';
 import type { Sight } from './sights.ts';
 
 export interface DayInput extends DayBookings {
@@ -40,7 +40,7 @@ export interface PlanInput {
 }
 
 /** Bounds the size of the drive-time matrix. */
-const MAX_FIXED_STOP_COUNT = 200;
+const MAX_TRIP_ITEM_COUNT = 500;
 const SAME_ISLAND_KM = 8;
 
 export function toWaypoint(place: Place, { language }: PlanRequest): Waypoint {
@@ -59,14 +59,29 @@ function findStartPlace(places: readonly Place[], startTown: string): Place {
   return place;
 }
 
-async function loadDayInput(
-  date: string,
-  { vehicle }: PlanRequest,
+async function loadDayInputs(
+  { startDate, endDate, vehicle }: PlanRequest,
   places: readonly Place[],
   items: readonly Item[]
-): Promise<DayInput> {
-  const network = await loadRoadNetwork(getAccessLevel(vehicle, date));
-  return { date, network, ...readDayBookings(date, items, places, network) };
+): Promise<DayInput[]> {
+  const cataloguePoints = [
+    ...places.filter((place) => isStartPlace(place) || isProposable(place, INTERESTS)),
+    ...listOvernightBases(places).map(({ place }) => place),
+  ];
+  const tripPoints = items.flatMap((item) => getItemPoint(item) ?? []);
+  const networksByLevel: RoadNetwork[] = [];
+  const days: DayInput[] = [];
+  for (const date of datesFromTo(startDate, endDate)) {
+    const accessLevel = getAccessLevel(vehicle, date);
+    networksByLevel[accessLevel] ??= await loadRoadNetwork(
+      accessLevel,
+      cataloguePoints,
+      tripPoints
+    );
+    const network = networksByLevel[accessLevel];
+    days.push({ date, network, ...readDayBookings(date, items, places, network) });
+  }
+  return days;
 }
 
 export async function loadPlanInput(
@@ -74,11 +89,15 @@ export async function loadPlanInput(
   places: readonly Place[],
   items: readonly Item[]
 ): Promise<PlanInput> {
-  const { startDate, endDate, interests } = request;
+  if (items.length > MAX_TRIP_ITEM_COUNT) {
+    throw new Refusal(
+      422,
+      'trip_full',
+      `The trip has ${items.length} items; the maximum for planning is ${MAX_TRIP_ITEM_COUNT}.`
+    );
+  }
   const startPlace = findStartPlace(places, request.startTown);
-  const days = await Promise.all(
-    datesFromTo(startDate, endDate).map((date) => loadDayInput(date, request, places, items))
-  );
+  const days = await loadDayInputs(request, places, items);
   if (
     !isStartPlace(startPlace) ||
     days.some(({ network }) => network.getGapKm(startPlace) === Infinity)
@@ -89,17 +108,10 @@ export async function loadPlanInput(
       `startTown "${request.startTown}" cannot be reached by car.`
     );
   }
-  const fixedStopCount = days.flatMap(({ fixedStops }) => fixedStops).length;
-  if (fixedStopCount > MAX_FIXED_STOP_COUNT) {
-    throw new Refusal(
-      422,
-      'trip_full',
-      `The trip has ${fixedStopCount} stops; the maximum is ${MAX_FIXED_STOP_COUNT}.`
-    );
-  }
 
   const startTown = toWaypoint(startPlace, request);
-  const origin = findBookedNight(shiftDate(startDate, -1), items, days[0].network) ?? startTown;
+  const origin =
+    findBookedNight(shiftDate(request.startDate, -1), items, days[0].network) ?? startTown;
   const requiredPoints = [
     startPlace,
     origin.point,
@@ -122,7 +134,7 @@ export async function loadPlanInput(
     origin,
     requiredPoints,
     days,
-    sights: rankSights(newPlaces, interests),
+    sights: rankSights(newPlaces, request),
     bases: listOvernightBases(places).filter(({ place }) => needsNoExtraFerry(place)),
   };
 }

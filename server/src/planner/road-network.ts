@@ -1,65 +1,113 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Point } from '@varda/core/geo';
 import type { AccessLevel } from '@varda/core/roads/access-level';
 import type { Snap } from '@varda/core/roads/snap';
+import type { DriveTimeCalculator } from '../roads/drive-times.ts';
 import { loadRouter } from '../roads/roads.service.ts';
-import type { Router } from '../roads/router.ts';
 
-/** Returns `Infinity` if either point has no usable road. */
-export type DriveTimeLookup = (from: Point, to: Point) => number;
-
-/** The roads of one access level. */
+/** The roads of one access level, for the catalogue's points and those of one request. */
 export interface RoadNetwork {
   accessLevel: AccessLevel;
   /** Returns the distance from `point` to its road, or `Infinity` if it has none. */
   getGapKm(point: Point): number;
-  /** `to` must be one of `destinations`. A cache miss computes all of them with one search. */
-  createLookup(destinations: readonly Point[]): DriveTimeLookup;
+  /** Returns `Infinity` if either point has no usable road. */
+  getDriveMinutes(from: Point, to: Point): number;
+  /** Like `getDriveMinutes`, but uses the opposite direction where that avoids a search. */
+  estimateDriveMinutes(from: Point, to: Point): number;
 }
 
-const networksByLevel: RoadNetwork[] = [];
+/** Drive times to a fixed set of points. A row is computed when its origin is first used. */
+interface DriveTable {
+  sitesByKey: Map<string, Site>;
+  calculateRow: DriveTimeCalculator;
+  /** Weak, so that the shared table does not retain the points of a user's trip. */
+  rowsByOrigin: WeakMap<Site, Float32Array>;
+}
 
-// The caches are keyed by object identity. A place keeps its object until it is edited, and the
-// points of a user's bookings are garbage-collected with the request.
-function createRoadNetwork(router: Router, accessLevel: AccessLevel): RoadNetwork {
-  const snapsByPoint = new WeakMap<Point, Snap[]>();
-  const rowsByOrigin = new WeakMap<Point, WeakMap<Point, number>>();
+interface Site {
+  snaps: Snap[];
+  table: DriveTable;
+  columnIndex: number;
+}
 
-  function getSnaps(point: Point): Snap[] {
-    const snaps = snapsByPoint.get(point) ?? router.findUsableSnaps(point, accessLevel);
-    snapsByPoint.set(point, snaps);
-    return snaps;
+/** Shared between requests, and replaced when a catalogue point is added, moved or removed. */
+const catalogueTablesByLevel: { key: string; table: Promise<DriveTable> }[] = [];
+
+const SNAPS_PER_YIELD = 100;
+
+function createKey({ lat, lng }: Point): string {
+  return `${lat},${lng}`;
+}
+
+async function buildDriveTable(
+  points: readonly Point[],
+  accessLevel: AccessLevel
+): Promise<DriveTable> {
+  const router = await loadRouter();
+  const snapLists: Snap[][] = [];
+  for (const point of points) {
+    snapLists.push(router.findUsableSnaps(point, accessLevel));
+    if (snapLists.length % SNAPS_PER_YIELD === 0) await setImmediate();
   }
+  const table: DriveTable = {
+    sitesByKey: new Map(),
+    calculateRow: router.createDriveTimeCalculator(snapLists, accessLevel),
+    rowsByOrigin: new WeakMap(),
+  };
+  points.forEach((point, columnIndex) => {
+    table.sitesByKey.set(createKey(point), { snaps: snapLists[columnIndex], table, columnIndex });
+  });
+  return table;
+}
 
-  function hasRoad(point: Point): boolean {
-    return getSnaps(point).length > 0;
+function loadCatalogueTable(
+  points: readonly Point[],
+  accessLevel: AccessLevel
+): Promise<DriveTable> {
+  const key = points.map(createKey).join(' ');
+  if (catalogueTablesByLevel[accessLevel]?.key !== key) {
+    catalogueTablesByLevel[accessLevel] = { key, table: buildDriveTable(points, accessLevel) };
   }
+  return catalogueTablesByLevel[accessLevel].table;
+}
 
-  function fillRow(origin: Point, destinations: readonly Point[]): WeakMap<Point, number> {
-    const row = rowsByOrigin.get(origin) ?? new WeakMap<Point, number>();
-    const missing = destinations.filter((point) => !row.has(point) && hasRoad(point));
-    router
-      .calculateDriveMinutes(getSnaps(origin), missing.map(getSnaps), accessLevel)
-      .forEach((minutes, index) => row.set(missing[index], minutes));
-    rowsByOrigin.set(origin, row);
-    return row;
+function getMinutesBetween(origin: Site, { table, columnIndex }: Site): number {
+  let row = table.rowsByOrigin.get(origin);
+  if (!row) {
+    row = new Float32Array(table.calculateRow(origin.snaps));
+    table.rowsByOrigin.set(origin, row);
+  }
+  return row[columnIndex];
+}
+
+export async function loadRoadNetwork(
+  accessLevel: AccessLevel,
+  cataloguePoints: readonly Point[],
+  tripPoints: readonly Point[]
+): Promise<RoadNetwork> {
+  const catalogueTable = await loadCatalogueTable(cataloguePoints, accessLevel);
+  const tripTable = await buildDriveTable(tripPoints, accessLevel);
+  const sitesByPoint = new Map<Point, Site>();
+
+  function getSite(point: Point): Site {
+    const cachedSite = sitesByPoint.get(point);
+    if (cachedSite) return cachedSite;
+    const key = createKey(point);
+    const site = catalogueTable.sitesByKey.get(key) ?? tripTable.sitesByKey.get(key);
+    if (!site) throw new Error('point is in neither cataloguePoints nor tripPoints');
+    sitesByPoint.set(point, site);
+    return site;
   }
 
   return {
     accessLevel,
-    getGapKm: (point) => getSnaps(point).at(0)?.gapKm ?? Infinity,
-    createLookup: (destinations) => (from, to) => {
-      const cachedMinutes = rowsByOrigin.get(from)?.get(to);
-      if (cachedMinutes !== undefined) return cachedMinutes;
-      if (!hasRoad(from) || !hasRoad(to)) return Infinity;
-      const minutes = fillRow(from, destinations).get(to);
-      if (minutes === undefined) throw new Error('"to" is not an element of destinations');
-      return minutes;
+    getGapKm: (point) => getSite(point).snaps.at(0)?.gapKm ?? Infinity,
+    getDriveMinutes: (from, to) => getMinutesBetween(getSite(from), getSite(to)),
+    estimateDriveMinutes(from, to) {
+      const [origin, destination] = [getSite(from), getSite(to)];
+      return destination.table === tripTable
+        ? getMinutesBetween(destination, origin)
+        : getMinutesBetween(origin, destination);
     },
   };
-}
-
-export async function loadRoadNetwork(accessLevel: AccessLevel): Promise<RoadNetwork> {
-  const router = await loadRouter();
-  networksByLevel[accessLevel] ??= createRoadNetwork(router, accessLevel);
-  return networksByLevel[accessLevel];
 }

@@ -44,7 +44,7 @@ async function findPointsInRange(input: PlanInput, candidates: Point[]): Promise
   if (hasTimeForRingRoad(input)) return new Set(candidates);
   const { days, limits, requiredPoints } = input;
   const radiusMinutes = Math.max(limits.maxDriveMinutes / 2, days.length * RADIUS_MINUTES_PER_DAY);
-  const getDriveMinutes = days[0].network.createLookup(candidates);
+  const { getDriveMinutes } = days[0].network;
   const points: Point[] = [];
   for (const from of requiredPoints) {
     points.push(...candidates.filter((to) => getDriveMinutes(from, to) <= radiusMinutes));

@@ -22,7 +22,7 @@ import { SCORE_PER_DRIVE_MINUTE } from './sights.ts';
 type Random = () => number;
 
 const ROUND_COUNT = 25;
-const ITERATIONS_PER_ROUND = { base: 60, perDay: 10 };
+const ITERATIONS_PER_ROUND = { base: 50, perDay: 8 };
 const START_TEMPERATURE = 8;
 const MAX_MOVED_NIGHT_COUNT = 3;
 const REPLACE_NIGHT_PROBABILITY = 0.6;

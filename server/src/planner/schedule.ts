@@ -2,7 +2,6 @@ import type { Point } from '@varda/core/geo';
 import type { FixedStop, Waypoint } from './bookings.ts';
 import type { DayLimits } from './day-limits.ts';
 import type { DayInput } from './plan-input.ts';
-import type { DriveTimeLookup } from './road-network.ts';
 import { isWinter } from './seasons.ts';
 import { isBath, isMeal } from './sights.ts';
 import type { Visit } from './visits.ts';
@@ -14,7 +13,6 @@ export interface RoutedDay extends DayInput {
   start: Waypoint;
   end: Waypoint;
   limits: DayLimits;
-  getDriveMinutes: DriveTimeLookup;
 }
 
 export type ScheduledStop = { point: Point; start: number; driveMinutes: number } & (
@@ -71,7 +69,8 @@ export function sumDurations(stops: readonly { durationMinutes: number }[]): num
  * satisfies the time windows and `day.limits`. The search is exhaustive, with branch and bound.
  */
 export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule | null {
-  const { fixedStops, limits, getDriveMinutes } = day;
+  const { fixedStops, limits } = day;
+  const { getDriveMinutes } = day.network;
   const season = isWinter(day.date) ? 'winter' : 'summer';
   const maxDriveMinutes = Math.min(
     limits.maxDriveMinutes,

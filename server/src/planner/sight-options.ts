@@ -34,7 +34,7 @@ export function rankOptions(draft: DayDraft, sights: readonly Sight[]): SightOpt
   return sights
     .map((sight) => {
       const { place, durationMinutes } = sight;
-      const detourMinutes = estimateDetourMinutes(path, place, day.getDriveMinutes);
+      const detourMinutes = estimateDetourMinutes(path, place, day.network);
       const sameKindCount = visits.filter((visit) => visit.place.kind === place.kind).length;
       const score = sight.score * REPEATED_KIND_FACTOR ** sameKindCount;
       const mayFit =

@@ -1,4 +1,6 @@
 import type { Interest, Place } from '@varda/core/places/place';
+import type { PlanRequest } from '@varda/core/planner/plan';
+import { countDays } from '@varda/core/trips/date-range';
 import { isMustSee, servesInterest, type Sight } from './sights.ts';
 
 const SCORES_BY_NOTABILITY = {
@@ -15,6 +17,8 @@ const HIKE_FACTOR = 1.5;
 const HIGHLAND_FACTOR = 2;
 /** Each further sight near one town counts less, so that a long trip does not stay in the city. */
 const SAME_TOWN_DECAY = { factor: 0.92, minFactor: 0.4 };
+/** The Westfjords are a detour of several days, which only a long summer trip can afford. */
+const WESTFJORDS = { minDayCount: 15, factor: 2 };
 /** Minutes per straight-line kilometre between road and place, there and back. */
 const WALK_MINUTES_PER_KM = 35;
 
@@ -22,7 +26,7 @@ function isUnmanagedPool({ bathing, category, kind }: Place): boolean {
   return bathing === 'unchecked' && (category === 'hot_spring' || kind === 'hot_pool');
 }
 
-function isProposable(place: Place, interests: readonly Interest[]): boolean {
+export function isProposable(place: Place, interests: readonly Interest[]): boolean {
   const { access, category, kind, notability, visitMinutes } = place;
   if (!visitMinutes || access?.by === 'boat' || isUnmanagedPool(place)) return false;
   if (category === 'accommodation' || category === 'fuel') return false;
@@ -64,12 +68,17 @@ export function compareByScore(a: Sight, b: Sight): number {
 }
 
 /** Returns the proposable places by descending score. */
-export function rankSights(places: readonly Place[], interests: readonly Interest[]): Sight[] {
+export function rankSights(places: readonly Place[], request: PlanRequest): Sight[] {
+  const { interests } = request;
+  const isLongSummerTrip =
+    countDays(request) >= WESTFJORDS.minDayCount && !isWinter(request.startDate);
+  const getRegionFactor = ({ region }: Place): number =>
+    isLongSummerTrip && region === 'Westfjords' ? WESTFJORDS.factor : 1;
   const sights = places
     .filter((place) => isProposable(place, interests))
     .map((place) => ({
       place,
-      score: calculateScore(place, interests),
+      score: calculateScore(place, interests) * getRegionFactor(place),
       durationMinutes: calculateDurationMinutes(place),
     }));
   return applyTownDecay(sights.sort(compareByScore)).sort(compareByScore);

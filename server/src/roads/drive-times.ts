@@ -1,36 +1,55 @@
 import type { AccessLevel } from '@varda/core/roads/access-level';
-import { createDijkstra } from '@varda/core/roads/dijkstra';
+import type { Dijkstra, ShortestPathTree } from '@varda/core/roads/dijkstra';
 import type { Snap } from '@varda/core/roads/snap';
 import {
   createDestinationConnectors,
   createDirectTraversals,
   createOriginConnectors,
-  type Arc,
+  type Connector,
+  type Traversal,
 } from '@varda/core/roads/traversal';
 
-/** Returns the route `minutes` from one origin to each destination, using a single search. */
-export type DriveTimeCalculator = (
-  origin: Snap[],
+/** Returns the route `minutes` from `origin` to each of a fixed list of destinations. */
+export type DriveTimeCalculator = (origin: Snap[]) => number[];
+
+function findCheapestMinutes(
+  tree: ShortestPathTree,
+  connectors: Connector[],
+  directTraversals: Traversal[]
+): number {
+  let minCost = Infinity;
+  let minutes = Infinity;
+  for (const connector of connectors) {
+    const cost = tree.costs[connector.junction] + connector.cost;
+    if (cost >= minCost) continue;
+    minCost = cost;
+    minutes = tree.minutes[connector.junction] + connector.minutes;
+  }
+  for (const traversal of directTraversals) {
+    if (traversal.cost >= minCost) continue;
+    minCost = traversal.cost;
+    minutes = traversal.minutes;
+  }
+  return Math.round(minutes);
+}
+
+/** Each call runs one search. An origin or destination without snaps yields `Infinity`. */
+export function createDriveTimeCalculator(
+  search: Dijkstra,
   destinations: Snap[][],
   accessLevel: AccessLevel
-) => number[];
+): DriveTimeCalculator {
+  const connectorLists = destinations.map(createDestinationConnectors);
 
-export function createDriveTimeCalculator(arcs: Arc[]): DriveTimeCalculator {
-  const search = createDijkstra(arcs);
-
-  return (origin, destinations, accessLevel) => {
-    const connectorLists = destinations.map(createDestinationConnectors);
-    const targets = connectorLists.flat().map(({ junction }) => junction);
-    const tree = search(createOriginConnectors(origin), accessLevel, targets);
-
+  return (origin) => {
+    const tree = search(createOriginConnectors(origin), accessLevel);
+    const originSections = origin.map(({ section }) => section);
+    const isOnOriginSection = ({ section }: Snap): boolean => originSections.includes(section);
     return destinations.map((destination, index) => {
-      const paths = connectorLists[index].map(({ junction, cost, minutes }) => ({
-        cost: tree.costs[junction] + cost,
-        minutes: tree.minutes[junction] + minutes,
-      }));
-      paths.push(...createDirectTraversals(origin, destination));
-      const cheapest = paths.reduce((best, path) => (path.cost < best.cost ? path : best));
-      return Math.round(cheapest.minutes);
+      const directTraversals = destination.some(isOnOriginSection)
+        ? createDirectTraversals(origin, destination)
+        : [];
+      return findCheapestMinutes(tree, connectorLists[index], directTraversals);
     });
   };
 }

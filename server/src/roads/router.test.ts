@@ -173,7 +173,9 @@ describe('properties of random routes', () => {
     assertForRandomRoutes(({ minutes }, request) => {
       const [origin, destination] = snapEndpoints(request);
       const accessLevel = getAccessLevel(request.vehicle, request.date);
-      expect(router.calculateDriveMinutes(origin, [destination], accessLevel)).toEqual([minutes]);
+      expect(router.createDriveTimeCalculator([destination], accessLevel)(origin)).toEqual([
+        minutes,
+      ]);
     });
   });
 });

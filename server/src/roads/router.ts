@@ -5,6 +5,7 @@ import {
   getAccessLevel,
   type AccessLevel,
 } from '@varda/core/roads/access-level';
+import { createDijkstra } from '@varda/core/roads/dijkstra';
 import type { NoRouteReason, Route, RouteRequest, Vehicle } from '@varda/core/roads/route';
 import type { RoadSection } from '@varda/core/roads/section';
 import { createSnapper, MAX_GAP_KM, type Snap } from '@varda/core/roads/snap';
@@ -19,7 +20,7 @@ export interface Router {
   findRoute(request: Required<RouteRequest>): Route;
   /** Returns the road positions that serve `point`, best first; empty if it has no route. */
   findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[];
-  calculateDriveMinutes: DriveTimeCalculator;
+  createDriveTimeCalculator(destinations: Snap[][], accessLevel: AccessLevel): DriveTimeCalculator;
 }
 
 /**
@@ -47,6 +48,7 @@ export function createRouter(sections: RoadSection[]): Router {
   const snapPoint = createSnapper(sections);
   const arcs = createArcs(sections);
   const findPath = createPathFinder(arcs);
+  const searchAll = createDijkstra(arcs);
 
   function findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[] {
     if (!isInside(point, ICELAND)) return [];
@@ -77,5 +79,10 @@ export function createRouter(sections: RoadSection[]): Router {
     return toRouteResponse(path, origins[0], destinations[0]);
   }
 
-  return { findRoute, findUsableSnaps, calculateDriveMinutes: createDriveTimeCalculator(arcs) };
+  return {
+    findRoute,
+    findUsableSnaps,
+    createDriveTimeCalculator: (destinations, accessLevel) =>
+      createDriveTimeCalculator(searchAll, destinations, accessLevel),
+  };
 }
