@@ -37,7 +37,8 @@ export interface Insertion {
 
 /** Driving and indoor stops can use this much time outside daylight. */
 const ACTIVE_MINUTES_IN_DARKNESS = 45;
-const SCORE_PER_EXCESS_MINUTE = 10;
+/** Outweighs every sight of a route, so the limit is exceeded only where it cannot be met. */
+const SCORE_PER_EXCESS_MINUTE = 100_000;
 
 export function createDayBudget(
   { limits, origin, request }: PlanInput,

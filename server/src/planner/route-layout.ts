@@ -29,8 +29,8 @@ const MIN_RING_ROAD_DAYS: Record<Pace, number> = { relaxed: 10, normal: 8, packe
 const EXTRA_RING_ROAD_DAYS_IN_WINTER = 2;
 /** A route stays within this drive of a required point, per day of the plan. */
 const RADIUS_MINUTES_PER_DAY = 55;
-/** The direct drive between two bases leaves the rest of the limit for detours to sights. */
-const MAX_TRANSFER_RATIO = 0.85;
+/** The direct drive between two bases leaves this much of the limit for detours to sights. */
+const MIN_DETOUR_MINUTES = 15;
 const HIGHLIGHT_COUNT = { base: 30, perDay: 10, max: 170 };
 const MIN_LAYOUT_NOTABILITY = 2;
 
@@ -105,7 +105,7 @@ async function loadSearchDays(
     const fixedEnd = day.bookedNight ?? (day === input.days.at(-1) ? input.startTown : null);
     const fixedEndNode = fixedEnd && createNode(area, fixedEnd);
     const maxTransferMinutes =
-      day.fixedStops.length > 0 ? Infinity : maxDriveMinutes * MAX_TRANSFER_RATIO;
+      day.fixedStops.length > 0 ? Infinity : maxDriveMinutes - MIN_DETOUR_MINUTES;
     const findEndNodes = (start: RouteNode): RouteNode[] =>
       fixedEndNode
         ? [fixedEndNode]

@@ -25,14 +25,29 @@ export interface RouteStage {
 }
 
 const HOTEL_CHANGE_PENALTY = 4;
+const NO_HIGHLIGHT_PENALTY = 15;
+const BACKTRACK_PENALTY = 15;
 
 export function calculateStageValue({ start, end, estimate }: RouteStage): number {
   const changePenalty = start.index === end.index ? 0 : HOTEL_CHANGE_PENALTY;
-  return calculateEstimateValue(estimate) + end.score - changePenalty;
+  const emptyPenalty = estimate.sightIndexes.length === 0 ? NO_HIGHLIGHT_PENALTY : 0;
+  return calculateEstimateValue(estimate) + end.score - changePenalty - emptyPenalty;
+}
+
+/** Counts the nights that return to a base which was left one or two nights before. */
+function countBacktracks(stages: readonly RouteStage[]): number {
+  const nights = stages.slice(0, -1).map(({ end }) => end.index);
+  return nights.filter(
+    (night, index) =>
+      index >= 2 &&
+      night !== nights[index - 1] &&
+      nights.lastIndexOf(night, index - 2) >= Math.max(0, index - 3)
+  ).length;
 }
 
 export function calculateRouteValue(stages: readonly RouteStage[]): number {
-  return stages.reduce((sum, stage) => sum + calculateStageValue(stage), 0);
+  const stageValue = stages.reduce((sum, stage) => sum + calculateStageValue(stage), 0);
+  return stageValue - countBacktracks(stages) * BACKTRACK_PENALTY;
 }
 
 /** Returns a flag for each highlight: 1 if one of `stages` visits it. */

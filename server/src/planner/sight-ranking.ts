@@ -1,6 +1,7 @@
 import type { Interest, Place } from '@varda/core/places/place';
 import type { PlanRequest } from '@varda/core/planner/plan';
 import { countDays } from '@varda/core/trips/date-range';
+import { isWinter } from './seasons.ts';
 import { isMustSee, servesInterest, type Sight } from './sights.ts';
 
 const SCORES_BY_NOTABILITY = {
@@ -18,7 +19,7 @@ const HIGHLAND_FACTOR = 2;
 /** Each further sight near one town counts less, so that a long trip does not stay in the city. */
 const SAME_TOWN_DECAY = { factor: 0.92, minFactor: 0.4 };
 /** The Westfjords are a detour of several days, which only a long summer trip can afford. */
-const WESTFJORDS = { minDayCount: 15, factor: 2 };
+const WESTFJORDS = { minDayCount: 18, factor: 1.7 };
 /** Minutes per straight-line kilometre between road and place, there and back. */
 const WALK_MINUTES_PER_KM = 35;
 
