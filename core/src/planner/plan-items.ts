@@ -47,7 +47,7 @@ function listStartDrafts(
   return [{ ...createWaypointDraft(date, startsAt, note), nextItemId: firstItem?.id ?? null }];
 }
 
-function listDayDrafts(day: PlanDay, { items }: Itinerary, endNote: string): DraftInsertion[] {
+function listDayDrafts(day: PlanDay, endNote: string): DraftInsertion[] {
   const { date, endsAt, endsAtTripItem, legs } = day;
   const stopDrafts = day.items.map(({ name, tip, ...fields }): DraftInsertion => ({
     ...fields,
@@ -56,10 +56,7 @@ function listDayDrafts(day: PlanDay, { items }: Itinerary, endNote: string): Dra
     title: name,
     note: tip || null,
   }));
-  const returnsRental = items.some(
-    ({ kind, endDate }) => kind === 'car_rental' && endDate === date
-  );
-  if (endsAtTripItem || returnsRental) return stopDrafts;
+  if (endsAtTripItem) return stopDrafts;
   const driveMinutesFromPrev = legs[legs.length - 1].route.minutes;
   return [
     ...stopDrafts,
@@ -77,9 +74,7 @@ export function createPlanInsertions(
   const lastDay = plan.days.at(-1);
   return [
     ...listStartDrafts(plan, itinerary, notes.start),
-    ...plan.days.flatMap((day) =>
-      listDayDrafts(day, itinerary, day === lastDay ? notes.end : notes.night)
-    ),
+    ...plan.days.flatMap((day) => listDayDrafts(day, day === lastDay ? notes.end : notes.night)),
   ].map(({ nextItemId, ...draft }) => ({
     item: createItem({ ...draft, source: 'ai' }, createId(), itinerary.trip.id),
     nextItemId,

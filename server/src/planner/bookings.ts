@@ -14,7 +14,7 @@ export interface Waypoint {
 }
 
 interface BookedNight extends Waypoint {
-  itemId: string;
+  item: Item;
 }
 
 /** An entry of the existing trip. A plan keeps the order and times of these. */
@@ -25,6 +25,8 @@ export interface FixedStop {
   point: Point | null;
   /** Minutes since midnight, or null if the time is free. */
   start: number | null;
+  /** True if `start` is when the drive to `point` begins, not when the traveller is there. */
+  isDeparture: boolean;
   /** The check-in time of a hotel, otherwise 0. */
   earliestStart: number;
   durationMinutes: number;
@@ -37,6 +39,8 @@ export interface DayBookings {
   /** Visits go between these indexes of `fixedStops`: after a car pick-up, before its return. */
   minInsertIndex: number;
   maxInsertIndex: number;
+  /** False if the trip has a car rental and none covers the date. */
+  hasCar: boolean;
   bookedNight: BookedNight | null;
   /** The check-in or untimed drive that stays the last item of the day. */
   finalItemId: string | null;
@@ -51,7 +55,10 @@ const DEFAULT_MINUTES: Record<ItemKind, number> = {
   note: 0,
 };
 
-function getTiming(entry: DayEntry, places: readonly Place[]): Omit<FixedStop, 'itemId' | 'point'> {
+function getTiming(
+  entry: DayEntry,
+  places: readonly Place[]
+): Pick<FixedStop, 'start' | 'earliestStart' | 'durationMinutes'> {
   const { item, phase, startTime, endTime } = entry;
   const start = startTime ? minutesOfTime(startTime) : null;
   const end = endTime ? minutesOfTime(endTime) + (isOvernight(item) ? MINUTES_PER_DAY : 0) : null;
@@ -76,25 +83,34 @@ function getReachablePoint(point: Point | null, network: RoadNetwork): Point | n
   return point && Number.isFinite(network.getGapKm(point)) ? point : null;
 }
 
+/** Returns the last stop of a day that ends with a drive or on which the car is returned. */
+function findTerminalItem(entries: DayEntry[]): Item | undefined {
+  const stops = entries.filter(({ point }) => point !== null);
+  const isTerminal =
+    stops.at(-1)?.item.kind === 'drive' || stops.some(({ phase }) => phase === 'return');
+  return isTerminal ? stops.at(-1)?.item : undefined;
+}
+
 /**
  * Returns where the trip spends the night after `date`: at its hotel, else at the start of a
- * multi-day tour, else at the destination of a drive that ends the day.
- * Throws a 422 `Refusal` if the hotel has no position or no usable road.
+ * multi-day tour, else at its terminal item. Throws a 422 `Refusal` if the hotel has no position
+ * or no usable road.
  */
 export function findBookedNight(
   date: string,
   items: readonly Item[],
   network: RoadNetwork
 ): BookedNight | null {
-  const dayItems = listDayEntries(date, items).map(({ item }) => item);
-  const finalDrive = dayItems.slice(-1).find(({ kind }) => kind === 'drive');
-  const stays = dayItems.filter((item) => getEndDate(item) > date && !isOvernight(item));
+  const entries = listDayEntries(date, items);
+  const stays = entries
+    .map(({ item }) => item)
+    .filter((item) => getEndDate(item) > date && !isOvernight(item));
   const hotel = stays.filter(({ kind }) => kind === 'hotel').at(-1);
-  const stay = hotel ?? stays.find(({ kind }) => kind === 'tour') ?? finalDrive;
+  const stay = hotel ?? stays.find(({ kind }) => kind === 'tour') ?? findTerminalItem(entries);
   if (!stay) return null;
 
   const point = getReachablePoint(getItemPoint(stay), network);
-  if (point) return { itemId: stay.id, name: stay.title, point };
+  if (point) return { item: stay, name: stay.title, point };
   if (!hotel) return null;
   throw getItemPoint(hotel)
     ? new Refusal(
@@ -107,6 +123,14 @@ export function findBookedNight(
 
 function hasFlexibleArrival({ item, startTime, endTime }: DayEntry): boolean {
   return item.kind === 'hotel' || (item.kind === 'drive' && !startTime && !endTime);
+}
+
+function hasCarOnDate(date: string, items: readonly Item[]): boolean {
+  const rentals = items.filter(({ kind }) => kind === 'car_rental');
+  return (
+    rentals.length === 0 ||
+    rentals.some((rental) => rental.date <= date && date <= (rental.endDate ?? date))
+  );
 }
 
 export function readDayBookings(
@@ -124,7 +148,7 @@ export function readDayBookings(
   const bookedNight = findBookedNight(date, items, network);
   const finalEntry = dayEntries
     .slice(-1)
-    .find((entry) => entry.item.id === bookedNight?.itemId && hasFlexibleArrival(entry));
+    .find((entry) => entry.item === bookedNight?.item && hasFlexibleArrival(entry));
   const entries = dayEntries.filter((entry) => entry !== finalEntry);
   const pickUpIndex = entries.findIndex(({ phase }) => phase === 'pick_up');
   const returnIndex = entries.findIndex(({ phase }) => phase === 'return');
@@ -133,12 +157,14 @@ export function readDayBookings(
     fixedStops: entries.map((entry) => ({
       itemId: entry.isSortable ? entry.item.id : null,
       point: getReachablePoint(entry.point, network),
+      isDeparture: entry.item.kind === 'drive' && entry.startTime !== null,
       ...getTiming(entry, places),
     })),
     activityCount: entries.filter(({ item }) => item.kind === 'place' || item.kind === 'tour')
       .length,
     minInsertIndex: pickUpIndex + 1,
     maxInsertIndex: returnIndex > pickUpIndex ? returnIndex : entries.length,
+    hasCar: hasCarOnDate(date, items),
     bookedNight,
     finalItemId: finalEntry?.item.id ?? null,
   };

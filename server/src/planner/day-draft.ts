@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
 import { listFixedPoints } from './bookings.ts';
-import type { DayLimits } from './day-limits.ts';
+import { getMaxDriveMinutes, type DayLimits } from './day-limits.ts';
 import type { DayInput, PlanInput } from './plan-input.ts';
 import type { RoadNetwork } from './road-network.ts';
 import type { DayLayout } from './route-layout.ts';
@@ -48,14 +48,15 @@ export function estimateDetourMinutes(
 
 function adjustLimits(limits: DayLimits, day: DayInput, requiredDriveMinutes: number): DayLimits {
   const requiredActiveMinutes = requiredDriveMinutes + sumDurations(day.fixedStops);
-  const exceedsDriveLimit = requiredDriveMinutes > limits.maxDriveMinutes;
+  const maxDriveMinutes = getMaxDriveMinutes(limits, day);
+  const exceedsDriveLimit = requiredDriveMinutes > maxDriveMinutes;
   return {
     ...limits,
     minStopCount: limits.minStopCount - day.activityCount,
     maxStopCount: limits.maxStopCount - day.activityCount,
     maxDriveMinutes: exceedsDriveLimit
       ? requiredDriveMinutes + BOOKED_DAY_ALLOWANCE.driveMinutes
-      : limits.maxDriveMinutes,
+      : maxDriveMinutes,
     maxActiveMinutes: Math.max(
       limits.maxActiveMinutes,
       requiredActiveMinutes + BOOKED_DAY_ALLOWANCE.activeMinutes

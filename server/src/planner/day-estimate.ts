@@ -1,6 +1,6 @@
 import { calculateDaylight } from '@varda/core/trips/daylight';
 import { listFixedPoints } from './bookings.ts';
-import { MEAL_MINUTES } from './day-limits.ts';
+import { getMaxDriveMinutes, MEAL_MINUTES } from './day-limits.ts';
 import type { DriveMatrix, SearchArea } from './drive-matrix.ts';
 import type { DayInput, PlanInput } from './plan-input.ts';
 import { sumDurations } from './schedule.ts';
@@ -18,6 +18,9 @@ export interface DayBudget {
   maxStopCount: number;
   maxDriveMinutes: number;
   maxActiveMinutes: number;
+  /** The drives to the first and from the last fixed stop that avoid a very early or late hour. */
+  maxMorningMinutes: number;
+  maxEveningMinutes: number;
 }
 
 export interface DayEstimate {
@@ -37,8 +40,13 @@ export interface Insertion {
 
 /** Driving and indoor stops can use this much time outside daylight. */
 const ACTIVE_MINUTES_IN_DARKNESS = 45;
+const SCORE_PER_OFF_HOURS_MINUTE = 1;
 /** Outweighs every sight of a route, so the limit is exceeded only where it cannot be met. */
 const SCORE_PER_EXCESS_MINUTE = 100_000;
+
+function getOverrun(minutes: number, maxMinutes: number): number {
+  return minutes > maxMinutes ? minutes - maxMinutes : 0;
+}
 
 export function createDayBudget(
   { limits, origin, request }: PlanInput,
@@ -52,31 +60,35 @@ export function createDayBudget(
     limits.maxActiveMinutes - mealCount * MEAL_MINUTES,
     dusk - dawn + ACTIVE_MINUTES_IN_DARKNESS
   );
+  const startTimes = day.fixedStops.flatMap(({ start }) => start ?? []);
+  const endTimes = day.fixedStops.flatMap(({ start, durationMinutes }) =>
+    start === null ? [] : start + durationMinutes
+  );
   return {
     matrix,
     highlights,
     isAvailable: highlights.map(({ place }) => isAccessible(place, day.date, day.network)),
     fixedIndexes: listFixedPoints(day).map((point) => points.indexOf(point)),
     maxStopCount: limits.maxStopCount - day.activityCount - mealCount,
-    maxDriveMinutes: limits.maxDriveMinutes,
+    maxDriveMinutes: getMaxDriveMinutes(limits, day),
     maxActiveMinutes: activeMinutes - sumDurations(day.fixedStops),
+    maxMorningMinutes: Math.max(0, Math.min(...startTimes) - limits.earliestDeparture),
+    maxEveningMinutes: Math.max(0, limits.latestArrival - Math.max(...endTimes)),
   };
 }
 
 export function createEmptyEstimate(budget: DayBudget, from: number, to: number): DayEstimate {
+  const { minutes } = budget.matrix;
   const path = [from, ...budget.fixedIndexes, to];
   let driveMinutes = 0;
-  for (let index = 1; index < path.length; index++)
-    driveMinutes += budget.matrix.minutes[path[index - 1]][path[index]];
-  return {
-    budget,
-    path,
-    sightIndexes: [],
-    driveMinutes,
-    visitMinutes: 0,
-    score: 0,
-    hasBath: false,
-  };
+  for (let index = 1; index < path.length; index++) {
+    driveMinutes += minutes[path[index - 1]][path[index]];
+  }
+  const offHoursMinutes =
+    getOverrun(minutes[from][path[1]], budget.maxMorningMinutes) +
+    getOverrun(minutes[path[path.length - 2]][to], budget.maxEveningMinutes);
+  const score = -offHoursMinutes * SCORE_PER_OFF_HOURS_MINUTE;
+  return { budget, path, sightIndexes: [], driveMinutes, visitMinutes: 0, score, hasBath: false };
 }
 
 export function isFull({ budget, sightIndexes }: DayEstimate): boolean {
@@ -123,7 +135,7 @@ export function insertSight(
 
 /** Returns the driving above the pace's limit, which only bookings can make necessary. */
 export function getExcessMinutes({ budget, driveMinutes }: DayEstimate): number {
-  return Math.max(0, driveMinutes - budget.maxDriveMinutes);
+  return getOverrun(driveMinutes, budget.maxDriveMinutes);
 }
 
 export function calculateEstimateValue(estimate: DayEstimate): number {

@@ -5,6 +5,7 @@ import {
   type PlanRequest,
 } from '@varda/core/planner/plan';
 import { minutesOfTime } from '@varda/core/wall-time';
+import type { DayBookings } from './bookings.ts';
 
 export interface DayLimits {
   /** A model's choice with fewer stops is filled up to this count where possible. */
@@ -19,6 +20,8 @@ export interface DayLimits {
 }
 
 export const MEAL_MINUTES = 60;
+/** In driving minutes. Keeps a day within one town. */
+const MAX_TRAVEL_MINUTES_WITHOUT_CAR = 20;
 
 const LIMITS_BY_PACE: Record<Pace, DayLimits> = {
   relaxed: {
@@ -56,4 +59,8 @@ export function getDayLimits({ pace, interests }: PlanRequest): DayLimits {
     maxStopCount: Math.min(limits.maxStopCount + 1, MAX_ITEMS_PER_DAY),
     maxActiveMinutes: limits.maxActiveMinutes + MEAL_MINUTES,
   };
+}
+
+export function getMaxDriveMinutes(limits: DayLimits, { hasCar }: DayBookings): number {
+  return hasCar ? limits.maxDriveMinutes : MAX_TRAVEL_MINUTES_WITHOUT_CAR;
 }

@@ -9,6 +9,7 @@ export interface OvernightBase {
 }
 
 const LODGING_KINDS = ['hotel', 'guesthouse', 'hostel'];
+const AMPLE_LODGING_COUNT = 8;
 const MAX_LODGING_DISTANCE_KM = 3;
 const MIN_TOWN_SPACING_KM = 16;
 const MIN_RURAL_SPACING_KM = 35;
@@ -30,7 +31,11 @@ function selectBases(places: readonly Place[]): OvernightBase[] {
         (lodging) => distanceKm(town, lodging) <= MAX_LODGING_DISTANCE_KM
       );
       return nearbyLodgings.length > 0
-        ? { place: town, score: Math.log2(nearbyLodgings.length) + town.notability }
+        ? {
+            place: town,
+            score:
+              2 * Math.log2(Math.min(nearbyLodgings.length, AMPLE_LODGING_COUNT)) + town.notability,
+          }
         : [];
     })
     .sort((a, b) => b.score - a.score);

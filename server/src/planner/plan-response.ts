@@ -1,3 +1,4 @@
+import { distanceKm } from '@varda/core/geo';
 import { inLanguage } from '@varda/core/language';
 import type { Plan, PlanDay, PlanRequest, PlanStop } from '@varda/core/planner/plan';
 import { timeOfMinutes } from '@varda/core/wall-time';
@@ -35,19 +36,26 @@ function toPlanStops(
   });
 }
 
+/** A trip returns to its hotel by itself. Any other item ends the day only if no stop follows it. */
+function endsAtTripItem({ day, schedule }: DayDraft): boolean {
+  if (!day.bookedNight) return false;
+  if (day.bookedNight.item.kind === 'hotel' || day.finalItemId !== null) return true;
+  return distanceKm(schedule.stops.at(-1)?.point ?? day.start.point, day.end.point) === 0;
+}
+
 export function toPlanDay(
   draft: DayDraft,
   choice: DayChoice,
   request: PlanRequest,
   router: Router
 ): PlanDay {
-  const { date, end, bookedNight } = draft.day;
+  const { date, end } = draft.day;
   const path = listPathPoints(draft).map(({ lat, lng }) => ({ lat, lng }));
   return {
     date,
     items: toPlanStops(draft, choice, request),
     endsAt: toNamedPoint(end),
-    endsAtTripItem: bookedNight !== null,
+    endsAtTripItem: endsAtTripItem(draft),
     legs: path.slice(1).map((to, index) => {
       const from = path[index];
       return { from, to, route: router.findRoute({ from, to, vehicle: request.vehicle, date }) };

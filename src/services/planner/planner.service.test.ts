@@ -1,4 +1,5 @@
 import { listLegs } from '@varda/core/trips/days';
+import { sumLegs } from '@varda/core/trips/legs';
 import { scheduleEntries } from '@varda/core/trips/schedule';
 import { shiftDate } from '@varda/core/wall-time';
 import * as fc from 'fast-check';
@@ -57,10 +58,12 @@ async function planAround(existingItems, overrides = {}) {
   return planner.createDraft({ ...OPTIONS, ...overrides }, tripId);
 }
 
+function isNewStop(item) {
+  return item?.source === 'ai' && item.kind === 'place';
+}
+
 function listNewStops({ insertions }, date) {
-  return insertions
-    .map(({ item }) => item)
-    .filter((item) => item.kind === 'place' && item.date === date);
+  return insertions.map(({ item }) => item).filter((item) => isNewStop(item) && item.date === date);
 }
 
 describe('a new trip', () => {
@@ -120,6 +123,11 @@ describe('an existing trip', () => {
     expect(new Set(overlaps)).toEqual(new Set([false]));
   });
 
+  test('spends the night near an early tour', async () => {
+    const { days } = await planAround([{ ...TOUR, startTime: '08:30' }]);
+    expect(days[1].entries[0].leg.minutes).toBeLessThan(45);
+  });
+
   test('gets no stop before the rental pick-up', async () => {
     const [firstStop] = listNewStops(await planAround([RENTAL]), DAY_1);
     expect(firstStop.startTime > RENTAL.startTime).toBe(true);
@@ -128,6 +136,11 @@ describe('an existing trip', () => {
   test('gets no stop after the rental return', async () => {
     const { days } = await planAround([RENTAL]);
     expect(days[2].entries.at(-1).phase).toBe('return');
+  });
+
+  test('stays in town on a day before the rental starts', async () => {
+    const { days } = await planAround([{ ...RENTAL, date: DAY_2 }]);
+    expect(sumLegs(listLegs([days[0]])).minutes).toBeLessThanOrEqual(20);
   });
 
   test('gets no stop during a multi-day tour', async () => {
@@ -183,7 +196,7 @@ describe('an existing trip', () => {
       const lateEntries = days.flatMap(({ entries }) =>
         scheduleEntries(entries, () => 0).filter(
           ({ item, lateMinutes }, index) =>
-            lateMinutes > 0 && [item.source, entries[index - 1].item.source].includes('ai')
+            lateMinutes > 0 && [item, entries[index - 1]?.item].some(isNewStop)
         )
       );
       expect(lateEntries).toEqual([]);
