@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 const port = z.coerce.number().int().min(0).max(65_535);
@@ -25,7 +26,9 @@ const settingsSchema = z.object({
   GOOGLE_CLIENT_IDS: list,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  SMTP_IN_HOST: z.string().optional(),
   SMTP_IN_PORT: port.default(2525),
+  SMTP_IN_TLS_FILE: z.string().refine(existsSync, 'must name an existing PEM file').optional(),
   IMPORT_DOMAIN: z.hostname().toLowerCase(),
   MEDIA_DIR: z.string(),
   MODEL_URL: httpUrl,

@@ -1,0 +1,163 @@
+import { wallDateSchema } from '@varda/core/fields';
+import type { Booking } from '@varda/core/imports/imported-email';
+import { daysBetween, instantOf, shiftDate, wallDateOf } from '@varda/core/wall-time';
+import { formatInstant } from './format-instant.ts';
+import {
+  DATE_ORDERS,
+  parseDates,
+  parseTimes,
+  type DateOrder,
+  type WrittenDate,
+  type WrittenTime,
+} from './parse-date.ts';
+
+/** Dates and times in the words of the mail. */
+export interface WrittenPeriod {
+  startDate: string | null;
+  startTime: string | null;
+  endDate: string | null;
+  endTime: string | null;
+}
+
+export interface DatedText {
+  text: string;
+  /** When the provider sent the mail, which can be months before it was forwarded. */
+  sentAt: Date;
+}
+
+/** The dates that result from one `order`. */
+interface Interpretation {
+  order: DateOrder;
+  startDate: string;
+  endDate: string | null;
+  contradictsWeekday: boolean;
+}
+
+type Period = Pick<Booking, 'start' | 'end' | 'isDateAmbiguous'>;
+
+/** A date without a year may precede the mail by this much, as in a change during a stay. */
+const MAX_PAST_DAYS = 7;
+const MAX_USUAL_DURATION_DAYS = 27;
+const DAY_ONLY = /^\D*(\d{1,2})\D*(?:\d{4})?$/;
+const SLASHED_DATE = /(?<![\d/-])(\d{1,2})[/-](\d{1,2})[/-](?:20)?\d{2}(?![\d/-])/g;
+
+/** Returns the valid dates of `written`, ascending. Without a year, those around `nearDate`. */
+function listCandidates({ year, month, day }: WrittenDate, nearDate: string): string[] {
+  const nearYear = Number(nearDate.slice(0, 4));
+  const monthAndDay = [month, day].map((part) => String(part).padStart(2, '0')).join('-');
+  return (year ? [year] : [nearYear - 1, nearYear, nearYear + 1])
+    .map((candidateYear) => `${candidateYear}-${monthAndDay}`)
+    .filter((date) => wallDateSchema.safeParse(date).success);
+}
+
+function resolveOnOrAfter(written: WrittenDate, minDate: string): string | undefined {
+  return listCandidates(written, minDate).find((date) => written.year || date >= minDate);
+}
+
+function resolveOnOrBefore(written: WrittenDate, maxDate: string): string | undefined {
+  return listCandidates(written, maxDate).findLast((date) => written.year || date <= maxDate);
+}
+
+/** Guards against a model that invents values: drops a day or a year that is not in `text`. */
+function verifyDate(written: WrittenDate | undefined, text: string): WrittenDate | undefined {
+  const includesNumber = (pattern: string): boolean =>
+    new RegExp(`(?<!\\d)${pattern}(?!\\d)`).test(text);
+  if (!written || !includesNumber(`0?${written.day}`)) return undefined;
+  const hasYear = written.year !== null && includesNumber(`(20)?${String(written.year).slice(2)}`);
+  return hasYear ? written : { ...written, year: null };
+}
+
+/** Completes the "3." of "3.–5. Nov", or the "5" of "Nov 3–5", from the range's other date. */
+function parseDayOnly(text: string | null, other?: WrittenDate): WrittenDate | undefined {
+  const day = DAY_ONLY.exec(text ?? '')?.[1];
+  return day && other ? { ...other, day: Number(day), weekday: null } : undefined;
+}
+
+function interpretDates(
+  period: WrittenPeriod,
+  mail: DatedText,
+  order: DateOrder
+): Interpretation | null {
+  const [firstDate, rangeEnd] = parseDates(period.startDate ?? '', order);
+  const lastDate = parseDates(period.endDate ?? '', order).at(-1);
+  const start = verifyDate(firstDate ?? parseDayOnly(period.startDate, lastDate), mail.text);
+  const end = verifyDate(
+    lastDate ?? parseDayOnly(period.endDate, firstDate) ?? rangeEnd,
+    mail.text
+  );
+  if (!start) return null;
+
+  const minDate = shiftDate(wallDateOf(mail.sentAt), -MAX_PAST_DAYS);
+  const explicitEndDate = end?.year ? resolveOnOrAfter(end, minDate) : undefined;
+  const startDate = explicitEndDate
+    ? resolveOnOrBefore(start, explicitEndDate)
+    : resolveOnOrAfter(start, minDate);
+  if (!startDate) return null;
+  return {
+    order,
+    startDate,
+    endDate: (end && resolveOnOrAfter(end, startDate)) ?? null,
+    contradictsWeekday:
+      start.weekday !== null && start.weekday !== instantOf(startDate).getUTCDay(),
+  };
+}
+
+/** False if `text` has a date such as 11/23/2027 whose month would exceed 12 in `order`. */
+function allowsOrder(text: string, order: DateOrder): boolean {
+  const monthGroup = order === 'day_first' ? 1 : 2;
+  return [...text.matchAll(SLASHED_DATE)].every((match) => Number(match[monthGroup]) <= 12);
+}
+
+/** Applies each criterion, strongest first, unless it would eliminate every interpretation. */
+function selectPlausible(interpretations: Interpretation[], mail: DatedText): Interpretation[] {
+  const criteria: ((interpretation: Interpretation) => boolean)[] = [
+    ({ contradictsWeekday }) => !contradictsWeekday,
+    ({ order }) => allowsOrder(mail.text, order),
+    ({ startDate, endDate }) => !endDate || endDate >= startDate,
+    ({ startDate, endDate }) =>
+      !endDate || daysBetween(startDate, endDate) <= MAX_USUAL_DURATION_DAYS,
+    ({ startDate }) => startDate >= wallDateOf(mail.sentAt),
+  ];
+  let plausible = interpretations;
+  for (const criterion of criteria) {
+    if (plausible.some(criterion)) plausible = plausible.filter(criterion);
+  }
+  return plausible;
+}
+
+function listTimes(timeText: string | null, dateText: string | null): WrittenTime[] {
+  // In a time field, "10.05" is not 10 May.
+  const times = parseTimes((timeText ?? '').replace(/(?<=\d)\.(?=\d{2})/g, ':'));
+  return times.length > 0 || !dateText || DAY_ONLY.test(dateText) ? times : parseTimes(dateText);
+}
+
+function formatBookingTime(date: string, written?: WrittenTime): string {
+  return written ? formatInstant(date, written.time, written.offsetMinutes) : date;
+}
+
+/** Determines the day/month order, the year and the zone of `period`. */
+export function resolvePeriod(period: WrittenPeriod, mail: DatedText): Period {
+  const interpretations = DATE_ORDERS.flatMap((order) => interpretDates(period, mail, order) ?? []);
+  const [best, alternative = best] = selectPlausible(interpretations, mail);
+  if (!best) return { start: null, end: null, isDateAmbiguous: false };
+
+  // Of a window such as "07:00–11:00", the start takes the first time and the end takes the last.
+  const startTime = listTimes(period.startTime, period.startDate).at(0);
+  const endTime = listTimes(period.endTime, period.endDate).at(-1);
+  const endsNextDay = startTime && endTime && endTime.time < startTime.time;
+  const endDate = best.endDate ?? (endTime && shiftDate(best.startDate, endsNextDay ? 1 : 0));
+  return {
+    start: formatBookingTime(best.startDate, startTime),
+    end: endDate ? formatBookingTime(endDate, endTime) : null,
+    isDateAmbiguous:
+      alternative.startDate !== best.startDate || alternative.endDate !== best.endDate,
+  };
+}
+
+/** Parses the date line of a forward header. Returns null unless the date is up to `maxDate`. */
+export function parseSentAt(text: string, maxDate: string): Date | null {
+  const date = DATE_ORDERS.flatMap((order) => parseDates(text, order).slice(0, 1))
+    .map((written) => resolveOnOrBefore(written, maxDate))
+    .find((candidate) => candidate && candidate <= maxDate);
+  return date ? new Date(formatBookingTime(date, parseTimes(text)[0])) : null;
+}
