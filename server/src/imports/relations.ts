@@ -7,7 +7,9 @@ import {
 } from '@varda/core/imports/booking-match';
 import type { ImportedEmail } from '@varda/core/imports/imported-email';
 import type { ItemDraft } from '@varda/core/trips/items';
+import { wallDateOf } from '@varda/core/wall-time';
 import type { ImportSummary } from './imports.repo.ts';
+import { isComplete } from './normalize-booking.ts';
 
 export type Relation = Pick<ImportedEmail, 'flag' | 'itemId'>;
 
@@ -19,9 +21,10 @@ const COMPARED_FIELDS = ['title', 'date', 'endDate', 'startTime', 'endTime', 'ad
 
 function toVersion(row: ImportSummary): Version | null {
   const { parsed } = row;
-  if (!parsed?.start || !parsed.kind) return null;
+  const isCancelledByReference = parsed?.isCancelled && parsed.bookingRef !== null;
+  if (!parsed || !(isComplete(parsed) || isCancelledByReference)) return null;
   return {
-    ...toItemDraft(parsed, parsed.start),
+    ...toItemDraft(parsed, wallDateOf(row.sentAt)),
     row,
     isCancelled: parsed.isCancelled,
     isReferenceShared: parsed.isReferenceShared,
