@@ -133,6 +133,27 @@ CREATE TABLE "identifications" (
 	CONSTRAINT "identifications_media_unique" UNIQUE("media_id")
 );
 --> statement-breakpoint
+CREATE TABLE "imported_emails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"subject" text NOT NULL,
+	"sender" text,
+	"status" text NOT NULL,
+	"parsed" jsonb,
+	"error" text,
+	"item_id" uuid,
+	"source" "bytea",
+	"text" text DEFAULT '' NOT NULL,
+	"excerpt" text DEFAULT '' NOT NULL,
+	"has_unreadable_attachment" boolean DEFAULT false NOT NULL,
+	"model_due_at" timestamp (3) with time zone,
+	"model_attempt_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sweep_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"succeeded_at" timestamp (3) with time zone NOT NULL
@@ -383,6 +404,7 @@ ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_user_id_users_id_fk" FOR
 ALTER TABLE "user_search_keys" ADD CONSTRAINT "user_search_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identifications" ADD CONSTRAINT "identifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identifications" ADD CONSTRAINT "identifications_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_emails" ADD CONSTRAINT "imported_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_outbox" ADD CONSTRAINT "mail_outbox_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -418,6 +440,10 @@ CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id
 CREATE INDEX "user_search_keys_user" ON "user_search_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "user_search_keys_key" ON "user_search_keys" USING btree ("key" collate "C","user_id");--> statement-breakpoint
 CREATE INDEX "identifications_user" ON "identifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "imported_emails_user" ON "imported_emails" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "imported_emails_expiry" ON "imported_emails" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "imported_emails_undecoded" ON "imported_emails" USING btree ("user_id","sequence") WHERE "imported_emails"."source" is not null;--> statement-breakpoint
+CREATE INDEX "imported_emails_model_due" ON "imported_emails" USING btree ("model_due_at") WHERE "imported_emails"."model_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "mail_outbox_thread" ON "mail_outbox" USING btree ("thread_key");--> statement-breakpoint
 CREATE INDEX "mail_outbox_user" ON "mail_outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mail_outbox_sender" ON "mail_outbox" USING btree ("sender_id");--> statement-breakpoint

@@ -8,6 +8,7 @@ import {
   sharePlace,
 } from '../support/community.ts';
 import { addPhoto, createJpeg, createUploadForm } from '../support/images.ts';
+import { buildHotelMail, sendMail } from '../support/mail.ts';
 import { addMinutes, DESTINATION, ON_THE_WAY } from '../support/safety.ts';
 import type { TestServer } from '../support/server.ts';
 import { createItem, createPut, createSavedPlace, createTrip } from '../support/sync/fixtures.ts';
@@ -41,6 +42,10 @@ async function seedSyncedRecords({ server, user }: SeedFixture) {
   ];
   await requireSuccess(user.post('/sync/edits', { edits }));
   await recommendPlace(server, user, 'gullfoss');
+}
+
+async function seedImports({ server, user }: SeedFixture) {
+  await sendMail(server, user.user.importAddress, buildHotelMail());
 }
 
 async function seedCommunity({ server, user, friend }: SeedFixture) {
@@ -96,6 +101,7 @@ async function seedSafetyTrips({ server, user, friend }: SeedFixture) {
 const SEEDERS = [
   seedAccount,
   seedSyncedRecords,
+  seedImports,
   seedCommunity,
   seedMedia,
   // Last, because a seeder that runs the sweeps would empty mail_outbox.

@@ -27,6 +27,9 @@ const GENERIC_WORDS = new Set(
   'hotel guesthouse hostel apartments cottages airport iceland the by and a i'.split(' ')
 );
 
+/** Matches the label in "Reservation: Hótel Kea" and the chain in "Hótel Kea by Keahotels". */
+const TITLE_AFFIXES = /^.*(?::|\bstay at) | by .*$/gi;
+
 function splitWords(text: string): string[] {
   return fold(text)
     .split(' ')
@@ -57,7 +60,7 @@ function findAccommodation(
   places: readonly Place[]
 ): Place | undefined {
   const accommodations = places.filter(({ category }) => category === 'accommodation');
-  const titleWords = splitWords(title);
+  const titleWords = splitWords(title.replace(TITLE_AFFIXES, ''));
   const exactMatch = findUniquePlace(accommodations, (words) => hasSameWords(words, titleWords));
   if (exactMatch || !town) return exactMatch;
 

@@ -72,6 +72,17 @@ export async function findSummaryWithText(
   return row;
 }
 
+export function listSummariesWithText(
+  db: Db,
+  userId: string
+): Promise<(ImportSummary & { text: string })[]> {
+  return db
+    .select({ ...SUMMARY_COLUMNS, text: importedEmails.text })
+    .from(importedEmails)
+    .where(eq(importedEmails.userId, userId))
+    .orderBy(importedEmails.sequence);
+}
+
 export async function findImportRow(db: Db, id: string): Promise<ImportRow | undefined> {
   const [row] = await db.select().from(importedEmails).where(eq(importedEmails.id, id));
   return row;

@@ -9,6 +9,7 @@ import {
   deleteImportRow,
   findSummaryWithText,
   listSummaries,
+  listSummariesWithText,
   updateImport,
   type ImportSummary,
 } from './imports.repo.ts';
@@ -44,6 +45,12 @@ export async function getImport(
   if (!row) throw notFound(`import with id ${id}`);
   const relations = findRelations(await listSummaries(db, userId));
   return { ...toImportedEmail(row, relations.get(id)), text: row.text };
+}
+
+/** Returns all imports of the user with their text, without the limit of `listImports`. */
+export async function exportImports({ db }: Context, userId: string): Promise<ImportDetail[]> {
+  const rows = await listSummariesWithText(db, userId);
+  return rows.map((row) => ({ ...toImportedEmail(row), text: row.text }));
 }
 
 /** Idempotent. The plan item itself is written by the app, through sync. */

@@ -5,6 +5,7 @@ import { listShares } from '../feed/shares.service.ts';
 import { getFriendList } from '../friends/friend-list.service.ts';
 import { exportIdentifications } from '../identify/journal.service.ts';
 import { exportPhotos } from '../photos/photos.service.ts';
+import { exportImports } from '../imports/imports.service.ts';
 import { findPushesSince } from '../push/push.repo.ts';
 import { toPushMessage } from '../push/render-push.ts';
 import { listOwnReports } from '../reports/reports.repo.ts';
@@ -45,6 +46,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
       tables: ['sync_records'],
       read: ({ db }, userId) => findSyncedRecords(db, userId, kind),
     })),
+  { name: 'imports', tables: ['imported_emails'], read: exportImports },
   { name: 'community', tables: ['friendships', 'blocks', 'invite_codes'], read: getFriendList },
   { name: 'shares', tables: ['place_shares'], read: listShares },
   {

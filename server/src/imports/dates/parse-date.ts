@@ -1,4 +1,3 @@
-import { parseTime } from '@varda/core/trips/parse-time';
 import { timeOfMinutes } from '@varda/core/wall-time';
 import { casual as monthFirstParser, GB as dayFirstParser } from 'chrono-node/en';
 import { findWeekday, translateDate } from './translate-date.ts';
@@ -41,8 +40,6 @@ export function parseDates(text: string, order: DateOrder): WrittenDate[] {
 
 /** Returns the times in `text`; a range yields two. A time without a zone is Iceland's (UTC). */
 export function parseTimes(text: string): WrittenTime[] {
-  const plainTime = parseTime(text);
-  if (plainTime) return [{ time: plainTime, offsetMinutes: 0 }];
   return dayFirstParser
     .parse(translateDate(text), REFERENCE)
     .flatMap(({ start, end }) => (end ? [start, end] : [start]))

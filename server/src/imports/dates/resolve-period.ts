@@ -1,5 +1,6 @@
 import { wallDateSchema } from '@varda/core/fields';
 import type { Booking } from '@varda/core/imports/imported-email';
+import { parseTime } from '@varda/core/trips/parse-time';
 import { daysBetween, instantOf, shiftDate, wallDateOf } from '@varda/core/wall-time';
 import { formatInstant } from './format-instant.ts';
 import {
@@ -63,7 +64,8 @@ function verifyDate(written: WrittenDate | undefined, text: string): WrittenDate
   const includesNumber = (pattern: string): boolean =>
     new RegExp(`(?<!\\d)${pattern}(?!\\d)`).test(text);
   if (!written || !includesNumber(`0?${written.day}`)) return undefined;
-  const hasYear = written.year !== null && includesNumber(`(20)?${String(written.year).slice(2)}`);
+  const hasYear =
+    written.year !== null && includesNumber(`(19|20)?${String(written.year).slice(2)}`);
   return hasYear ? written : { ...written, year: null };
 }
 
@@ -104,7 +106,7 @@ function interpretDates(
 
 /** False if `text` has a date such as 11/23/2027 whose month would exceed 12 in `order`. */
 function allowsOrder(text: string, order: DateOrder): boolean {
-  const monthGroup = order === 'day_first' ? 1 : 2;
+  const monthGroup = order === 'day_first' ? 2 : 1;
   return [...text.matchAll(SLASHED_DATE)].every((match) => Number(match[monthGroup]) <= 12);
 }
 
@@ -126,9 +128,11 @@ function selectPlausible(interpretations: Interpretation[], mail: DatedText): In
 }
 
 function listTimes(timeText: string | null, dateText: string | null): WrittenTime[] {
-  // In a time field, "10.05" is not 10 May.
+  const plainTime = parseTime(timeText ?? '');
+  if (plainTime) return [{ time: plainTime, offsetMinutes: 0 }];
+  // In `timeText`, "10.05" is not 10 May.
   const times = parseTimes((timeText ?? '').replace(/(?<=\d)\.(?=\d{2})/g, ':'));
-  return times.length > 0 || !dateText || DAY_ONLY.test(dateText) ? times : parseTimes(dateText);
+  return times.length > 0 ? times : parseTimes(dateText ?? '');
 }
 
 function formatBookingTime(date: string, written?: WrittenTime): string {

@@ -34,6 +34,7 @@ const WORD = /(\p{L}+)\.?/gu;
 const ICELANDIC_TIME = /\bkl(?:ukkan|\.)? ?(\d{1,2})(?:[.:](\d{2}))?/gi;
 const GERMAN_TIME = /(?<![\d:.])(\d{1,2})(?:[.:](\d{2}))? ?(?:uhr|h)\b/gi;
 const DOTTED_TIME = /(?<![\d.])(\d{1,2})\.(\d{2})(?= ?[ap]\.?m)/gi;
+const DOTTED_ISO_DATE = /(?<![\d.])(20\d{2})\.(\d{2})\.(\d{2})/g;
 const DOTTED_DATE =
   /(?<![\d:])(\d{1,2})\. ?(\d{1,2})(?![\d:])(?:\.(?:( ?\d{4}|\d{2})(?![\d:]))?)?/g;
 const DAY_RANGE = /(?<![\d:./-])(\d{1,2})\.? ?(?:-|bis|til|to) ?(?=\d{1,2}\.? ?\p{L}{3})/giu;
@@ -81,6 +82,7 @@ export function translateDate(text: string): string {
     .replace(ICELANDIC_TIME, formatTime)
     .replace(GERMAN_TIME, formatTime)
     .replace(DOTTED_TIME, formatTime)
+    .replace(DOTTED_ISO_DATE, '$1-$2-$3')
     .replace(DOTTED_DATE, formatDottedDate)
     .replace(DAY_RANGE, '$1-')
     .replace(WORD, translateWord);

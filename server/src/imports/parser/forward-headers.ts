@@ -12,7 +12,7 @@ export interface UnwrappedText {
   original: ForwardHeader;
 }
 
-type HeaderField = keyof ForwardHeader | 'other';
+type HeaderField = keyof ForwardHeader | 'to' | 'cc' | 'replyTo';
 
 interface HeaderBlock {
   header: ForwardHeader;
@@ -23,10 +23,9 @@ const FIELD_LABELS: [HeaderField, RegExp][] = [
   ['from', /^(from|von|frá|sendandi|de)$/i],
   ['date', /^(date|sent|datum|gesendet|dagsetning|dags\.?|sendur)$/i],
   ['subject', /^(subject|betreff|efni|viðfangsefni)$/i],
-  [
-    'other',
-    /^(to|an|til|viðtakandi|b?cc|kopie( \(cc\))?|afrit|reply-to|antwort an|svara( til)?)$/i,
-  ],
+  ['to', /^(to|an|til|viðtakandi)$/i],
+  ['cc', /^(cc|kopie( \(cc\))?|afrit)$/i],
+  ['replyTo', /^(reply-to|antwort an|svara( til)?)$/i],
 ];
 
 /** Gmail's plain text renders a bold label as `*From:*`. */
@@ -62,22 +61,25 @@ function parseHeaderLine(line = ''): { field: HeaderField; value: string } | und
 
 function readLabelledHeader(lines: readonly string[], startIndex: number): HeaderBlock | null {
   const values: Partial<Record<HeaderField, string>> = {};
-  let field: HeaderField | undefined;
+  // A repeated label, such as a second "Date:", belongs to the body.
+  const hasNewField = (lineIndex: number): boolean => {
+    const field = parseHeaderLine(lines[lineIndex])?.field;
+    return field !== undefined && !(field in values);
+  };
+
   let index = startIndex;
-  for (; lines[index]; index++) {
+  for (;;) {
     const headerLine = parseHeaderLine(lines[index]);
-    if (headerLine) {
-      // A repeated label, such as a second "Date:", belongs to the body.
-      if (headerLine.field !== 'other' && headerLine.field in values) break;
-      field = headerLine.field;
-      values[field] = headerLine.value;
-    } else {
-      const nextField = parseHeaderLine(lines[index + 1])?.field;
-      const isWrappedValue = nextField && (nextField === 'other' || !(nextField in values));
-      if (!field || !isWrappedValue) break;
-      values[field] += ` ${lines[index]}`;
+    if (!headerLine || headerLine.field in values) break;
+    values[headerLine.field] = headerLine.value;
+    index += 1;
+    // One line between two fields is a wrapped value, or a blank line from Apple Mail's HTML.
+    if (!parseHeaderLine(lines[index]) && hasNewField(index + 1)) {
+      values[headerLine.field] = `${headerLine.value} ${lines[index]}`.trim();
+      index += 1;
     }
   }
+
   const { date, subject } = values;
   const from = EMAIL_ADDRESS.exec(values.from ?? '')?.[0];
   // A bus ticket also has "From:", "To:" and "Date:", but neither an address nor a subject.

@@ -6,10 +6,19 @@ export type MarkupNode = Record<string, unknown>;
 
 const MARKUP_HINT = /ld\+json|itemscope/i;
 
+/** Repairs only invalid JSON, because jsonrepair can alter a valid string that has a bracket. */
+function parseLenientJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return JSON.parse(jsonrepair(text));
+  }
+}
+
 /** Tolerates trailing commas and similar errors. Returns null for a script beyond repair. */
 function parseJsonLd(script: HTMLElement): unknown {
   try {
-    return JSON.parse(jsonrepair(script.rawText.replace(/<!--|-->|<!\[CDATA\[|\]\]>/g, '')));
+    return parseLenientJson(script.rawText.replace(/<!--|-->|<!\[CDATA\[|\]\]>/g, ''));
   } catch (error) {
     if (error instanceof JSONRepairError || error instanceof SyntaxError) return null;
     throw error;
