@@ -9,7 +9,7 @@ export type Box = readonly [west: number, south: number, east: number, north: nu
 
 export const ICELAND: Box = [-24.7, 63.2, -13.2, 66.7];
 
-const EARTH_RADIUS_KM = 6371.0088;
+export const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS = Math.PI / 180;
 
 /** The haversine distance. */
