@@ -31,6 +31,22 @@ CREATE TABLE "daily_uses" (
 	CONSTRAINT "daily_uses_user_id_kind_pk" PRIMARY KEY("user_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "safety_articles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"slug" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"summary" jsonb,
+	"body" jsonb NOT NULL,
+	"sort_index" integer DEFAULT 1000 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "safety_articles_slug_unique" UNIQUE("slug"),
+	CONSTRAINT "safety_articles_slug_is_valid" CHECK ("safety_articles"."slug" ~ '^[a-z0-9-]{1,80}$'),
+	CONSTRAINT "safety_articles_title_is_text_by_language" CHECK (jsonb_typeof("safety_articles"."title") = 'object' and "safety_articles"."title" ? 'en' and "safety_articles"."title" - array['de', 'en', 'is'] = '{}' and not "safety_articles"."title" @? 'strict $.* ? (@.type() != "string" || @ like_regex "^[[:space:]]*$")'),
+	CONSTRAINT "safety_articles_summary_is_text_by_language" CHECK (jsonb_typeof("safety_articles"."summary") = 'object' and "safety_articles"."summary" ? 'en' and "safety_articles"."summary" - array['de', 'en', 'is'] = '{}' and not "safety_articles"."summary" @? 'strict $.* ? (@.type() != "string" || @ like_regex "^[[:space:]]*$")'),
+	CONSTRAINT "safety_articles_body_is_text_by_language" CHECK (jsonb_typeof("safety_articles"."body") = 'object' and "safety_articles"."body" ? 'en' and "safety_articles"."body" - array['de', 'en', 'is'] = '{}' and not "safety_articles"."body" @? 'strict $.* ? (@.type() != "string" || @ like_regex "^[[:space:]]*$")'),
+	CONSTRAINT "safety_articles_body_is_at_most_60000_characters" CHECK (length("safety_articles"."body"::text) <= 60000)
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -192,6 +208,12 @@ CREATE TABLE "media_deletions" (
 	"media_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "met_office_polls" (
+	"feed" text PRIMARY KEY NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"is_complete" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "user_photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -280,6 +302,19 @@ CREATE TABLE "pushes" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "pushes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "quakes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"time" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"depth_km" double precision,
+	"magnitude" double precision NOT NULL,
+	"is_reviewed" boolean NOT NULL,
+	"is_listed" boolean NOT NULL,
+	"alert_id" text NOT NULL,
+	"is_alert_pending" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rating_totals" (
@@ -387,6 +422,12 @@ CREATE TABLE "safety_trips" (
 CREATE TABLE "deleted_sessions" (
 	"session_key" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cap_messages" (
+	"identifier" text PRIMARY KEY NOT NULL,
+	"replaced_identifiers" text[] NOT NULL,
+	"warnings" jsonb NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "daily_uses" ADD CONSTRAINT "daily_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

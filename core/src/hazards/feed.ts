@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { MINUTE_MS } from '../clock.ts';
 import { instantSchema } from '../fields.ts';
 import { versionedSchema } from '../versioned.ts';

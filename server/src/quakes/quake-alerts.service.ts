@@ -1,4 +1,4 @@
-import { describeEpicentre } from '@varda/content/describe-epicentre';
+import { describeLocation } from '@varda/content/describe-location';
 import { HOUR_MS } from '@varda/core/clock';
 import type { Context } from '../context.ts';
 import type { Sweep } from '../jobs/sweeps.ts';
@@ -17,7 +17,7 @@ function sendNextQuakeAlert({ db, clock }: Context): Promise<boolean> {
       quakeId: quake.alertId,
       magnitude: quake.magnitude,
       time: quake.time.toISOString(),
-      location: describeEpicentre(quake),
+      location: describeLocation(quake),
     };
     await broadcastPush(transaction, { kind: 'quake', data }, buildRecipientCondition(quake), now);
     return true;

@@ -1,4 +1,4 @@
-import { describeEpicentre } from '@varda/content/describe-epicentre';
+import { describeLocation } from '@varda/content/describe-location';
 import { HOUR_MS } from '@varda/core/clock';
 import { QUAKE_WINDOW_MS, type Quake, type QuakeList } from '@varda/core/hazards/quake';
 import type { Context } from '../context.ts';
@@ -53,7 +53,7 @@ function toQuake(row: QuakeRow): Quake {
     depthKm: row.depthKm,
     magnitude: row.magnitude,
     isReviewed: row.isReviewed,
-    locationText: describeEpicentre(row).en,
+    locationText: describeLocation(row).en,
   };
 }
 

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { ArticlesSection } from '@/components/articles/articles-section';
 import { Screen } from '@/components/layout/screen';
+import { QuakesSection } from '@/components/quakes/quakes-section';
 import { TrackingSection } from '@/components/tracking/tracking-section';
+import { WarningsSection } from '@/components/warnings/warnings-section';
 import { useWording } from '@/hooks/use-wording';
 import { EmergencyCallButton } from './emergency-call-button';
 import { OwnPosition } from './own-position';
@@ -12,6 +15,9 @@ export function SafetyScreen(): ReactNode {
       <EmergencyCallButton />
       <OwnPosition />
       <TrackingSection />
+      <WarningsSection />
+      <QuakesSection />
+      <ArticlesSection />
     </Screen>
   );
 }

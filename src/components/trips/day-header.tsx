@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type Glyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { DayWeatherWarnings } from '@/components/warnings/day-weather-warnings';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useToday } from '@/hooks/use-today';
@@ -113,6 +114,7 @@ export function DayHeader({ plan }: { plan: DayPlan }): ReactNode {
           <OfficialLink site="forecast" />
         </View>
       </View>
+      <DayWeatherWarnings day={plan} />
       <DayWarnings warnings={plan.warnings} />
     </View>
   );

@@ -2,6 +2,7 @@ import type { TripDay } from '@varda/core/trips/days';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { DayWarningBadge } from '@/components/warnings/day-weather-warnings';
 import { useToday } from '@/hooks/use-today';
 import { useWording } from '@/hooks/use-wording';
 import { formatDayTitle } from '@/i18n/trip-labels';
@@ -56,6 +57,7 @@ function DayTab({ day, isSelected, isToday, onSelect }: TabProps): ReactNode {
           )}
         />
       </View>
+      <DayWarningBadge day={day} />
     </Pressable>
   );
 }

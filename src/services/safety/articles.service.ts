@@ -1,7 +1,12 @@
-import type { Foundation, Startable } from '@/services/foundation';
+import { articleListSchema, type ArticleList } from '@varda/core/articles/article';
+import type { Foundation } from '@/services/foundation';
+import { createCachedResource, type CachedResource } from './cached-resource';
 
-export type Articles = Startable;
+export type Articles = CachedResource<ArticleList>;
 
-export function createArticles(_needs: Foundation): Articles {
-  return {};
+export function createArticles(dependencies: Foundation): Articles {
+  return createCachedResource(dependencies, {
+    path: '/safety-articles',
+    schema: articleListSchema,
+  });
 }

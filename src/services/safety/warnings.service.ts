@@ -1,7 +1,17 @@
-import type { Foundation, Startable } from '@/services/foundation';
+import { warningListSchema, type WarningList } from '@varda/core/hazards/warning';
+import type { Foundation } from '@/services/foundation';
+import type { PushService } from '@/services/push/push.service';
+import { createCachedResource, type CachedResource } from './cached-resource';
 
-export type Warnings = Startable;
+export type Warnings = CachedResource<WarningList>;
 
-export function createWarnings(_needs: Foundation): Warnings {
-  return {};
+/** Also refreshes in the background, so that the cache is recent when the signal is lost. */
+export function createWarnings(dependencies: Foundation & { push: PushService }): Warnings {
+  const resource = createCachedResource(dependencies, {
+    path: '/warnings',
+    schema: warningListSchema,
+    refreshesInBackground: true,
+  });
+  dependencies.push.onBackgroundRun(resource.refreshCache);
+  return resource;
 }

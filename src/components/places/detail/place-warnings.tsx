@@ -6,15 +6,8 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StatusRow, type StatusRowProps } from '@/components/ui/status-row';
+import { HAZARD_ARTICLE_SLUGS } from '@/constants/hazard-articles';
 import { useWording } from '@/hooks/use-wording';
-
-const ARTICLE_SLUGS = {
-  sneaker_waves: 'sneaker-waves',
-  cliff_edge: 'weather',
-  glacier: 'rivers',
-  thin_crust: 'hot-springs',
-  recent_lava: 'eruptions',
-} as const satisfies Record<Hazard, string>;
 
 const BATHING_STYLES = {
   managed: { status: 'info', icon: ShowerHead },
@@ -32,7 +25,9 @@ export function PlaceWarnings({ place }: { place: Place }): ReactNode {
   // The `thin_crust` row already links to the same article.
   const hasBathingLink = bathing !== 'managed' && !hazards.includes('thin_crust');
 
-  function createArticleLink(slug: (typeof ARTICLE_SLUGS)[Hazard]): StatusRowProps['action'] {
+  function createArticleLink(
+    slug: (typeof HAZARD_ARTICLE_SLUGS)[Hazard]
+  ): StatusRowProps['action'] {
     return { label: t(`places.article.${slug}`), onPress: () => router.push(`/article/${slug}`) };
   }
 
@@ -52,7 +47,7 @@ export function PlaceWarnings({ place }: { place: Place }): ReactNode {
           status="warning"
           title={t(`places.hazard.${hazard}.title`)}
           detail={t(`places.hazard.${hazard}.body`)}
-          action={createArticleLink(ARTICLE_SLUGS[hazard])}
+          action={createArticleLink(HAZARD_ARTICLE_SLUGS[hazard])}
         />
       ))}
     </View>

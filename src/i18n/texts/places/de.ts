@@ -151,8 +151,8 @@ export const de = {
   },
   article: {
     'sneaker-waves': 'Mehr über diese Wellen',
-    weather: 'Mehr über Wind und Wetter',
-    rivers: 'Mehr über Gletscherflüsse',
+    cliffs: 'Mehr über Klippen',
+    glaciers: 'Mehr über Gletscher',
     'hot-springs': 'Mehr über heiße Quellen',
     eruptions: 'Mehr über Vulkanausbrüche',
   },

@@ -144,8 +144,8 @@ export const en = {
   },
   article: {
     'sneaker-waves': 'Read about sneaker waves',
-    weather: 'Read about wind and weather',
-    rivers: 'Read about glacial rivers',
+    cliffs: 'Read about cliffs',
+    glaciers: 'Read about glaciers',
     'hot-springs': 'Read about hot springs',
     eruptions: 'Read about eruptions',
   },

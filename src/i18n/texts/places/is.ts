@@ -147,8 +147,8 @@ export const is = {
   },
   article: {
     'sneaker-waves': 'Lesa um ólög',
-    weather: 'Lesa um vind og veður',
-    rivers: 'Lesa um jökulár',
+    cliffs: 'Lesa um björg og brúnir',
+    glaciers: 'Lesa um jökla',
     'hot-springs': 'Lesa um hveri og laugar',
     eruptions: 'Lesa um eldgos',
   },

@@ -9,14 +9,14 @@ const DIRECTIONS: Record<Language, Record<CompassPoint, string>> = {
   is: { n: 'N', ne: 'NA', e: 'A', se: 'SA', s: 'S', sw: 'SV', w: 'V', nw: 'NV' },
 };
 
-/** Describes `epicentre` relative to the nearest town, such as "12 km NE of Grindavík". */
-export function describeEpicentre(epicentre: Point): Record<Language, string> {
-  const town = findNearestTown(epicentre);
-  const km = Math.round(distanceKm(town, epicentre));
+/** Describes `point` relative to the nearest town, such as "12 km NE of Grindavík". */
+export function describeLocation(point: Point): Record<Language, string> {
+  const town = findNearestTown(point);
+  const km = Math.round(distanceKm(town, point));
   const dative = toTownDative(town.name);
   if (km === 0) return { en: `At ${town.name}`, de: `Bei ${town.name}`, is: `Hjá ${dative}` };
 
-  const direction = compassPoint(town, epicentre);
+  const direction = compassPoint(town, point);
   return {
     en: `${km} km ${DIRECTIONS.en[direction]} of ${town.name}`,
     de: `${km} km ${DIRECTIONS.de[direction]} von ${town.name}`,

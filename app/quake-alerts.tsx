@@ -1,0 +1,1 @@
+export { QuakeAlertsScreen as default } from '@/components/quakes/quake-alerts-screen';

@@ -1,0 +1,1 @@
+export { QuakesScreen as default } from '@/components/quakes/quakes-screen';

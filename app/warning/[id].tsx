@@ -1,0 +1,1 @@
+export { WarningScreen as default } from '@/components/warnings/warning-screen';

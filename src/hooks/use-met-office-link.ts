@@ -1,0 +1,12 @@
+import { MET_OFFICE_URLS } from '@/constants/met-office-urls';
+import { useAction } from './use-action';
+import { useApp } from './use-app';
+import { useWording } from './use-wording';
+
+/** The label and handler of a control that opens the Met Office's website. */
+export function useMetOfficeLink(): { label: string; onPress(): void } {
+  const { t, language } = useWording();
+  const { handover } = useApp().device;
+  const openSite = useAction(() => handover.openUrl(MET_OFFICE_URLS[language]));
+  return { label: t('warnings.openMetOffice'), onPress: openSite.run };
+}
