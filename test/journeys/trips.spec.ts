@@ -65,7 +65,9 @@ test('offline edits survive a reload and reach a second device', async ({ openAp
   await pressInSheet(page, /^Skógafoss Waterfall/);
   await runEntryAction(page, 'Skógafoss', 'Move up');
   const expectedTitles = ['Reykjavík', 'Gullfoss', 'Skógafoss', 'Vík'];
+  // The order is optimistic, but stops are renumbered only after the write commits.
   await expect(getEntryTitles(page)).toHaveText(expectedTitles);
+  await expect(page.getByTestId('stop-number')).toHaveText(['1', '2', '3', '4']);
 
   await page.reload();
   await expect(getEntryTitles(page)).toHaveText(expectedTitles);

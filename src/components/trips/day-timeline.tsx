@@ -1,16 +1,12 @@
 import type { DayPlan } from '@varda/core/trips/day-plan';
-import { getDepartureStop, toItemIndex, type Stop } from '@varda/core/trips/days';
+import { getDepartureStop, type Stop } from '@varda/core/trips/days';
 import type { PlannedEntry } from '@varda/core/trips/warnings';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, {
-  type DragEndParams,
-  type RenderItemParams,
-} from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { Text } from '@/components/ui/text';
 import { ITEM_ICONS } from '@/constants/item-icons';
-import { useAction } from '@/hooks/use-action';
-import { useApp } from '@/hooks/use-app';
+import type { EntryOrder } from '@/hooks/use-entry-order';
 import { useWording } from '@/hooks/use-wording';
 import { cn } from '@/lib/cn';
 import { tick } from '@/lib/touch-feedback';
@@ -54,28 +50,16 @@ function EmptyDay(): ReactNode {
 
 interface Props {
   plan: DayPlan;
+  order: EntryOrder;
   footer: ReactElement;
   onPressEntry(entry: PlannedEntry): void;
 }
 
-export function DayTimeline({ plan, footer, onPressEntry }: Props): ReactNode {
-  const { trips } = useApp();
-  // Holds the dropped order until the write produces a new `plan`, so that rows do not jump back.
-  const [optimistic, setOptimistic] = useState<{ plan: DayPlan; entries: PlannedEntry[] }>();
-  const entries = optimistic?.plan === plan ? optimistic.entries : plan.entries;
+export function DayTimeline({ plan, order, footer, onPressEntry }: Props): ReactNode {
+  const { entries, moveEntry } = order;
   const departureStop = getDepartureStop(plan);
   const hasTimeColumn = entries.some((entry) => entry.startTime ?? entry.endTime);
   const canReorder = entries.filter((entry) => entry.isSortable).length > 1;
-
-  const reorder = useAction(async ({ data, from, to }: DragEndParams<PlannedEntry>) => {
-    if (from === to) return;
-    try {
-      await trips.moveItemToIndex(data[to].item.id, toItemIndex(data, to));
-    } catch (error) {
-      setOptimistic(undefined);
-      throw error;
-    }
-  });
 
   function renderEntry({ item: entry, drag, isActive }: RenderItemParams<PlannedEntry>): ReactNode {
     return (
@@ -113,10 +97,7 @@ export function DayTimeline({ plan, footer, onPressEntry }: Props): ReactNode {
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragBegin={tick}
       onPlaceholderIndexChange={tick}
-      onDragEnd={(result) => {
-        setOptimistic({ plan, entries: result.data });
-        reorder.run(result);
-      }}
+      onDragEnd={({ from, to }) => moveEntry(from, to)}
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}

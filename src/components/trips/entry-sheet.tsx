@@ -1,5 +1,4 @@
-import type { DayPlan } from '@varda/core/trips/day-plan';
-import { toItemIndex, type TripDay } from '@varda/core/trips/days';
+import type { TripDay } from '@varda/core/trips/days';
 import { getItemPoint } from '@varda/core/trips/items';
 import type { PlannedEntry } from '@varda/core/trips/warnings';
 import { router } from 'expo-router';
@@ -17,6 +16,7 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import type { EntryOrder } from '@/hooks/use-entry-order';
 import { useWording } from '@/hooks/use-wording';
 import { formatDayTitle } from '@/i18n/trip-labels';
 import { openNavigate } from '@/lib/open-navigate';
@@ -28,21 +28,24 @@ interface Props {
   open: boolean;
   onClose(): void;
   entry: PlannedEntry;
-  plan: DayPlan;
+  order: EntryOrder;
   days: readonly TripDay[];
 }
 
-export function EntrySheet({ open, onClose, entry, plan, days }: Props): ReactNode {
+export function EntrySheet({ open, onClose, entry, order, days }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { trips } = useApp();
   const [isPickingDay, setIsPickingDay] = useState(false);
   const { item, place, isSortable } = entry;
   const point = getItemPoint(item);
-  const itemIndex = toItemIndex(plan.entries, plan.entries.indexOf(entry));
-  const itemCount = plan.entries.filter((dayEntry) => dayEntry.isSortable).length;
+  const entryIndex = order.entries.indexOf(entry);
+  const sortableIndexes = order.entries.flatMap((dayEntry, index) =>
+    dayEntry.isSortable ? index : []
+  );
+  const previousIndex = sortableIndexes.filter((index) => index < entryIndex).at(-1);
+  const nextIndex = sortableIndexes.find((index) => index > entryIndex);
 
-  const moveToIndex = useAction((index: number) => trips.moveItemToIndex(item.id, index));
   const moveToDay = useAction(async (day: TripDay) => {
     await trips.moveItemToDate(item.id, day.date);
     showToast(t('trips.item.moved', { day: formatDayTitle(day, wording) }), {
@@ -108,20 +111,20 @@ export function EntrySheet({ open, onClose, entry, plan, days }: Props): ReactNo
             onPress={() => closeSheet(() => router.push(`/place/${place.id}`))}
           />
         )}
-        {isSortable && itemIndex > 0 && (
+        {isSortable && previousIndex !== undefined && (
           <Row
             icon={ArrowUp}
             title={t('trips.item.moveUp')}
             chevron={false}
-            onPress={() => closeSheet(() => moveToIndex.run(itemIndex - 1))}
+            onPress={() => closeSheet(() => order.moveEntry(entryIndex, previousIndex))}
           />
         )}
-        {isSortable && itemIndex < itemCount - 1 && (
+        {isSortable && nextIndex !== undefined && (
           <Row
             icon={ArrowDown}
             title={t('trips.item.moveDown')}
             chevron={false}
-            onPress={() => closeSheet(() => moveToIndex.run(itemIndex + 1))}
+            onPress={() => closeSheet(() => order.moveEntry(entryIndex, nextIndex))}
           />
         )}
         {isSortable && days.length > 1 && (

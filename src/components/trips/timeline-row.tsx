@@ -21,7 +21,7 @@ export function StopBadge({
       {stopNumber === null ? (
         <Icon glyph={icon} tone="muted" size={15} />
       ) : (
-        <Text variant="label" tone="on-color" maxFontSizeMultiplier={1.2}>
+        <Text testID="stop-number" variant="label" tone="on-color" maxFontSizeMultiplier={1.2}>
           {stopNumber}
         </Text>
       )}

@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useEntryOrder } from '@/hooks/use-entry-order';
 import { useDayPlan, useSelectedDay } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
 import type { RoutedItinerary } from '@/services/trips/trips.service';
@@ -42,6 +43,7 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
   const { t } = useWording();
   const { trip, days } = itinerary;
   const plan = useDayPlan(useSelectedDay(days), days);
+  const order = useEntryOrder(plan);
   const [openSheet, setOpenSheet] = useState<'add' | 'entry' | null>(null);
   const [pressedEntry, setPressedEntry] = useState<PlannedEntry>();
   const currentEntry = plan.entries.find((entry) => entry.key === pressedEntry?.key);
@@ -87,6 +89,7 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
       <DayTimeline
         key={plan.date}
         plan={plan}
+        order={order}
         footer={<DaySuggestions itinerary={itinerary} day={plan} />}
         onPressEntry={(entry) => {
           setPressedEntry(entry);
@@ -105,7 +108,7 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
           open={openSheet === 'entry' && currentEntry !== undefined}
           onClose={closeSheet}
           entry={currentEntry ?? pressedEntry}
-          plan={plan}
+          order={order}
           days={days}
         />
       )}
