@@ -26,7 +26,8 @@ async function seedTravellers(context: Context): Promise<void> {
   await updateProfile(context, bjorn.id, { shareLocation: true });
 
   const now = context.clock.now();
-  await updateLastFix(context.db, bjorn.id, { ...VIK, accuracyM: 10, fixAt: now.toISOString() });
+  const fix = { ...VIK, accuracyM: 10, fixAt: now.toISOString(), forSharing: true };
+  await updateLastFix(context.db, bjorn.id, fix);
   await sharePlace(context, bjorn.id, {
     id: randomUUID(),
     toUserId: anna.id,

@@ -14,6 +14,8 @@ export type Fix = z.infer<typeof fixSchema>;
 export const positionReportSchema = fixSchema.extend({
   /** False from a phone that is not on the safety trip, such as a tablet left at the hotel. */
   forTracking: z.boolean().default(true),
+  /** False if sharing is off on the phone. The report can arrive before that profile change. */
+  forSharing: z.boolean().default(true),
 });
 export type PositionReport = z.infer<typeof positionReportSchema>;
 

@@ -19,7 +19,7 @@ export const FIRST_PAGE_CURSOR: FeedCursor = {
 };
 
 /** 14 digits stay within the range of a PostgreSQL timestamp. */
-const epochMsSchema = z.string().regex(/^-?\d{1,14}$/);
+const epochMsSchema = z.string().regex(/^\d{1,14}$/);
 
 export const feedCursorSchema = z
   .string()

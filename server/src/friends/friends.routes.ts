@@ -33,11 +33,7 @@ export const friends: Feature = {
     api.get(
       '/friends/locations',
       { config: { access: 'friend' }, schema: { response: { 200: friendLocationsSchema } } },
-      async ({ userId }, reply) => {
-        // Keeps positions out of the phone's HTTP disk cache.
-        reply.header('cache-control', 'no-store');
-        return { locations: await listFriendLocations(context, userId) };
-      }
+      async ({ userId }) => ({ locations: await listFriendLocations(context, userId) })
     );
 
     api.get(

@@ -53,6 +53,8 @@ export function guardRoutes(api: Api, context: Context): void {
     if (!userId && !isPublic) {
       throw new Refusal(401, 'signed_out', 'bearer token is missing, invalid or expired');
     }
+    // Keeps private responses out of the phone's HTTP disk cache, which outlives the account.
+    if (!isPublic) reply.header('cache-control', 'no-store');
     request.userId = userId ?? '';
   });
 }

@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDeletedUserError } from '../db/errors.ts';
 import { Refusal } from './refusal.ts';
 
 const CODES: Record<number, string> = { 413: 'too_large', 415: 'unsupported_type' };
@@ -14,6 +15,8 @@ export function answerError(
     reply.status(error.status).send({ code: error.code, message });
   } else if (error.statusCode && error.statusCode < 500) {
     reply.status(error.statusCode).send({ code: CODES[error.statusCode] ?? 'invalid', message });
+  } else if (isDeletedUserError(error)) {
+    reply.status(409).send({ code: 'user_deleted', message: 'a referenced user was deleted' });
   } else {
     request.log.error({ err: error }, 'request failed');
     reply.status(500).send({ code: 'server_error', message: 'The server failed. Try again.' });

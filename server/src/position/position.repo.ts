@@ -1,14 +1,26 @@
 import type { Fix } from '@varda/core/position/fix';
-import { and, eq, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, eq, isNull, lt, lte, or, sql } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
 import type { Db } from '../db/connect.ts';
 
-/** Does nothing if the stored fix is newer than `fix`. */
-export async function updateLastFix(db: Db, userId: string, fix: Fix): Promise<void> {
+/** Does nothing if the stored fix is newer than `fix`. Without `forSharing`, friends never see it. */
+export async function updateLastFix(
+  db: Db,
+  userId: string,
+  fix: Fix & { forSharing: boolean }
+): Promise<void> {
   const fixAt = new Date(fix.fixAt);
+  const sharingSinceAfterFix = sql`case when ${users.sharingSince} is not null
+    then greatest(${users.sharingSince}, ${new Date(fixAt.getTime() + 1)}) end`;
   await db
     .update(users)
-    .set({ lastLat: fix.lat, lastLng: fix.lng, lastAccuracyM: fix.accuracyM, lastSeenAt: fixAt })
+    .set({
+      lastLat: fix.lat,
+      lastLng: fix.lng,
+      lastAccuracyM: fix.accuracyM,
+      lastSeenAt: fixAt,
+      ...(!fix.forSharing && { sharingSince: sharingSinceAfterFix }),
+    })
     .where(and(eq(users.id, userId), or(isNull(users.lastSeenAt), lte(users.lastSeenAt, fixAt))));
 }
 

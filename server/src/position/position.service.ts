@@ -12,7 +12,7 @@ export async function recordFix(
   const now = context.clock.now();
   const fix = clampFixTime(report, now);
   if (now.getTime() - Date.parse(fix.fixAt) > FIX_RETENTION_MS) return;
-  await updateLastFix(context.db, userId, fix);
+  await updateLastFix(context.db, userId, { ...fix, forSharing: report.forSharing });
   if (report.forTracking) await applyFixToOpenTrip(context, userId, fix);
 }
 

@@ -14,10 +14,7 @@ export const userData: Feature = {
     api.get(
       '/me/export',
       { config: { access: 'traveller' }, schema: { response: { 200: userDataExportSchema } } },
-      ({ userId }, reply) => {
-        reply.header('cache-control', 'no-store');
-        return exportUserData(context, userId);
-      }
+      ({ userId }) => exportUserData(context, userId)
     );
 
     api.get(

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { UserSection } from '@/components/friends/user-section';
 import { UserSheet } from '@/components/friends/user-sheet';
+import { SyncStatus } from '@/components/sync/sync-status';
 import { ChooseOne } from '@/components/ui/chips';
 import { Loaded } from '@/components/ui/loaded';
 import { Spinner } from '@/components/ui/spinner';
@@ -45,6 +46,7 @@ export function FeedView({ friendList }: { friendList: FriendListQuery }): React
 
   const header = (
     <View className="gap-4 pb-2">
+      <SyncStatus />
       <UserSection
         title={t('friends.sections.incoming')}
         users={friendList.data?.incomingRequests.slice(0, MAX_PREVIEWED_REQUESTS) ?? []}

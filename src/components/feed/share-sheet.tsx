@@ -3,7 +3,7 @@ import { inLanguage } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { FindFriendsButton } from '@/components/friends/no-friends';
@@ -36,6 +36,11 @@ export function ShareSheet({ place, open, onClose }: Props): ReactNode {
   const friends = friendList.data?.friends ?? [];
   const form = useCheckedForm(shareFormSchema, { toUserId: '', note: '' });
   const recipient = useController({ control: form.control, name: 'toUserId' });
+  const onlyFriendId = friends.length === 1 ? friends[0].id : null;
+
+  useEffect(() => {
+    if (open && onlyFriendId) form.setValue('toUserId', onlyFriendId);
+  }, [form, open, onlyFriendId]);
 
   function closeSheet(): void {
     Keyboard.dismiss();

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FriendList, PublicUser } from '@varda/core/community/friendship';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '@/components/ui/loaded';
@@ -62,10 +63,15 @@ export function FriendsView({ friendList }: { friendList: FriendListQuery }): Re
   const [selectedUser, setSelectedUser] = useState<PublicUser | null>(null);
   const refresh = useAction(() => Promise.all([friendList.refetch(), locations.refetch()]));
   const list = friendList.data;
+  const isSelectedUserLocated = locations.markers.some(({ id }) => id === selectedUser?.id);
 
   function describeLocation(friendId: string): string {
     const location = locations.data?.find(({ userId }) => userId === friendId);
     return location ? describeFriendLocation(location, wording, locations.now) : '';
+  }
+
+  function showSelectedLocation(): void {
+    router.setParams({ view: 'locations', friendId: selectedUser?.id });
   }
 
   return (
@@ -84,7 +90,11 @@ export function FriendsView({ friendList }: { friendList: FriendListQuery }): Re
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 12, paddingBottom: 24 }}
       />
-      <UserSheet user={selectedUser} onClose={() => setSelectedUser(null)} />
+      <UserSheet
+        user={selectedUser}
+        onClose={() => setSelectedUser(null)}
+        onShowLocation={isSelectedUserLocated ? showSelectedLocation : undefined}
+      />
     </>
   );
 }

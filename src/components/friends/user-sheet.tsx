@@ -1,6 +1,7 @@
 import type { PublicUser } from '@varda/core/community/friendship';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
@@ -30,7 +31,12 @@ function ActionRow<Args extends unknown[]>({
   );
 }
 
-function UserActions({ user, onSuccess }: { user: PublicUser; onSuccess(): void }): ReactNode {
+interface ActionsProps extends Pick<Props, 'onShowLocation'> {
+  user: PublicUser;
+  onSuccess(): void;
+}
+
+function UserActions({ user, onSuccess, onShowLocation }: ActionsProps): ReactNode {
   const { t } = useWording();
   const relationship = useRelationship(user.id);
   const { status } = relationship;
@@ -41,6 +47,9 @@ function UserActions({ user, onSuccess }: { user: PublicUser; onSuccess(): void 
       <Text tone="muted" className="pb-2">
         {t(`friends.explanation.${status}`)}
       </Text>
+      {onShowLocation && (
+        <Row icon={MapPin} title={t('locationSharing.showOnMap')} onPress={onShowLocation} />
+      )}
       {status === 'none' && (
         <ActionRow icon={UserPlus} title={t('friends.sendRequest')} action={add} args={[user.id]} />
       )}
@@ -95,10 +104,12 @@ interface Props {
   /** Null closes the sheet. */
   user: PublicUser | null;
   onClose(): void;
+  /** If set, the sheet offers to show the user on the map. */
+  onShowLocation?(): void;
 }
 
 /** The friendship and block actions for another user. */
-export function UserSheet({ user, onClose }: Props): ReactNode {
+export function UserSheet({ user, onClose, onShowLocation }: Props): ReactNode {
   const { t } = useWording();
   // Keeps the content during the closing animation.
   const [lastUser, setLastUser] = useState(user);
@@ -108,7 +119,11 @@ export function UserSheet({ user, onClose }: Props): ReactNode {
   const displayName = lastUser.displayName || t('friends.unnamed');
   return (
     <Sheet open={user !== null} onClose={onClose} title={displayName}>
-      <UserActions user={{ id: lastUser.id, displayName }} onSuccess={onClose} />
+      <UserActions
+        user={{ id: lastUser.id, displayName }}
+        onSuccess={onClose}
+        onShowLocation={onShowLocation}
+      />
     </Sheet>
   );
 }

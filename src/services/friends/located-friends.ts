@@ -24,12 +24,13 @@ export function listLocatedFriends(
 
 export function toFriendMarker(friend: LocatedFriend, format: Formats, now: Date): MapMarker {
   const { userId, lat, lng, displayName, lastSeenAt } = friend;
+  const [firstName] = displayName.split(' ');
   return {
     id: userId,
     kind: 'friend',
     lat,
     lng,
     badge: getInitials(displayName),
-    label: `${displayName}\n${format.age(lastSeenAt, now)}`,
+    label: `${firstName}\n${format.age(lastSeenAt, now)}`,
   };
 }

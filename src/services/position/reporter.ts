@@ -55,7 +55,8 @@ export function createReporter(
     // An old fix is followed up as soon as the receiver has had time for a new one.
     const isFresh = clock.now().getTime() - Date.parse(fix.fixAt) < SHARING_FIX_INTERVAL_MS;
     setDueIn(isFresh ? REPORT_INTERVAL_MS : RETRY_DELAY_MS);
-    const body: PositionReport = { ...fix, forTracking: trackingStore.getState() };
+    const forSharing = session.state.getState().user?.shareLocation ?? false;
+    const body: PositionReport = { ...fix, forTracking: trackingStore.getState(), forSharing };
     try {
       await api.call('POST', '/me/position', { body });
     } catch (error) {
