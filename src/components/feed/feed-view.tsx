@@ -11,10 +11,10 @@ import { ChooseOne } from '@/components/ui/chips';
 import { Loaded } from '@/components/ui/loaded';
 import { Spinner } from '@/components/ui/spinner';
 import { StatusRow } from '@/components/ui/status-row';
-import { useAction } from '@/hooks/use-action';
 import { useFeed } from '@/hooks/use-feed';
 import type { FriendListQuery } from '@/hooks/use-friends';
 import { useNow } from '@/hooks/use-now';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useWording } from '@/hooks/use-wording';
 import { failureText } from '@/lib/failure-text';
 import { EmptyFeed } from './empty-feed';
@@ -38,7 +38,7 @@ export function FeedView({ friendList }: { friendList: FriendListQuery }): React
   const [selectedUser, setSelectedUser] = useState<PublicUser | null>(null);
   const query = useFeed(scope);
   const handleViewableItemsChanged = useReadMarks(query.data);
-  const refresh = useAction(() => Promise.all([query.refetch(), friendList.refetch()]));
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), friendList.refetch()]));
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -84,8 +84,7 @@ export function FeedView({ friendList }: { friendList: FriendListQuery }): React
           </Loaded>
         }
         ListFooterComponent={footer}
-        refreshing={refresh.busy}
-        onRefresh={refresh.run}
+        {...refreshProps}
         onEndReached={loadNextPage}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}

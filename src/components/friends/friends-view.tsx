@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
 import { useFriendLocations } from '@/hooks/use-friend-locations';
 import type { FriendListQuery } from '@/hooks/use-friends';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useWording } from '@/hooks/use-wording';
 import { describeFriendLocation } from '@/i18n/describe-friend-location';
 import { FindFriendsButton, NoFriends } from './no-friends';
@@ -61,7 +61,9 @@ export function FriendsView({ friendList }: { friendList: FriendListQuery }): Re
   const wording = useWording();
   const locations = useFriendLocations();
   const [selectedUser, setSelectedUser] = useState<PublicUser | null>(null);
-  const refresh = useAction(() => Promise.all([friendList.refetch(), locations.refetch()]));
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([friendList.refetch(), locations.refetch()])
+  );
   const list = friendList.data;
   const isSelectedUserLocated = locations.markers.some(({ id }) => id === selectedUser?.id);
 
@@ -85,8 +87,7 @@ export function FriendsView({ friendList }: { friendList: FriendListQuery }): Re
         ListHeaderComponent={list && <ListHeader list={list} onPressUser={setSelectedUser} />}
         ListEmptyComponent={<Loaded from={friendList}>{() => <NoFriends />}</Loaded>}
         ListFooterComponent={list && <ListFooter list={list} onPressUser={setSelectedUser} />}
-        refreshing={refresh.busy}
-        onRefresh={refresh.run}
+        {...refreshProps}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 12, paddingBottom: 24 }}
       />
