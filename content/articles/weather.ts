@@ -4,7 +4,7 @@ export const weather: ArticleContent = {
   slug: 'weather',
   title: { en: 'Weather and wind', de: 'Wetter und Wind', is: 'Veður og vindur' },
   summary: {
-    en: 'Warning colours, and when not to drive',
+    en: 'Warning colours and gust limits',
     de: 'Warnfarben und wann du nicht fährst',
     is: 'Litir viðvarana og hvenær á ekki að aka',
   },

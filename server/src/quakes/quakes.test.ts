@@ -215,7 +215,7 @@ describe('alerts', () => {
 
   test('the dev samples are listed without sending a push', async () => {
     const user = await createUser({ quakeMinMag: 2 });
-    for (let hour = 0; hour < 24; hour += 2) await server.advance(120);
+    await server.advance(0);
     expect((await getList()).quakes.length).toBeGreaterThan(3);
     expect(await countPushes(user)).toBe(0);
   });

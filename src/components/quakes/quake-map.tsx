@@ -8,7 +8,7 @@ import { ICELAND_FOCUS } from '@/services/maps/focus';
 import type { MapMarker } from '@/services/maps/overlay';
 import { getMagnitudeTone } from './magnitude-tile';
 
-const SELECTION_ZOOM = 7.5;
+const SELECTION_ZOOM = 6.5;
 const MAP_PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
 
 function toMarker({ id, lat, lng, magnitude }: Quake, palette: Palette): MapMarker {

@@ -23,14 +23,18 @@ import { useWording } from '@/hooks/use-wording';
 import { formatWarningArea, formatWarningPeriod } from '@/i18n/warning-labels';
 import { fitOverlay } from '@/services/maps/focus';
 import { WarningStatus } from './warning-status';
-import { WarningTile } from './warning-tile';
+import { WARNING_PALETTES, WarningTile } from './warning-tile';
 
 const MAP_PADDING = { top: 16, right: 16, bottom: 16, left: 16 };
 
-function AreaMap({ polygons }: Pick<Warning, 'polygons'>): ReactNode {
+function AreaMap({ polygons, color }: Pick<Warning, 'polygons' | 'color'>): ReactNode {
   const { t } = useWording();
   const { fix } = usePosition();
-  const lines = useMemo(() => polygons.map((coordinates) => ({ coordinates })), [polygons]);
+  const lines = useMemo(
+    () =>
+      polygons.map((coordinates) => ({ coordinates, color: WARNING_PALETTES[color].background })),
+    [polygons, color]
+  );
   return (
     <View className="h-56 overflow-hidden rounded-lg border border-border">
       <MapCanvas
@@ -71,7 +75,7 @@ function WarningDetails({ warning, now }: { warning: Warning; now: Date }): Reac
           </Text>
         )}
       </View>
-      {polygons.length > 0 && <AreaMap polygons={polygons} />}
+      {polygons.length > 0 && <AreaMap polygons={polygons} color={color} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 
 /** The official warning colours are the same in every theme. */
-const TILE_COLORS: Record<WarningColor, { background: string; foreground: string }> = {
+export const WARNING_PALETTES: Record<WarningColor, { background: string; foreground: string }> = {
   yellow: { background: '#F7CE2B', foreground: '#101715' },
   orange: { background: '#F58A24', foreground: '#101715' },
   red: { background: '#C9271D', foreground: '#FFFFFF' },
@@ -18,7 +18,7 @@ export function WarningTile({
   color: WarningColor;
   size?: number;
 }): ReactNode {
-  const { background, foreground } = TILE_COLORS[color];
+  const { background, foreground } = WARNING_PALETTES[color];
   return (
     <View
       className="items-center justify-center"

@@ -18,6 +18,8 @@ export interface MapLine {
   coordinates: LngLat[];
   /** Marks a straight-line estimate as opposed to a road. */
   dashed?: boolean;
+  /** Applies to solid lines. Defaults to the accent colour. */
+  color?: string;
 }
 
 export interface MapOverlay {

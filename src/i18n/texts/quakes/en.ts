@@ -46,7 +46,7 @@ export const en = {
         detail: 'Your earlier settings apply until it has been sent.',
       },
       all_iceland: {
-        title: 'On for all Iceland',
+        title: 'Active for all Iceland',
         detail: 'This includes the sea around it, and doesn’t use your position.',
       },
       locating: { title: 'Finding your position', detail: 'Alerts start once it is known.' },
@@ -54,7 +54,7 @@ export const en = {
         title: 'Inactive: no position near Iceland',
         detail: 'A radius needs your position in or near Iceland. Until then, choose All Iceland.',
       },
-      radius: { title: 'On around your last position', detail: '%{place} · %{age}' },
+      radius: { title: 'Active around your last position', detail: '%{place} · %{age}' },
     },
   },
 };

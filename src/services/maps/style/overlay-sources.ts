@@ -14,8 +14,9 @@ const IS_DESTINATION: ExpressionSpecification = ['==', ['get', 'kind'], 'destina
 const IS_DASHED: ExpressionSpecification = ['==', ['get', 'dashed'], true];
 const LABEL_SIZE = 12;
 
-function toLineFeature({ coordinates, dashed = false }: MapLine): Feature {
-  return { type: 'Feature', properties: { dashed }, geometry: { type: 'LineString', coordinates } };
+function toLineFeature({ coordinates, dashed = false, color }: MapLine): Feature {
+  const properties = { dashed, ...(color && { color }) };
+  return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
 }
 
 export function buildLineSource(lines: readonly MapLine[], theme: MapTheme): MapSource {
@@ -37,7 +38,7 @@ export function buildLineSource(lines: readonly MapLine[], theme: MapTheme): Map
         type: 'line',
         filter: ['!', IS_DASHED],
         layout: ROUND_LINE,
-        paint: { 'line-color': theme.accent, 'line-width': 4.5 },
+        paint: { 'line-color': ['coalesce', ['get', 'color'], theme.accent], 'line-width': 4.5 },
       },
       {
         id: 'lines-dashed',
