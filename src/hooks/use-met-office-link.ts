@@ -1,4 +1,4 @@
-import { MET_OFFICE_URLS } from '@/constants/met-office-urls';
+import { OFFICIAL_URLS } from '@/constants/official-urls';
 import { useAction } from './use-action';
 import { useApp } from './use-app';
 import { useWording } from './use-wording';
@@ -7,6 +7,6 @@ import { useWording } from './use-wording';
 export function useMetOfficeLink(): { label: string; onPress(): void } {
   const { t, language } = useWording();
   const { handover } = useApp().device;
-  const openSite = useAction(() => handover.openUrl(MET_OFFICE_URLS[language]));
+  const openSite = useAction(() => handover.openUrl(OFFICIAL_URLS[language].forecast));
   return { label: t('warnings.openMetOffice'), onPress: openSite.run };
 }

@@ -1,5 +1,5 @@
-import { distanceKm, type Point } from '../geo.ts';
-import { interpolatePosition, toPoint, type LngLat } from '../roads/section.ts';
+import { distanceKm } from '../geo.ts';
+import { interpolatePosition, toLngLat, toPoint, type LngLat } from '../roads/section.ts';
 import { isStop, listLegs, type TripDay } from '../trips/days.ts';
 import type { Leg } from '../trips/legs.ts';
 import { daysBetween, instantOf, shiftDate, wallDateOf } from '../wall-time.ts';
@@ -14,10 +14,6 @@ const SAMPLE_SPACING_KM = 10;
 export function isWithinWarningHorizon(date: string, now: Date): boolean {
   const daysAhead = daysBetween(wallDateOf(now), date);
   return daysAhead >= 0 && daysAhead <= WARNING_HORIZON_DAYS;
-}
-
-function toLngLat({ lng, lat }: Point): LngLat {
-  return [lng, lat];
 }
 
 /** Returns a position every `SAMPLE_SPACING_KM` along the leg's road, or its straight line. */

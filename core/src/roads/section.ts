@@ -39,6 +39,10 @@ export function toPoint([lng, lat]: LngLat): Point {
   return { lat, lng };
 }
 
+export function toLngLat({ lat, lng }: Point): LngLat {
+  return [lng, lat];
+}
+
 export function interpolatePosition(start: LngLat, end: LngLat, fraction: number): LngLat {
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }

@@ -1,4 +1,3 @@
-import type { Language } from '@varda/core/language';
 import type { DayPlan } from '@varda/core/trips/day-plan';
 import type { Daylight } from '@varda/core/trips/daylight';
 import { timeOfMinutes } from '@varda/core/wall-time';
@@ -12,6 +11,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type Glyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { DayWeatherWarnings } from '@/components/warnings/day-weather-warnings';
+import { OFFICIAL_URLS } from '@/constants/official-urls';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useToday } from '@/hooks/use-today';
@@ -19,12 +19,6 @@ import { useWording } from '@/hooks/use-wording';
 import { formatDayTitle, formatDriving } from '@/i18n/trip-labels';
 import { DayWarnings } from './day-warnings';
 import { DaylightBar } from './daylight-bar';
-
-const OFFICIAL_URLS: Record<Language, { roads: string; forecast: string }> = {
-  de: { roads: 'https://umferdin.is/en', forecast: 'https://en.vedur.is' },
-  en: { roads: 'https://umferdin.is/en', forecast: 'https://en.vedur.is' },
-  is: { roads: 'https://umferdin.is', forecast: 'https://www.vedur.is' },
-};
 
 function Metric({ icon, value, label }: { icon: Glyph; value: string; label?: string }): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import { latSchema, lngSchema, type Point } from '@varda/core/geo';
+import { toLngLat } from '@varda/core/roads/section';
 import { z } from 'zod';
-import { toLngLat } from './geojson';
 import type { MapLine, MapOverlay } from './overlay';
 import type { RouteProgress } from './route-progress';
 

@@ -1,10 +1,6 @@
 import type { Point } from '@varda/core/geo';
-import type { LngLat } from '@varda/core/roads/section';
+import { toLngLat } from '@varda/core/roads/section';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
-
-export function toLngLat({ lat, lng }: Point): LngLat {
-  return [lng, lat];
-}
 
 export function toFeatureCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };

@@ -1,8 +1,7 @@
 import { Camera, Images, MapView, type CameraStop } from '@rnmapbox/maps';
-import { toPoint, type LngLat } from '@varda/core/roads/section';
+import { toLngLat, toPoint, type LngLat } from '@varda/core/roads/section';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
 import { MAX_ZOOM, MIN_ZOOM, type MapFocus } from './focus';
-import { toLngLat } from './geojson';
 import { IMAGE_SCALE, type MapPadding, type MapViewProps } from './map-provider';
 import { PhoneMapSource } from './phone-map-source';
 import {

@@ -1,10 +1,10 @@
 import { REGIONS } from '@varda/core/places/place';
+import { toLngLat } from '@varda/core/roads/section';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { createMemoryPhone } from '../../../test/support/device/memory-phone';
 import { startMemoryServer } from '../../../test/support/sync/memory-server';
 import { countTilePacks, MAPBOX_TILE_PACK_LIMIT } from '../../../test/support/tile-packs';
 import { summarizeTripMaps } from './download-status';
-import { toLngLat } from './geojson';
 import { listStreetTilesAround, listStreetTilesIn } from './tiles';
 import { calculateTripCoverage } from './trip-areas';
 
