@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Traveller } from '../support/client.ts';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 import { sendMail } from '../support/mail.ts';
-import { tapMapAt, waitForMapIdle } from '../support/map.ts';
+import { tapMapAt } from '../support/map.ts';
 import type { ServerProcess } from '../support/server-process.ts';
 import { createItem, createPut, createTrip } from '../support/sync/fixtures.ts';
 import { REYKJAVIK, VIK } from '../support/trips.ts';
@@ -126,7 +126,7 @@ test('a failed mail is read as plain text and entered manually', async ({ server
   await getButton(page, 'Enter manually').click();
   await page.getByRole('radio', { name: 'Tour' }).click();
   await getButton(page, 'Tap the spot on the map').click();
-  await waitForMapIdle(page);
+
   await tapMapAt(page, VIK);
   await page.getByRole('textbox', { name: 'Title' }).fill('Horse riding');
   await getButton(page, 'Confirm booking').click();

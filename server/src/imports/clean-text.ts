@@ -1,5 +1,6 @@
-/** Control characters except tab and newline, format characters, and unpaired surrogates. */
-const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\p{Cf}\p{Cs}]|\u034f/gu;
+/** Control and format characters and unpaired surrogates, except tab, newline and emoji joiners. */
+const INVISIBLE_CHARACTERS =
+  /(?![\t\n]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Cs}]|\u034f/gu;
 
 /** Returns at most `maxLength` characters that PostgreSQL can store, with normalized whitespace. */
 export function cleanText(text: string, maxLength: number): string {

@@ -47,7 +47,7 @@ export async function startSmtpReceiver(context: Context): Promise<SmtpReceiver>
   /** Maps an unexpected error, such as a database outage, to a reply that causes a retry. */
   function toSmtpError(err: unknown): SmtpError {
     if (err instanceof SmtpError) return err;
-    log.error({ err }, 'receiving a mail failed');
+    log.warn({ err }, 'receiving a mail failed');
     return new SmtpError(451, 'temporary storage failure, retry later');
   }
 

@@ -11,11 +11,16 @@ import { Screen } from '@/components/layout/screen';
 import { ItemFields } from '@/components/trips/item-fields';
 import { Button } from '@/components/ui/button';
 import { ChooseOne } from '@/components/ui/chips';
+import { Row } from '@/components/ui/row';
+import { ITEM_ICONS } from '@/constants/item-icons';
 import { useApp } from '@/hooks/use-app';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useImportAction } from '@/hooks/use-imports';
 import { useWording } from '@/hooks/use-wording';
+import { formatDateRange } from '@/i18n/format-date-range';
+import { formatImportTitle } from '@/i18n/import-labels';
+import { joinLabels } from '@/i18n/trip-labels';
 import { showToast } from '@/stores/toast-store';
 import { BookingWarnings } from './booking-warnings';
 import { DestinationField } from './destination-field';
@@ -32,7 +37,8 @@ interface Props {
 }
 
 export function BookingForm({ email, initialDraft, itineraries, onEdit }: Props): ReactNode {
-  const { t, format } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const { imports } = useApp();
   const { control, handleSubmit, formState } = useCheckedForm(
     itemFormSchema,
@@ -94,6 +100,11 @@ export function BookingForm({ email, initialDraft, itineraries, onEdit }: Props)
           )}
         />
       }>
+      <Row
+        icon={ITEM_ICONS[kind]}
+        title={formatImportTitle(email, wording)}
+        detail={joinLabels(formatDateRange(dates, format), bookingRef)}
+      />
       <BookingWarnings email={email} saved={saved} endDate={dates.endDate} />
       <DestinationField
         destinations={destinations}

@@ -14,10 +14,14 @@ interface Props {
 
 export function DestinationField({ destinations, value, onChange }: Props): ReactNode {
   const { t, format } = useWording();
-  const formatLabel = (destination: Destination): string =>
-    t(`imports.destination.${destination.action}`, {
-      trip: destination.action === 'create' ? '' : destination.trip.title,
-    });
+  const hasUpdate = destinations.some(({ action }) => action === 'update');
+
+  function formatLabel(destination: Destination): string {
+    if (destination.action === 'create') return t('imports.destination.create');
+    const isSecondBooking = hasUpdate && destination.action !== 'update';
+    const textName = isSecondBooking ? 'addSecond' : destination.action;
+    return t(`imports.destination.${textName}`, { trip: destination.trip.title });
+  }
 
   return (
     <View className="gap-1.5">

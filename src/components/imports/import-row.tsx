@@ -19,7 +19,7 @@ function getStatusTone(email: ImportedEmail): Tone {
   return status === 'parsed' && flag === null ? 'primary' : 'warning';
 }
 
-export function ImportRow({ email }: { email: ImportedEmail }): ReactNode {
+export function ImportRow({ email, now }: { email: ImportedEmail; now: Date }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const kind = email.parsed?.kind;
@@ -37,8 +37,7 @@ export function ImportRow({ email }: { email: ImportedEmail }): ReactNode {
             {t(getStatusTextKey(email))}
           </Text>
           <Text variant="small" tone="muted">
-            {formatBookingDates(email.parsed, wording) ??
-              t('imports.received', { time: format.moment(email.receivedAt) })}
+            {formatBookingDates(email.parsed, wording) ?? format.age(email.receivedAt, now)}
           </Text>
         </View>
       </View>

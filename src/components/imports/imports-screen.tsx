@@ -12,6 +12,7 @@ import { Loaded } from '@/components/ui/loaded';
 import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
 import { useImports } from '@/hooks/use-imports';
+import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
@@ -36,6 +37,7 @@ function toListItems(emails: readonly ImportedEmail[]): (SectionName | ImportedE
 function ImportList({ address }: { address: string }): ReactNode {
   const { t } = useWording();
   const isOnline = useOnline();
+  const now = useNow();
   const query = useImports();
 
   const header = (
@@ -74,7 +76,7 @@ function ImportList({ address }: { address: string }): ReactNode {
             {t(`imports.section.${item}`)}
           </Text>
         ) : (
-          <ImportRow email={item} />
+          <ImportRow email={item} now={now} />
         )
       }
       ListHeaderComponent={header}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
-import { joinLabels } from '@/i18n/trip-labels';
 
 /** iOS leaves a very tall text view blank, so the text is split at line ends into several views. */
 const TEXT_CHUNK = /[^\n][\s\S]{0,1999}(?=\n|$)|[^\n]{1,2000}/g;
@@ -18,11 +17,13 @@ export function MailText({ email }: { email: ImportDetail }): ReactNode {
         <Text variant="strong" selectable>
           {email.subject || t('imports.noSubject')}
         </Text>
-        <Text variant="small" tone="muted" selectable>
-          {joinLabels(
-            email.sender,
-            t('imports.received', { time: format.moment(email.receivedAt) })
-          )}
+        {email.sender !== null && (
+          <Text variant="small" tone="muted" selectable>
+            {email.sender}
+          </Text>
+        )}
+        <Text variant="small" tone="muted">
+          {t('imports.received', { time: format.moment(email.receivedAt) })}
         </Text>
       </View>
       <View>

@@ -27,6 +27,11 @@ test('a Windows zone name is resolved by its VTIMEZONE', () => {
   expect(booking.start).toBe('2027-01-03T09:00:00+01:00');
 });
 
+test.each(['\n', '\r', '  \r\n'])('the line ending %j is accepted', (lineEnding) => {
+  const calendar = createCalendar(MORNING).replaceAll('\r\n', lineEnding);
+  expect(readCalendarEvents(calendar, '')).toMatchObject([{ start: '2027-07-03T09:00:00Z' }]);
+});
+
 test('the end of an all-day event is exclusive', () => {
   expect(readEvent(...THREE_DAYS).end).toBe('2027-07-05');
 });

@@ -84,13 +84,22 @@ function mergeClosingEvents(events: readonly Booking[]): Booking[] {
   return bookings;
 }
 
+/** Corrects the deviations from RFC 5545 that ical.js rejects. */
+function repairCalendar(content: string): string {
+  return (
+    content
+      .replace(/\r\n?/g, '\n')
+      // Unfolds first, because a space before a fold is part of the value.
+      .replace(/\n[ \t]/g, '')
+      .split('\n')
+      .map((line) => line.trim().replace(/^(DTSTART|DTEND):(\d{8})$/, '$1;VALUE=DATE:$2'))
+      .join('\n')
+  );
+}
+
 /** Reads the events of one iCalendar file. Throws if `content` is malformed. */
 export function readCalendarEvents(content: string, mailSubject: string): Booking[] {
-  // Some providers omit the VALUE parameter of an all-day event, which ical.js requires.
-  const repairedContent = content
-    .trim()
-    .replace(/^(DTSTART|DTEND):(\d{8})\s*$/gm, '$1;VALUE=DATE:$2');
-  const parsed = ICAL.parse(repairedContent);
+  const parsed = ICAL.parse(repairCalendar(content));
   const calendars: unknown[][] = typeof parsed[0] === 'string' ? [parsed] : parsed;
   return calendars
     .flatMap((calendar) => new ICAL.Component(calendar).getAllSubcomponents('vevent'))

@@ -1,6 +1,6 @@
 import { includesMonthName } from '../dates/translate-date.ts';
 
-/** About 2,400 tokens of Icelandic, and fewer in English or German. */
+/** Sized for a model context of 4,096 tokens, at an estimated 2.5 characters per token. */
 export const MAX_EXCERPT_LENGTH = 5000;
 const SEGMENT = /\S.{0,199}(?=\s|$)|\S{200}/g;
 const OPENING_SEGMENT_COUNT = 8;

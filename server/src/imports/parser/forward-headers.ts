@@ -43,6 +43,11 @@ export function removeForwardPrefix(subject: string): string {
   return subject.replace(FORWARD_PREFIX, '');
 }
 
+/** Outlook separates the forwarded mail with a line of underscores. */
+function isSeparator(line: string): boolean {
+  return SEPARATOR_LINE.test(line) || /^_+$/.test(line);
+}
+
 function splitUnquotedLines(text: string): string[] {
   return (
     text
@@ -105,7 +110,7 @@ export function unwrapForward(text: string): UnwrappedText {
   for (let index = 0; index < lines.length;) {
     const block = readLabelledHeader(lines, index) ?? readAttribution(lines, index);
     if (block) headers.push(block.header);
-    else if (!SEPARATOR_LINE.test(lines[index])) bodyLines.push(lines[index]);
+    else if (!isSeparator(lines[index])) bodyLines.push(lines[index]);
     index += block?.lineCount ?? 1;
   }
   const original = headers.find(({ subject = '' }) => !FORWARD_PREFIX.test(subject));

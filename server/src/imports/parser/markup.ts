@@ -6,6 +6,9 @@ export type MarkupNode = Record<string, unknown>;
 
 const MARKUP_HINT = /ld\+json|itemscope/i;
 
+/** A `<div>` inside a `<p>` closes it, which would separate a reservation from its properties. */
+const RESERVATION_PARAGRAPH = /<p(?=\s[^>]{0,200}schema\.org\/\w+Reservation)/gi;
+
 /** Repairs only invalid JSON, because jsonrepair can alter a valid string that has a bracket. */
 function parseLenientJson(text: string): unknown {
   try {
@@ -57,7 +60,7 @@ function flattenNodes(value: unknown): MarkupNode[] {
 /** Returns all JSON-LD and microdata items in `html`, nested items included. */
 export function listMarkupNodes(html: string): MarkupNode[] {
   if (!MARKUP_HINT.test(html)) return [];
-  const root = parse(html, { parseNoneClosedTags: true });
+  const root = parse(html.replace(RESERVATION_PARAGRAPH, '<div'), { parseNoneClosedTags: true });
   const jsonLd = root.querySelectorAll('script[type*="ld+json" i]').map(parseJsonLd);
   const microdata = root.querySelectorAll('[itemscope]:not([itemprop])').map(readMicrodataItem);
   return flattenNodes([jsonLd, microdata]);

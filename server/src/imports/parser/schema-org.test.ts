@@ -88,6 +88,16 @@ test('HTML entities in a name are decoded', () => {
   expect(readHotel({ reservationFor: { name: 'Bed &amp; H&ouml;fn' } }).title).toBe('Bed & Höfn');
 });
 
+test('HTML tags in a name are removed', () => {
+  expect(readHotel({ reservationFor: { name: '<b>Hótel Kea</b>' } }).title).toBe('Hótel Kea');
+});
+
+test('a microdata reservation on a <p> includes the <div> inside it', () => {
+  const html = `<p itemscope itemtype="http://schema.org/LodgingReservation">
+    <div itemprop="checkinDate">2027-11-03</div></p>`;
+  expect(readSchemaOrgBookings(html)).toMatchObject([{ start: '2027-11-03' }]);
+});
+
 test('an @id reference within @graph is resolved', () => {
   const reservation = buildLodgingReservation({ reservationFor: { '@id': '#hotel' } });
   const hotel = { '@id': '#hotel', '@type': 'Hotel', name: 'Hótel Kría' };

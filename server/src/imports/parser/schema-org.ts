@@ -1,5 +1,5 @@
 import type { Booking } from '@varda/core/imports/imported-email';
-import { TextNode } from 'node-html-parser';
+import { parse } from 'node-html-parser';
 import { formatInstant } from '../dates/format-instant.ts';
 import { normalizeBooking } from '../normalize-booking.ts';
 import { listMarkupNodes, type MarkupNode } from './markup.ts';
@@ -18,11 +18,11 @@ function toNode(value: unknown): MarkupNode {
   return typeof first === 'object' && first !== null ? (first as MarkupNode) : { name: first };
 }
 
-/** Decodes HTML entities, which mail templates leave in JSON-LD strings. */
+/** Decodes HTML entities and removes tags, which mail templates leave in JSON-LD strings. */
 function toText(value: unknown): string | null {
   const literal = toNode(value)['@value'] ?? getFirst(value);
   if (typeof literal !== 'string' && typeof literal !== 'number') return null;
-  return new TextNode(String(literal)).text.trim() || null;
+  return parse(String(literal)).text.trim() || null;
 }
 
 function joinTexts(values: unknown[], separator: string): string {

@@ -86,6 +86,7 @@ export const de = {
     update: 'In „%{trip}“ ändern',
     add: 'Zu „%{trip}“ hinzufügen',
     extend: '„%{trip}“ verlängern',
+    addSecond: 'Zweite Buchung in „%{trip}“',
     create: 'Neue Reise',
     dates: 'Reisezeitraum: %{dates}',
     extendedDates: 'Neuer Reisezeitraum: %{dates}',

@@ -84,6 +84,7 @@ export const en = {
     update: 'Update in %{trip}',
     add: 'Add to %{trip}',
     extend: 'Extend %{trip}',
+    addSecond: 'Second booking in %{trip}',
     create: 'New trip',
     dates: 'Trip dates: %{dates}',
     extendedDates: 'New trip dates: %{dates}',

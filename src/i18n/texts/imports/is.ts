@@ -84,6 +84,7 @@ export const is = {
     update: 'Uppfæra í „%{trip}“',
     add: 'Bæta við „%{trip}“',
     extend: 'Lengja „%{trip}“',
+    addSecond: 'Önnur bókun í „%{trip}“',
     create: 'Ný ferð',
     dates: 'Ferðadagar: %{dates}',
     extendedDates: 'Nýir ferðadagar: %{dates}',
