@@ -72,7 +72,7 @@ test('acceptance check 9: a forwarded hotel is confirmed into the day and calend
 
   await expect(page).toHaveURL(new RegExp(`date=${year}-12-04`));
   await expect(page.getByTestId('entry')).toHaveText(/Hótel DyrhólaeyCheck-in · 2 nights/);
-  await expect(page.getByText(/^Total driving 2 h/)).toBeVisible();
+  await expect(page.getByLabel(/^Total driving 2 h/)).toBeVisible();
   await getButton(page, 'Calendar').click();
   await expect(getButton(page, /, 1 item$/)).toHaveText(['3', '4', '5', '6']);
 });

@@ -15,7 +15,7 @@ const DECISION_TOPIC = 'importDecision';
 export interface Imports extends Startable {
   /** Newest first. Needs a connection. */
   listImports(signal?: AbortSignal): Promise<ImportedEmail[]>;
-  /** Needs a connection. */
+  /** Also syncs, because the booking is compared with the trips. Needs a connection. */
   getImport(id: string, signal?: AbortSignal): Promise<ImportDetail>;
   /** Needs a connection. */
   deleteImport(id: string): Promise<void>;
@@ -66,7 +66,10 @@ export function createImports(dependencies: ImportDependencies): Imports {
     async getImport(id, signal) {
       const path = getImportPath(id);
       const decisionsByPath = await readUnsentDecisions();
-      const email = await api.call('GET', path, { reply: importDetailSchema, signal });
+      const [email] = await Promise.all([
+        api.call('GET', path, { reply: importDetailSchema, signal }),
+        sync.flush(),
+      ]);
       return { ...email, ...decisionsByPath.get(path) };
     },
     deleteImport: (id) => api.call('DELETE', getImportPath(id)),

@@ -20,4 +20,4 @@ process.on('message', async (request: DecodeRequest) => {
   );
   process.send?.(response);
 });
-process.send?.('ready');
+if (process.connected) process.send?.('ready');
