@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Point } from '@varda/core/geo';
-import type { AccessLevel } from '@varda/core/roads/access-level';
+import { ACCESS_LEVEL, type AccessLevel } from '@varda/core/roads/access-level';
 import type { Snap } from '@varda/core/roads/snap';
 import type { DriveTimeCalculator } from '../roads/drive-times.ts';
 import { loadRouter } from '../roads/roads.service.ts';
@@ -10,6 +10,8 @@ export interface RoadNetwork {
   accessLevel: AccessLevel;
   /** Returns the distance from `point` to its road, or `Infinity` if it has none. */
   getGapKm(point: Point): number;
+  /** Returns how much closer a summer road would lead to `point`. */
+  getSeasonalGapKm(point: Point): number;
   /** Returns `Infinity` if either point has no usable road. */
   getDriveMinutes(from: Point, to: Point): number;
   /** Like `getDriveMinutes`, but uses the opposite direction where that avoids a search. */
@@ -26,6 +28,8 @@ interface DriveTable {
 
 interface Site {
   snaps: Snap[];
+  /** Computed on first use. */
+  summerGapKm?: number;
   table: DriveTable;
   columnIndex: number;
 }
@@ -34,6 +38,10 @@ interface Site {
 const catalogueTablesByLevel: { key: string; table: Promise<DriveTable> }[] = [];
 
 const SNAPS_PER_YIELD = 100;
+
+function getGapKm(snaps: Snap[]): number {
+  return snaps.at(0)?.gapKm ?? Infinity;
+}
 
 function createKey({ lat, lng }: Point): string {
   return `${lat},${lng}`;
@@ -87,6 +95,7 @@ export async function loadRoadNetwork(
 ): Promise<RoadNetwork> {
   const catalogueTable = await loadCatalogueTable(cataloguePoints, accessLevel);
   const tripTable = await buildDriveTable(tripPoints, accessLevel);
+  const { findUsableSnaps } = await loadRouter();
   const sitesByPoint = new Map<Point, Site>();
 
   function getSite(point: Point): Site {
@@ -101,7 +110,13 @@ export async function loadRoadNetwork(
 
   return {
     accessLevel,
-    getGapKm: (point) => getSite(point).snaps.at(0)?.gapKm ?? Infinity,
+    getGapKm: (point) => getGapKm(getSite(point).snaps),
+    getSeasonalGapKm(point) {
+      if (accessLevel >= ACCESS_LEVEL.summer) return 0;
+      const site = getSite(point);
+      site.summerGapKm ??= getGapKm(findUsableSnaps(point, ACCESS_LEVEL.summer));
+      return getGapKm(site.snaps) - site.summerGapKm;
+    },
     getDriveMinutes: (from, to) => getMinutesBetween(getSite(from), getSite(to)),
     estimateDriveMinutes(from, to) {
       const [origin, destination] = [getSite(from), getSite(to)];

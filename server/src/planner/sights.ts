@@ -16,8 +16,8 @@ export const SCORE_PER_DRIVE_MINUTE = 0.25;
 
 const MAX_WALK_KM = 5;
 const MAX_WINTER_WALK_KM = 2;
-/** A longer walk than the catalogue's means that the usual access road is not permitted. */
-const MAX_EXTRA_WALK_KM = 0.5;
+/** A longer extra walk means that the usual access road is out of season. */
+const MAX_SEASONAL_GAP_KM = 0.5;
 
 export function isMustSee({ notability }: Place): boolean {
   return notability === 5;
@@ -45,5 +45,6 @@ export function isAccessible(place: Place, date: string, network: RoadNetwork): 
   if (access?.by === '4x4' && network.accessLevel < ACCESS_LEVEL.highland) return false;
   if (region === 'Highlands' && network.accessLevel < ACCESS_LEVEL.summer) return false;
   const maxWalkKm = isWinter(date) ? MAX_WINTER_WALK_KM : MAX_WALK_KM;
-  return network.getGapKm(place) <= Math.min(maxWalkKm, (access?.walkKm ?? 0) + MAX_EXTRA_WALK_KM);
+  if ((access?.walkKm ?? 0) > maxWalkKm || network.getGapKm(place) > MAX_WALK_KM) return false;
+  return network.getSeasonalGapKm(place) <= MAX_SEASONAL_GAP_KM;
 }

@@ -45,3 +45,9 @@ test.each([
 test('uses the description if the catalogue has no tip', () => {
   expect(selectTip({ ...geyser, tip: undefined }, '', 'en')).toBe('A geyser.');
 });
+
+test('keeps a bathing warning that the model copied from the catalogue', () => {
+  const place = { ...geyser, tip: { en: 'Bathing is forbidden.' } };
+  const modelTip = 'Come early. Bathing is forbidden.';
+  expect(selectTip(place, modelTip, 'en')).toBe(modelTip);
+});

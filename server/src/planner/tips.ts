@@ -29,16 +29,18 @@ function isForbiddenSentence(sentence: string, place: Place): boolean {
   );
 }
 
-function sanitizeText(text: string, place: Place): string {
-  const visibleText = text.normalize('NFKC').replace(/\s+/g, ' ').replace(INVISIBLE_CHARACTERS, '');
-  return withoutClaims(visibleText, (sentence) => isForbiddenSentence(sentence, place));
-}
-
-/** Returns the sanitized `modelTip`, else the catalogue's tip, else the place's description. */
+/**
+ * Returns `modelTip` without its forbidden sentences, or the catalogue's text if nothing remains.
+ * The catalogue's own sentences are exempt, because they include warnings against bathing.
+ */
 export function selectTip(place: Place, modelTip: string, language: Language): string {
-  return (
-    (modelTip.length <= MAX_TIP_LENGTH && sanitizeText(modelTip, place)) ||
-    (place.tip && sanitizeText(inLanguage(place.tip, language), place)) ||
-    sanitizeText(inLanguage(place.description, language), place)
-  );
+  const catalogueText = inLanguage(place.tip ?? place.description, language);
+  const visibleText = modelTip
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .replace(INVISIBLE_CHARACTERS, '');
+  if (visibleText.length > MAX_TIP_LENGTH) return catalogueText;
+  const isRejected = (sentence: string): boolean =>
+    !catalogueText.includes(sentence) && isForbiddenSentence(sentence, place);
+  return withoutClaims(visibleText, isRejected) || catalogueText;
 }
