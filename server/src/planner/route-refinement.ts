@@ -24,7 +24,7 @@ type Random = () => number;
 const ROUND_COUNT = 25;
 const ITERATIONS_PER_ROUND = { base: 50, perDay: 8 };
 const START_TEMPERATURE = 8;
-const MAX_MOVED_NIGHT_COUNT = 3;
+const MAX_NIGHT_SHIFT = 2;
 const REPLACE_NIGHT_PROBABILITY = 0.6;
 /** Scores are scaled by a random factor in this range, which lets a distant cluster be entered. */
 const SCORE_NOISE = { min: 0.6, max: 1.8 };
@@ -95,7 +95,7 @@ function createNeighbour(
   const firstNight = 1 + drawInteger(days.length - 1, random);
   const lastNight = Math.min(
     days.length - 1,
-    firstNight + drawInteger(MAX_MOVED_NIGHT_COUNT * random() + 1, random)
+    firstNight + drawInteger(MAX_NIGHT_SHIFT + 1, random)
   );
   if (days.length > 1) {
     const [source, target] = random() < 0.5 ? [firstNight, lastNight] : [lastNight, firstNight];

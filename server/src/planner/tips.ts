@@ -1,12 +1,10 @@
-import { promisesSafety, withoutClaims } from '@varda/core/ai/claims';
+import { normalizeModelText, promisesSafety, withoutClaims } from '@varda/core/ai/claims';
 import { fold } from '@varda/core/fold';
 import { inLanguage, type Language } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
 import { isBath } from './sights.ts';
 
 const MAX_TIP_LENGTH = 400;
-/** Control, format and unpaired surrogate characters, which can hide a word or break storage. */
-const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cf}\p{Cs}]/gu;
 const LINK_PATTERN = /https?:|www\./i;
 
 // These patterns match folded text, in English, German and Icelandic.
@@ -35,10 +33,7 @@ function isForbiddenSentence(sentence: string, place: Place): boolean {
  */
 export function selectTip(place: Place, modelTip: string, language: Language): string {
   const catalogueText = inLanguage(place.tip ?? place.description, language);
-  const visibleText = modelTip
-    .normalize('NFKC')
-    .replace(/\s+/g, ' ')
-    .replace(INVISIBLE_CHARACTERS, '');
+  const visibleText = normalizeModelText(modelTip);
   if (visibleText.length > MAX_TIP_LENGTH) return catalogueText;
   const isRejected = (sentence: string): boolean =>
     !catalogueText.includes(sentence) && isForbiddenSentence(sentence, place);
