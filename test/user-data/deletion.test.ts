@@ -37,6 +37,7 @@ test('no table contains the id, email address or import key of a deleted user', 
 test('no media file of a deleted user remains', async () => {
   const filesBefore = await listMediaFiles(server.environment.MEDIA_DIR);
   const { user, friend } = await seedUser(server);
+  expect((await listMediaFiles()).length).toBeGreaterThan(filesBefore.length);
   await user.delete('/me');
   await friend.delete('/me');
   expect((await listMediaFiles(server.environment.MEDIA_DIR)).sort()).toEqual(filesBefore.sort());
@@ -99,7 +100,8 @@ test('deletion succeeds during concurrent writes by the user and a friend', asyn
       bjorn.post('/shares', createShareRequest(anna)),
     ];
     const deletions = await Promise.all([anna.delete('/me'), bjorn.delete('/me')]);
-    await Promise.all(writes);
+    const serverErrors = (await Promise.all(writes)).filter(({ status }) => status >= 500);
     expect(deletions.map(({ status }) => status)).toEqual([204, 204]);
+    expect(serverErrors).toEqual([]);
   }
 });

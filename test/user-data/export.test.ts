@@ -14,6 +14,12 @@ const { user, friend } = await seedUser(server);
 await shareLocation(server, friend, FRIEND_POSITION);
 const { body: userData } = await user.get('/me/export');
 
+function fetchImageLink(overrides = {}) {
+  const { pathname, searchParams } = new URL(userData.identifications[0].mediaUrl);
+  const query = new URLSearchParams({ ...Object.fromEntries(searchParams), ...overrides });
+  return server.guest.get(`${pathname}?${query}`);
+}
+
 test('every table that references users is exported or listed as internal', async () => {
   const coveredTables = [...EXPORT_SECTIONS.flatMap(({ tables }) => tables), ...INTERNAL_TABLES];
   const references = await listUserReferences(server);
@@ -42,4 +48,18 @@ test('the export contains no session key', () => {
 test('the export contains no email address or position of a friend', () => {
   expect(JSON.stringify(userData)).not.toContain(friend.email);
   expect(JSON.stringify(userData)).not.toContain(String(FRIEND_POSITION.lat));
+});
+
+test('the link to an AI camera image opens without a session', async () => {
+  const response = await fetchImageLink();
+  expect(response.headers.get('content-type')).toBe('image/jpeg');
+});
+
+test('an image link with a modified expiry returns 404', async () => {
+  expect((await fetchImageLink({ expiresAtMs: '9'.repeat(13) })).status).toBe(404);
+});
+
+test('an image link expires after 24 hours', async () => {
+  await server.advance(24 * 60);
+  expect((await fetchImageLink()).status).toBe(410);
 });

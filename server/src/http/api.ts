@@ -19,7 +19,7 @@ import {
 import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from '../context.ts';
 import { guardRoutes } from './access.ts';
-import { answerError } from './error-handler.ts';
+import { sendErrorResponse } from './error-handler.ts';
 import { notFound } from './refusal.ts';
 
 export type Api = FastifyInstance<
@@ -38,12 +38,12 @@ export async function createApi(context: Context): Promise<Api> {
     loggerInstance: context.log as FastifyBaseLogger,
     trustProxy: context.settings.TRUSTED_PROXIES,
     bodyLimit: MAX_BODY_BYTES,
-    frameworkErrors: answerError,
+    frameworkErrors: sendErrorResponse,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
-  api.setErrorHandler(answerError);
+  api.setErrorHandler(sendErrorResponse);
   api.setNotFoundHandler(() => {
     throw notFound('route');
   });

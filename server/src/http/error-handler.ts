@@ -5,7 +5,7 @@ import { Refusal } from './refusal.ts';
 const CODES: Record<number, string> = { 413: 'too_large', 415: 'unsupported_type' };
 const MAX_MESSAGE_LENGTH = 500;
 
-export function answerError(
+export function sendErrorResponse(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply
@@ -19,6 +19,6 @@ export function answerError(
     reply.status(409).send({ code: 'user_deleted', message: 'a referenced user was deleted' });
   } else {
     request.log.error({ err: error }, 'request failed');
-    reply.status(500).send({ code: 'server_error', message: 'The server failed. Try again.' });
+    reply.status(500).send({ code: 'server_error', message: 'internal server error' });
   }
 }

@@ -3,7 +3,6 @@ import { readUser } from '../account/account.service.ts';
 import type { Context } from '../context.ts';
 import { listShares } from '../feed/shares.service.ts';
 import { getFriendList } from '../friends/friend-list.service.ts';
-import { exportIdentifications } from '../identify/journal.service.ts';
 import { exportPhotos } from '../photos/photos.service.ts';
 import { exportImports } from '../imports/imports.service.ts';
 import { findPushesSince } from '../push/push.repo.ts';
@@ -16,6 +15,7 @@ import {
   findSocialLinks,
   findSyncedRecords,
 } from './export.repo.ts';
+import { exportIdentificationsWithLinks } from './image-links.service.ts';
 
 interface ExportSection {
   /** The property name in the exported JSON. */
@@ -62,7 +62,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
       (await findPushesSince(db, userId, new Date(0), clock.now())).map(toPushMessage),
   },
   { name: 'photos', tables: ['media', 'user_photos'], read: exportPhotos },
-  { name: 'identifications', tables: ['identifications'], read: exportIdentifications },
+  { name: 'identifications', tables: ['identifications'], read: exportIdentificationsWithLinks },
   {
     name: 'reports',
     tables: ['photo_reports', 'comment_reports'],

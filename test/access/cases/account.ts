@@ -1,3 +1,4 @@
+import { createJpeg, createUploadForm } from '../../support/images.ts';
 import { allowEveryone, allowSignedIn, type RouteCases } from '../route-case.ts';
 
 export const ACCOUNT_CASES: RouteCases = {
@@ -20,6 +21,15 @@ export const ACCOUNT_CASES: RouteCases = {
   'PATCH /me': {
     expected: allowSignedIn(),
     prepare: ({ owner }) => ({ body: { homeCountry: 'DE' }, privateText: owner.email }),
+  },
+  // Without a valid signature, no session gives access.
+  'GET /media/export': {
+    expected: allowEveryone(404),
+    async prepare({ owner }) {
+      const { id } = (await owner.post('/ai/identify', createUploadForm(await createJpeg()))).body;
+      const link = { id, userId: owner.id, expiresAtMs: '9'.repeat(13), signature: 'a'.repeat(43) };
+      return { path: `/media/export?${new URLSearchParams(link)}` };
+    },
   },
   'DELETE /me': { expected: allowSignedIn(204) },
   'GET /me/export': {

@@ -5,7 +5,7 @@ import { createMergeState, mergeEdit, type MergeState } from '@varda/core/sync/m
 import { MAX_BATCH_BYTES, pullSchema, pushSchema, UNKNOWN_CURSOR } from '@varda/core/sync/protocol';
 import { validateEdit } from '@varda/core/sync/validate-edit';
 import type { PlanItem, Trip } from '@varda/core/trips/trip';
-import { answerError } from '@varda/server/http/error-handler';
+import { sendErrorResponse } from '@varda/server/http/error-handler';
 import { notFound, Refusal } from '@varda/server/http/refusal';
 import { fastify, type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -68,7 +68,7 @@ export async function startMemoryServer() {
     forceCloseConnections: true,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
-  api.setErrorHandler(answerError);
+  api.setErrorHandler(sendErrorResponse);
   // The app's other services treat a reply without an error body as no connection.
   api.setNotFoundHandler((_request, reply) => reply.status(404).send());
 
