@@ -115,3 +115,9 @@ test('the sample traveller has a friend, a share, recommendations and a trip', a
   await page.getByRole('tab', { name: 'Trips' }).click();
   await expect(page.getByText('South Coast')).toBeVisible();
 });
+
+test('a new user who arrives by a link continues to onboarding', async ({ openApp }) => {
+  const page = await openApp({ as: 'newcomer', path: '/invite/7KQ01M9X' });
+  await getButton(page, 'Back').click();
+  await expect(page).toHaveURL(/\/onboarding/);
+});

@@ -14,6 +14,7 @@ import { StatusRow } from '@/components/ui/status-row';
 import { useFeed } from '@/hooks/use-feed';
 import type { FriendListQuery } from '@/hooks/use-friends';
 import { useNow } from '@/hooks/use-now';
+import { useOnline } from '@/hooks/use-online';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useWording } from '@/hooks/use-wording';
 import { failureText } from '@/lib/failure-text';
@@ -33,6 +34,7 @@ function RetryRow({ error, onRetry }: { error: Error | null; onRetry(): unknown 
 
 export function FeedView({ friendList }: { friendList: FriendListQuery }): ReactNode {
   const { t } = useWording();
+  const isOnline = useOnline();
   const now = useNow(MINUTE_MS);
   const [scope, setScope] = useState<FeedScope>('friends');
   const [selectedUser, setSelectedUser] = useState<PublicUser | null>(null);
@@ -61,7 +63,7 @@ export function FeedView({ friendList }: { friendList: FriendListQuery }): React
         value={scope}
         onChange={setScope}
       />
-      {query.isRefetchError && <RetryRow error={query.error} onRetry={query.refetch} />}
+      {isOnline && query.isRefetchError && <RetryRow error={query.error} onRetry={query.refetch} />}
     </View>
   );
   const footer = (

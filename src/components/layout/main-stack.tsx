@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAlertNavigation } from '@/hooks/use-alert-navigation';
 import { useApp } from '@/hooks/use-app';
+import { useDeletionNotice } from '@/hooks/use-deletion-notice';
 import { usePalette } from '@/hooks/use-palette';
 import { useSignInOnExpiry } from '@/hooks/use-sign-in-on-expiry';
 import { ConfirmDialog } from './confirm-dialog';
@@ -14,6 +15,7 @@ export function MainStack(): ReactNode {
   const { background } = usePalette();
   const onboarded = useStore(useApp().preferences.state, (chosen) => chosen.onboarded);
   useSignInOnExpiry();
+  useDeletionNotice();
   useAlertNavigation();
 
   return (
@@ -21,9 +23,7 @@ export function MainStack(): ReactNode {
       <BottomSheetProvider>
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
-          <Stack.Protected guard={onboarded}>
-            <Stack.Screen name="(tabs)" />
-          </Stack.Protected>
+          <Stack.Screen name="(tabs)" />
           <Stack.Protected guard={!onboarded}>
             <Stack.Screen name="onboarding" />
           </Stack.Protected>

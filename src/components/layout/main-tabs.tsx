@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
@@ -5,9 +6,11 @@ import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 import { CommunityBadge } from '@/components/community/community-badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
 import { useWording } from '@/hooks/use-wording';
 import { cn } from '@/lib/cn';
 import { coverWhenLeft } from './cover-when-left';
@@ -59,6 +62,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function MainTabs(): ReactNode {
+  const isOnboarded = useStore(useApp().preferences.state, ({ onboarded }) => onboarded);
+  // A protected route would ignore the navigation, and trap a new user on a deep-linked screen.
+  if (!isOnboarded) return <Redirect href="/onboarding" />;
+
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}

@@ -1,5 +1,4 @@
 import { isOpen } from '@varda/core/tracking/safety-trip';
-import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -19,7 +18,6 @@ import { useTracking } from '@/hooks/use-tracking';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { confirm } from '@/stores/confirm-store';
-import { showToast } from '@/stores/toast-store';
 import { ExportRow } from './export-row';
 
 const DATA_GROUPS = [
@@ -66,11 +64,7 @@ export function DeleteAccountScreen(): ReactNode {
       action: t('userData.confirm.action'),
       danger: true,
     });
-    if (!isConfirmed) return;
-    await userData.deleteAccount();
-    // Unmounts the stacked screens, whose state may hold the user's data.
-    router.dismissTo('/');
-    showToast(t('userData.deletion.done'));
+    if (isConfirmed) await userData.deleteAccount();
   });
 
   if (!user) {

@@ -15,17 +15,25 @@ export interface UserData extends Startable {
   exportData(): Promise<void>;
   /** Deletes the account on the server, and only then the user's data on this device. */
   deleteAccount(): Promise<void>;
+  /** `listener` runs after the local data is erased. Returns the unsubscribe function. */
+  onAccountDeleted(listener: () => void): () => void;
 }
 
 export function createUserData(dependencies: Foundation & { account: Account }): UserData {
   const { account, api, clock, device, session } = dependencies;
+  const deletionListeners = new Set<() => void>();
+
+  async function eraseLocalData(): Promise<void> {
+    await account.signOut();
+    deletionListeners.forEach((listener) => listener());
+  }
 
   /** Covers a deletion on another device, and a `DELETE /me` whose response was lost. */
   async function signOutIfDeleted(): Promise<void> {
     const token = session.token();
     if (!session.state.getState().expired) return;
     const status = await api.call('GET', '/auth/account-status', { reply: accountStatusSchema });
-    if (status.isDeleted && token === session.token()) await account.signOut();
+    if (status.isDeleted && token === session.token()) await eraseLocalData();
   }
 
   account.addSignOutCleanup(() => device.handover.deleteSharedFiles());
@@ -42,7 +50,11 @@ export function createUserData(dependencies: Foundation & { account: Account }):
     },
     async deleteAccount() {
       await api.call('DELETE', '/me', { timeout: REQUEST_TIMEOUT_MS, reply: emptyBodySchema });
-      await account.signOut();
+      await eraseLocalData();
+    },
+    onAccountDeleted(listener) {
+      deletionListeners.add(listener);
+      return () => void deletionListeners.delete(listener);
     },
     run: () =>
       combineUnsubscribes([
