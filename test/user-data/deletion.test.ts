@@ -37,7 +37,9 @@ test('no table contains the id, email address or import key of a deleted user', 
 test('no media file of a deleted user remains', async () => {
   const filesBefore = await listMediaFiles(server.environment.MEDIA_DIR);
   const { user, friend } = await seedUser(server);
-  expect((await listMediaFiles()).length).toBeGreaterThan(filesBefore.length);
+  expect((await listMediaFiles(server.environment.MEDIA_DIR)).length).toBeGreaterThan(
+    filesBefore.length
+  );
   await user.delete('/me');
   await friend.delete('/me');
   expect((await listMediaFiles(server.environment.MEDIA_DIR)).sort()).toEqual(filesBefore.sort());

@@ -13,7 +13,7 @@ import { Toast } from './toast';
 
 export function MainStack(): ReactNode {
   const { background } = usePalette();
-  const onboarded = useStore(useApp().preferences.state, (chosen) => chosen.onboarded);
+  const onboarded = useStore(useApp().preferences.state, (state) => state.onboarded);
   useSignInOnExpiry();
   useDeletionNotice();
   useAlertNavigation();
