@@ -19,7 +19,7 @@ export function createJpeg(width?: number, height?: number) {
 /** Reads the stored pixels, ignoring any EXIF orientation. */
 export async function readQuadrantColors(image: Buffer) {
   const pixels = await sharp(image).resize(2, 2, { fit: 'fill' }).raw().toBuffer();
-  const digits = [...pixels].map((value) => (value > 140 ? 'f' : '0')).join('');
+  const digits = [...pixels].map((value) => (value > 127 ? 'f' : '0')).join('');
   return [0, 3, 6, 9].map((offset) => `#${digits.slice(offset, offset + 3)}`);
 }
 

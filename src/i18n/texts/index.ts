@@ -19,6 +19,7 @@ export { privacy } from './privacy';
 export { push } from './push';
 export { quakes } from './quakes';
 export { ratings } from './ratings';
+export { reports } from './reports';
 export { safety } from './safety';
 export { settings } from './settings';
 export { signIn } from './sign-in';

@@ -20,7 +20,7 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export interface CallOptions<Reply> extends Pick<
   AxiosRequestConfig,
-  'params' | 'signal' | 'timeout' | 'onUploadProgress'
+  'params' | 'signal' | 'timeout' | 'onUploadProgress' | 'responseType'
 > {
   body?: unknown;
   /** Checks the reply. Without it the reply is dropped. */

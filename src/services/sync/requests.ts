@@ -37,10 +37,12 @@ export interface Requests {
 /** Our server answers with JSON or nothing. A page of text is a hotel's login, whatever its status. */
 const replySchema = z.unknown().refine((reply) => typeof reply !== 'string' || reply === '');
 
-const WORTH_REPEATING = [401, 408, 429];
+const RETRYABLE_STATUSES = [401, 408, 429];
 
-function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && !WORTH_REPEATING.includes(error.status);
+export function isPermanentRejection(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status)
+  );
 }
 
 function readQueue({ read, userId }: UserScope): Promise<QueuedRequest[]> {
@@ -53,7 +55,7 @@ async function ask(scope: UserScope, request: QueuedRequest): Promise<Answer> {
     const reply = await scope.call(method, path, { body, reply: replySchema });
     return { request, reply, refusal: null };
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isPermanentRejection(error)) throw error;
     return { request, reply: undefined, refusal: error };
   }
 }
@@ -97,4 +99,9 @@ export function createRequests(): Requests {
       if (failures.size > 0) throw [...failures.values()][0];
     },
   };
+}
+
+/** An answer handler for requests that are obsolete once their target has been deleted. */
+export function ignoreNotFound({ refusal }: Answer): 'handled' | undefined {
+  return refusal?.status === 404 ? 'handled' : undefined;
 }

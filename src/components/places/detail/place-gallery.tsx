@@ -1,13 +1,13 @@
 import type { Place } from '@varda/core/places/place';
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Pressable, View } from 'react-native';
+import { RemotePhoto } from '@/components/photos/remote-photo';
 import { PlaceIllustration } from '@/components/places/illustration/place-illustration';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '@/components/places/illustration/scene';
 import { Text } from '@/components/ui/text';
-import { useOnline } from '@/hooks/use-online';
 import { usePlacePhotos, type GalleryPhoto } from '@/hooks/use-place-photos';
 import { useWording } from '@/hooks/use-wording';
+import { openPhoto } from '@/lib/open-photo';
 
 const PHOTO_ASPECT_RATIO = 3 / 2;
 
@@ -29,31 +29,41 @@ interface SlideProps {
   total: number;
 }
 
-function Slide({ photo: { url, credit }, width, position, total }: SlideProps): ReactNode {
+function Slide({ photo, width, position, total }: SlideProps): ReactNode {
   const { t } = useWording();
-  const online = useOnline();
-  const [hasFailed, setHasFailed] = useState(false);
-  const caption = hasFailed
-    ? t('places.photo.unavailable')
-    : credit && t('places.photo.credit', { credit });
+  const { url, credit, userPhoto } = photo;
+  const label = t('places.photo.label', { position, total });
+  const style = { width, height: width / PHOTO_ASPECT_RATIO };
 
+  function renderCaptions(isUnavailable: boolean): ReactNode {
+    const caption = isUnavailable
+      ? t('places.photo.unavailable')
+      : credit && t('places.photo.credit', { credit });
+    return (
+      <View className="flex-1 justify-between p-2">
+        <View className="items-end">
+          {total > 1 && <Caption text={`${position} / ${total}`} />}
+        </View>
+        <View className="flex-row">{caption ? <Caption text={caption} /> : null}</View>
+      </View>
+    );
+  }
+
+  const content = (
+    <RemotePhoto url={url} thumbnailUrl={userPhoto?.thumbnailUrl} label={label}>
+      {renderCaptions}
+    </RemotePhoto>
+  );
+  if (!userPhoto) return <View style={style}>{content}</View>;
   return (
-    <View className="justify-between p-2" style={{ width, height: width / PHOTO_ASPECT_RATIO }}>
-      <Image
-        // Remounting retries a failed load when connectivity changes.
-        key={String(online)}
-        source={url}
-        accessible
-        accessibilityLabel={t('places.photo.label', { position, total })}
-        contentFit="cover"
-        transition={150}
-        onLoad={() => setHasFailed(false)}
-        onError={() => setHasFailed(true)}
-        style={[StyleSheet.absoluteFill, { opacity: hasFailed ? 0 : 1 }]}
-      />
-      <View className="items-end">{total > 1 && <Caption text={`${position} / ${total}`} />}</View>
-      <View className="flex-row">{caption ? <Caption text={caption} /> : null}</View>
-    </View>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => openPhoto(userPhoto)}
+      className="active:opacity-90"
+      style={style}>
+      {content}
+    </Pressable>
   );
 }
 

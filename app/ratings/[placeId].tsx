@@ -1,0 +1,1 @@
+export { RatingsScreen as default } from '@/components/ratings/ratings-screen';

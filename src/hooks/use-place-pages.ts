@@ -1,0 +1,54 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import type { PageSource } from '@/services/places/page-source';
+import { useStored } from './use-stored';
+import { useUser } from './use-user';
+
+export interface PlacePages<Page> {
+  /** The fetched pages, else the cached first page, else undefined. */
+  data: Page[] | undefined;
+  error: Error | null;
+  hasNextPage: boolean;
+  refetch(): void;
+  /** Does nothing during a fetch or on the last page. */
+  loadNextPage(): void;
+}
+
+/** A write to the database topic `topic` refetches the pages. */
+export function usePlacePages<Page extends { next: string | null }>(
+  source: PageSource<Page>,
+  topic: string,
+  placeId: string
+): PlacePages<Page> {
+  const userId = useUser()?.id;
+  const { data: cachedPage, isPending: isReadingCache } = useStored(
+    ['cached-place-page', topic, placeId],
+    [],
+    () => source.readCachedPage(placeId)
+  );
+  const { data, error, hasNextPage, isFetching, refetch, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['place-pages', topic, placeId, { userId }],
+    queryFn: ({ pageParam, signal }) => source.fetchPage(placeId, pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+    meta: { topics: [topic] },
+    subscribed: useIsFocused(),
+  });
+  const pages = useMemo(
+    () => data?.pages ?? (cachedPage ? [cachedPage] : undefined),
+    [data, cachedPage]
+  );
+
+  return {
+    data: pages,
+    error: isReadingCache ? null : error,
+    hasNextPage: Boolean(pages?.at(-1)?.next),
+    refetch: () => void refetch(),
+    loadNextPage() {
+      if (isFetching) return;
+      if (hasNextPage) void fetchNextPage();
+      else if (!data) void refetch();
+    },
+  };
+}
