@@ -5,8 +5,7 @@ export const PERMISSION_TEXTS = {
       'Varða shows where you are on the map and sorts places by distance.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Varða notices your arrival and reports your position in the background, only while safety tracking, location sharing or an earthquake radius is on.',
-    NSCameraUsageDescription:
-      'Varða takes photos to identify plants, animals and rocks, and of places.',
+    NSCameraUsageDescription: 'Varða takes photos to identify plants, animals and rocks.',
     NSPhotoLibraryUsageDescription:
       'Varða uses the photo that you pick, to identify it or to add it to a place.',
   },
@@ -15,8 +14,7 @@ export const PERMISSION_TEXTS = {
       'Varða zeigt deinen Standort auf der Karte und sortiert Orte nach Entfernung.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Varða erkennt deine Ankunft und meldet deinen Standort im Hintergrund, nur solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbebenradius aktiv ist.',
-    NSCameraUsageDescription:
-      'Varða macht Fotos von Orten und bestimmt damit Pflanzen, Tiere und Gesteine.',
+    NSCameraUsageDescription: 'Varða macht Fotos, um Pflanzen, Tiere und Gesteine zu bestimmen.',
     NSPhotoLibraryUsageDescription:
       'Varða verwendet das Foto, das du auswählst, um es zu bestimmen oder einem Ort hinzuzufügen.',
   },
@@ -25,7 +23,7 @@ export const PERMISSION_TEXTS = {
       'Varða sýnir hvar þú ert á kortinu og raðar stöðum eftir fjarlægð.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Varða nemur komu þína og sendir staðsetningu í bakgrunni, aðeins meðan kveikt er á ferðavöktun, deilingu staðsetningar eða skjálftaradíus.',
-    NSCameraUsageDescription: 'Varða tekur myndir af stöðum og til að greina plöntur, dýr og berg.',
+    NSCameraUsageDescription: 'Varða tekur myndir til að greina plöntur, dýr og berg.',
     NSPhotoLibraryUsageDescription:
       'Varða notar myndina sem þú velur til að greina hana eða bæta henni við stað.',
   },

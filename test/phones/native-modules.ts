@@ -72,3 +72,17 @@ jest.mock('expo-task-manager', () => ({
   isTaskRegisteredAsync: jest.fn(async () => true),
   unregisterTaskAsync: jest.fn(),
 }));
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+jest.mock('expo-camera', () => {
+  const permission = { granted: true, canAskAgain: true };
+  const readPermission = async () => permission;
+  return {
+    CameraView: 'CameraView',
+    useCameraPermissions: () => [permission, readPermission, readPermission],
+  };
+});

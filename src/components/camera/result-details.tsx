@@ -9,13 +9,14 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { Icon, type Glyph } from '@/components/ui/icon';
 import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
 import { getIdentificationLabels } from '@/i18n/identification-labels';
+import { cn } from '@/lib/cn';
 import { JournalImage } from './journal-image';
 
 const TYPE_ICONS: Record<SubjectType, Glyph> = {
@@ -37,6 +38,26 @@ function Tag({ icon, text }: { icon: Glyph; text: string }): ReactNode {
   );
 }
 
+function ResultPhoto({ id }: { id: string }): ReactNode {
+  const { t } = useWording();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('camera.wholePhoto')}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      className="active:opacity-80">
+      <JournalImage
+        id={id}
+        label={t('camera.photo')}
+        contentFit={isExpanded ? 'contain' : 'cover'}
+        className={cn('w-full rounded-lg', isExpanded ? 'aspect-[0.75]' : 'aspect-[1.5]')}
+      />
+    </Pressable>
+  );
+}
+
 export function ResultDetails({ identification }: { identification: Identification }): ReactNode {
   const { t, format } = useWording();
   const { id, type, confidence, scientificName, explanation, isSaved, createdAt } = identification;
@@ -46,7 +67,7 @@ export function ResultDetails({ identification }: { identification: Identificati
 
   return (
     <>
-      <JournalImage id={id} label={t('camera.photo')} className="aspect-3/2 w-full rounded-lg" />
+      <ResultPhoto id={id} />
       <View className="gap-1">
         <Text variant="title" className="text-2xl" selectable>
           {title}

@@ -46,7 +46,7 @@ export interface Journal extends Startable {
 export function createJournal(
   dependencies: Foundation & { sync: Sync; account: Account }
 ): Journal {
-  const { account, api, device, sync, wording } = dependencies;
+  const { account, api, conditions, device, sync, wording } = dependencies;
   const { journalStore } = device.photos;
   const scopes = trackUserScope(dependencies);
   const captureIds = new Set<string>();
@@ -85,18 +85,22 @@ export function createJournal(
     });
   }
 
+  async function pullImage(scope: UserScope, id: string): Promise<void> {
+    await journalStore.writeImage(id, await fetchIdentificationImage(scope, id));
+    await scope.write([JOURNAL_IMAGES_TOPIC], async () => {});
+  }
+
   async function pullMissingImages(scope: UserScope): Promise<void> {
     const storedIds = new Set(await journalStore.listIds());
     for (const { id } of await listIdentifications()) {
-      if (storedIds.has(id)) continue;
-      await journalStore.writeImage(id, await fetchIdentificationImage(scope, id));
-      await scope.write([JOURNAL_IMAGES_TOPIC], async () => {});
+      // A failed download must not block the others. The next pull retries it.
+      if (!storedIds.has(id) && !scope.isClosed()) await pullImage(scope, id).catch(report);
     }
   }
 
   async function pullJournal(): Promise<void> {
     const scope = scopes.findOnlineScope();
-    if (!scope || !dependencies.conditions.getState().foreground) return;
+    if (!scope || !conditions.getState().foreground) return;
     try {
       await pullList(scope);
       await pullMissingImages(scope);

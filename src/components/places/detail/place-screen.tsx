@@ -3,11 +3,13 @@ import type { Place } from '@varda/core/places/place';
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ShareButton } from '@/components/feed/share-button';
 import { Screen } from '@/components/layout/screen';
 import { TrackToPlaceRow } from '@/components/tracking/track-to-place-row';
+import { PhotosSection } from '@/components/photos/photos-section';
+import { RatingsSection } from '@/components/ratings/ratings-section';
 import { AddToTripButton } from '@/components/trips/add-to-trip-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -31,6 +33,14 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
   const { t, language } = useWording();
   const [isScrolled, setIsScrolled] = useState(false);
   const name = inLanguage(place.name, language);
+  const scrollViewRef = useRef<ScrollView>(null);
+  /** `ratings` is relative to `content`. */
+  const offsetsRef = useRef({ content: 0, ratings: 0 });
+
+  function scrollToRatings(): void {
+    const { content, ratings } = offsetsRef.current;
+    scrollViewRef.current?.scrollTo({ y: content + ratings });
+  }
 
   return (
     <Screen
@@ -55,19 +65,31 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
         </View>
       }>
       <ScrollView
+        ref={scrollViewRef}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }>
         <PlaceGallery place={place} />
-        <View className="gap-4 p-3 pb-6">
-          <PlaceSummary place={place} />
+        <View
+          className="gap-4 p-3 pb-6"
+          onLayout={({ nativeEvent }) => {
+            offsetsRef.current.content = nativeEvent.layout.y;
+          }}>
+          <PlaceSummary place={place} onRatingPress={scrollToRatings} />
           <PlaceWarnings place={place} />
           <PlaceDescription place={place} />
           <VisitSection place={place} />
           <TrackToPlaceRow placeId={place.id} />
           <HoursSection place={place} />
           <ContactSection place={place} />
+          <View
+            onLayout={({ nativeEvent }) => {
+              offsetsRef.current.ratings = nativeEvent.layout.y;
+            }}>
+            <RatingsSection place={place} />
+          </View>
+          <PhotosSection placeId={place.id} />
           <NearbySection place={place} />
         </View>
       </ScrollView>

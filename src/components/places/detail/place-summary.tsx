@@ -4,7 +4,7 @@ import type { Place } from '@varda/core/places/place';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, type Glyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getCategoryColor } from '@/constants/category-colors';
@@ -32,7 +32,12 @@ function Attribute({ icon, text, color, filled }: AttributeProps): ReactNode {
   );
 }
 
-export function PlaceSummary({ place }: { place: Place }): ReactNode {
+interface Props {
+  place: Place;
+  onRatingPress(): void;
+}
+
+export function PlaceSummary({ place, onRatingPress }: Props): ReactNode {
   const wording = useWording();
   const { t, format, language } = wording;
   const palette = usePalette();
@@ -60,20 +65,25 @@ export function PlaceSummary({ place }: { place: Place }): ReactNode {
         text={categoryPrefix + formatSubtitle(place, wording)}
       />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
-        {ratingCount > 0 ? (
-          <Attribute
-            filled
-            icon={Star}
-            color={palette.warning}
-            text={t('places.rating', {
-              average: format.number(ratingAvg, 1),
-              count: ratingCount,
-              total: format.number(ratingCount),
-            })}
-          />
-        ) : (
-          <Attribute icon={Star} text={t('places.noRatings')} />
-        )}
+        <Pressable
+          role="button"
+          onPress={onRatingPress}
+          className="-my-3 min-h-11 max-w-full justify-center active:opacity-60">
+          {ratingCount > 0 ? (
+            <Attribute
+              filled
+              icon={Star}
+              color={palette.warning}
+              text={t('places.rating', {
+                average: format.number(ratingAvg, 1),
+                count: ratingCount,
+                total: format.number(ratingCount),
+              })}
+            />
+          ) : (
+            <Attribute icon={Star} text={t('places.noRatings')} />
+          )}
+        </Pressable>
         {fix && (
           <Attribute
             icon={LocateFixed}
