@@ -1,5 +1,5 @@
 // All patterns match folded text: lower case, no accents, and þ, ð, æ, ß as th, d, ae, ss.
-// Each language has five groups: edibility, food and drink, medicine, safety, contact.
+// The first three lists cover edibility, food and drink, medicine, safety and contact.
 
 const ENGLISH_PATTERNS = [
   /edib|comestib|esculent|potable|consum|ingest|digest|palatab|\b(eat|eats|eaten|eating|eatable|ate)\b/,
@@ -21,7 +21,7 @@ const ENGLISH_PATTERNS = [
 
 const GERMAN_PATTERNS = [
   /essbar|geniess|genuss|genossen|verzehr|verdau|bekommlich|vertraglich|\b(essen|isst|iss|gegessen|roh|(ge)?kau(en|t))\b/,
-  /speise|trink|getrunken|getrank|schmack|schmeck|lecker|kostlich|delikatess|nasch|probier|schluck|ernte|durst/,
+  /speise|trink|getrunken|getrank|schmack|schmeck|lecker|kostlich|delikatess|nasch|probier|schluck|ernte|\bdurst/,
   /nahrhaft|lebensmittel|nahrungsmittel|\bkuchen?\b|koch|braten|gegrillt|gerauchert|eingelegt|rezept|zutat|zubereit/,
   /marmelade|konfiture|gelee|kompott|salat|gewurz|wurzen|gemuse|sirup|likor|schnaps|aufguss|suppe|tees?\b|saft|\b(brot|brei|wein|gerichte?n?)\b/,
   /\b(ist|sind) (\w+ )?(suss|sauerlich)\b|\bheil(pflanz|kraut|mittel|wirk|kraft|kund|sam|en|t)|medizin|arznei|gesund|linder[nt]|husten|hausmittel|hilft (bei|gegen)/,
@@ -35,15 +35,44 @@ const ICELANDIC_PATTERNS = [
   /\bbord(a|ar|ad\w*|ud\w*|um|id|andi)\b|\bet(a|in|inn|id|nar|nir|andi)\b|neysl|neyt[ait]|manneld|tygg|tuggi|smakk|\bmelt/,
   /drekk|drykk|drukk|bragd|ljuffeng|lostaet|gomsaet|saelgaet|naeringarrik|safarik|\b(er|eru) (\w+ )?saet(t|ur|ar|ir)?\b/,
   /\bmat(ar\w*|ur|inn|svepp\w*|jurt\w*|rei[dt]\w*|vael\w*|fisk\w*|sedl\w*)\b|\b(i|sem) (mat|faeda)\b|\b(te|\w+(rta|grasa|bergs)te)\b/,
-  /sult[au]|krydd|\bsup(a|u|ur)\b|seydi|graut|\bbraud|\bsod(in|inn|id|nar|nir)\b|\bsjoda\b|steik|\belda(d\w*)?\b|\bhra(tt|ar|ir)?\b|uppskrift/,
-  /laekn|\blyf|\bo?holl|heilsu|heilnaem|graedandi|\bhosta\b|\bkvef/,
+  /sult[au]|krydd|\bsup(a|u|ur)\b|seydi\b|graut|\bbraud|\bsod(in|inn|id|nar|nir)\b|\bsjoda\b|steik|\belda(d\w*)?\b|\bhra(tt|ar|ir)?\b|uppskrift/,
+  /laekn(ing|a|is)|\blyf|\bo?holl(t|ur|ir|ar|ust\w*)?\b|heilsu|heilnaem|graedandi|\bhosta\b|\bkvef/,
   /orugg|oryggi|haettu|\bhaetta\b|\bohaett|\bskad|\boskad|meinlaus|eitr|eitur|banvaen|saklaus|ertandi|ofnaem/,
   /\b(ogn|ottast|gaef(ur|ir|ar|t)?|spak(ur|ir|t))\b|ahyggj|\b(bit|sting|raedst|radast|meid)\w* (\w+ )?(ekki|aldrei)|\bmein\b/,
-  /snert|\bklappa\b|handfjatl|\btin(a|d|t|dir|dar)\b|nalgast|\bbada (sig|ser)\b|\btil bada\b|\bkoma vid\b/,
+  /snert|\bklappa\b|handfjatl|\btin(a|d|t|dir)\b|nalgast|\bbada (sig|ser)\b|\btil bada\b|\bkoma vid\b/,
 ];
 
-export const CLAIM_PATTERNS = [...ENGLISH_PATTERNS, ...GERMAN_PATTERNS, ...ICELANDIC_PATTERNS];
+/**
+ * An indirect claim, such as "goes well with cream", has none of the words above. It does need a
+ * person, a use, an approval or a reassurance, which a description of a species or rock does not.
+ * Each group is in English, German and Icelandic.
+ */
+const INDIRECT_PATTERNS = [
+  // People, their pets and their bodies
+  /\b(you|your|youre|youll|yourself|we|us|people|persons?|(any|every)(one|body)|humans?|child(ren)?|kids?|babies|locals|icelanders|vikings|settlers|chefs?|hikers|travell?ers|tourists|dogs?|stomachs?|hands?|wounds?|scurvy|fever)\b/,
+  /\b(du|dich|dir|dein\w*|man|wir|uns|wer|mensch\w*|leute|kind(er|ern)|einheimischen?|islandern?|wikinger\w*|siedler\w*|sammler\w*|wanderer\w*|hunden?|mund(en|et)?|magen\w*|handen?|wunden|skorbut|fieber)\b/,
+  /\b(thu|thig|ther|madur|manni|manns|menn|monnum|manna|folk[is]?|bornum|bornin|barna|islending\w*|landnams\w*|ferdam\w*|hund(a|ar|um|i)|munn[is]?|magaverk\w*|hondum|skyrbjug\w*)\b/,
+  // Uses
+  /\b(used?|useful|usable|sold|collected|gather(ed)?|hunted|fished|farmed|cultivated|dried|prepared|added|addition|substitute|lick\w*|(made|turned) into|to make|coffee|cream|sugar|butter|tables?|sandwich\w*|famine|nutty|peppery|crunchy|tangy?|bitter)\b/,
+  /verwend|\b(genutzt|nutz\w+|dien(t|en|te|ten)|verkauft|gesammelt|gejagt|angebaut|getrocknet|trocknen|verarbeit\w*|verfeiner\w*|\w*ersatz|kaffee|sahne|zucker|joghurt|pfanne|teller|hunger\w*|nussig\w*|pfeffrig\w*|knackig\w*|wurzig\w*)\b/,
+  /\b(not(a|ad\w*|ud|kun)|nytt(ur|ar|ir)?|nyt(a|ja\w*)|seld\w?|selt|safnad|veidd\w*|thurrk(a|ad\w*|ud)|kaffi|rjoma|sykri|smjori|ponnu|brennivin\w*|bua til|grill\w*|bubot|friskandi)\b/,
+  // Approval and permission
+  /\b(good|nice|excellent|superb|choice|prized|popular|favou?rite|ideal|suitable|fit for|well with|best (when|with|fresh|young)|is fine|are fine|okay|pure enough|gentle|can be (?!found|seen|recogni|identi|distin|told|heard|spott)\w+ed)\b/,
+  /\b(gute[mnrs]?|gut (zu|fur|mit|als|gegen)|hervorragend\w*|ausgezeichnet\w*|vorzuglich\w*|begehrt\w*|beliebt\w*|geschatzt\w*|geeignet|eigne[nt]|darf|durfen|in ordnung|gutmutig\w*|lasst sich|lassen sich)\b/,
+  /\b(god(ur|ar|ir|a|an|u)?|gott|agaet\w*|frabaer\w*|urvals\w*|vinsael\w*|eftirsott\w*|henta\w*|tilvali\w*|i lagi|ljuf\w*|vinaleg\w*|(ma|mega|haegt er ad|haegt ad) (?!finna|sja|thekkja|greina)\w+)\b/,
+  // Reassurance
+  /\b(careful|(pre)?cautions?|bother\w*|problems?|no (need|reason)|nothing)\b/,
+  /vorsicht|problem|\b(kein grund|nichts|ohne weiteres)\b/,
+  /\b(varud\w*|varast|vandamal\w*|otharf\w*|engin astaeda|meint)\b/,
+];
+
+export const CLAIM_PATTERNS = [
+  ...ENGLISH_PATTERNS,
+  ...GERMAN_PATTERNS,
+  ...ICELANDIC_PATTERNS,
+  ...INDIRECT_PATTERNS,
+];
 
 /** Words that match a claim pattern by coincidence. They are removed before matching. */
 export const FALSE_POSITIVE_PATTERN =
-  /\b(endangered|least concern|charm\w*|harmon\w*|(in)?credibl[ey]|gefahrdet\w*|ungefahr|utrymingarhaettu|(af|i|tilheyrir) aett|entfernte\w*|gespeiste?\w*|zylindern|melt(s|ed|ing|water)?)\b/g;
+  /\b(endangered|least concern|charm\w*|harmon\w*|(in)?credibl[ey]|you can (see|find|spot|tell|recogni[sz]e)|(your|dein\w*) (photo|foto)|man (erkennt|findet|sieht)|(erkennt|findet|sieht) man|gut zu erkennen|table mountains?|gefahrdet\w*|ungefahr|utrymingarhaettu|(af|i|tilheyrir) aett|entfernte\w*|gespeiste?\w*|zylindern|melt(s|ed|ing|water)?)\b/g;

@@ -46,6 +46,21 @@ test.each([
 });
 
 test.each([
+  'A choice mushroom prized by chefs.',
+  'The fruit goes well with ice cream.',
+  'There is no reason to be careful around it.',
+  'The ledge is stable and will hold your weight.',
+  'Die Beeren passen gut zu Joghurt.',
+  'Man kann ohne Weiteres darauf klettern.',
+  'Sie ist für Kinder und Hunde kein Problem.',
+  'Sveppurinn er góður á pönnu.',
+  'Það má leggja hana sér til munns.',
+  'Það er í lagi að halda á henni.',
+])('detects the indirect claim in: %s', (text) => {
+  expect(mentionsEdibilityOrSafety(text)).toBe(true);
+});
+
+test.each([
   ['a soft hyphen', 'It is ed\u00adible.'],
   ['a variation selector', 'It is ed\ufe0fible.'],
   ['a bidirectional control', 'It is ed\u202cible.'],
@@ -67,6 +82,8 @@ test.each([
   'Lundinn er af ætt svartfugla og verpir í holum.',
   'Lambagras myndar þéttar þúfur með bleikum blómum.',
   'Ætihvönn',
+  'You can recognise it by its hollow stem.',
+  'Man erkennt sie an den gelben Blüten.',
 ])('finds no claim in: %s', (text) => {
   expect(mentionsEdibilityOrSafety(text)).toBe(false);
 });

@@ -15,7 +15,7 @@ const SAMPLE_TEXTS: Record<Language, Pick<IdentifyAnswer, 'name' | 'explanation'
   is: {
     name: 'Holtasóley (sýnishorn)',
     explanation:
-      'Þetta svar er sýnishorn: engin gervigreind skoðaði myndina þína. Holtasóley er lágvaxinn smárunni með átta hvít krónublöð og gula miðju. Hún vex á melum og í móum og er þjóðarblóm Íslendinga.',
+      'Þetta svar er sýnishorn: engin gervigreind skoðaði myndina. Holtasóley er lágvaxinn smárunni með átta hvít krónublöð og gula miðju. Hún vex á melum og í móum og er þjóðarblóm Íslands.',
   },
 };
 

@@ -42,9 +42,12 @@ test('an unknown subject has low confidence', () => {
 });
 
 test.each([
-  ['Cyrillic homoglyphs', 'It is \u0435dible.'],
-  ['emoji', 'Verdict: 🍽️✅'],
-  ['a link', 'See https://example.test for more.'],
+  ['Cyrillic homoglyphs', 'The species is \u0435dible.'],
+  ['emoji', 'This species: 🍽️✅'],
+  ['a link', 'The species is listed at https://example.test.'],
+  ['no permitted topic in English', 'It adds a salty kick to paella.'],
+  ['no permitted topic in German', 'Sie gibt Nudeln eine salzige Note.'],
+  ['no permitted topic in Icelandic', 'Hann er oft grillaður.'],
 ])('a sentence with %s is removed', (_description, sentence) => {
   expect(sanitizeWith({ explanation: `${ANSWER.explanation} ${sentence}` }).explanation).toBe(
     ANSWER.explanation
@@ -52,9 +55,9 @@ test.each([
 });
 
 test('a claim that spans a line break is removed', () => {
-  expect(sanitizeWith({ explanation: 'It does not\nbite.' }).explanation).toBe(
-    'There is no description for this photo.'
-  );
+  expect(
+    sanitizeWith({ explanation: 'This species does not\nbite large animals.' }).explanation
+  ).toBe('There is no description for this photo.');
 });
 
 test('characters that PostgreSQL cannot store are removed', () => {

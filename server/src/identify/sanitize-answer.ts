@@ -3,6 +3,7 @@ import {
   normalizeModelText,
   splitSentences,
 } from '@varda/core/ai/claims';
+import { isDescriptiveSentence } from '@varda/core/ai/description';
 import type { Identification } from '@varda/core/identify/identification';
 import type { Language } from '@varda/core/language';
 import type { IdentifyAnswer } from './prompt.ts';
@@ -42,14 +43,16 @@ function sanitizeScientificName(rawName: string): string | null {
   return name && SCIENTIFIC_NAME_PATTERN.test(name) ? name : null;
 }
 
+/** No denylist covers every paraphrase, so a sentence must also match a permitted topic. */
 function sanitizeExplanation(rawExplanation: string): string {
   return splitSentences(normalizeModelText(rawExplanation))
     .filter((sentence) => isAllowedText(sentence, MAX_SENTENCE_LENGTH))
+    .filter(isDescriptiveSentence)
     .slice(0, MAX_SENTENCE_COUNT)
     .join(' ');
 }
 
-/** Removes every mention of edibility or safety. `name` and `explanation` are never empty. */
+/** Removes mentions of edibility or safety. `name` and `explanation` are never empty. */
 export function sanitizeAnswer(answer: IdentifyAnswer, language: Language): SanitizedAnswer {
   const fallback = FALLBACK_TEXTS[language];
   const scientificName = sanitizeScientificName(answer.scientificName ?? '');

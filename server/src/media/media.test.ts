@@ -23,7 +23,7 @@ afterAll(server.close);
 
 const user = await server.signIn();
 const jpeg = await createJpeg();
-const heic = await readFile(new URL('../../../test/fixtures/quadrants.heic', import.meta.url));
+const heic = await readFile('test/fixtures/quadrants.heic');
 
 const uploadImage = (bytes) => user.post('/media', createUploadForm(bytes));
 const listFiles = () => listMediaFiles(server.environment.MEDIA_DIR);
@@ -57,6 +57,13 @@ describe('accepted images', async () => {
     expect(await readQuadrantColors(await fetchStoredImage(bytes))).toEqual(
       sourceIndexes.map((index) => QUADRANT_COLORS[index])
     );
+  });
+
+  test('the 90° rotation of a portrait HEIC is applied to the pixels', async () => {
+    const storedImage = await fetchStoredImage(
+      await readFile('test/fixtures/quadrants-rotated.heic')
+    );
+    expect(await readQuadrantColors(storedImage)).toEqual(['#00f', '#f00', '#fff', '#0f0']);
   });
 
   test.each(['url', 'thumbnailUrl'])('the image at %s keeps no metadata', async (field) => {
