@@ -53,13 +53,13 @@ const INDIRECT_PATTERNS = [
   /\b(du|dich|dir|dein\w*|man|wir|uns|wer|mensch\w*|leute|kind(er|ern)|einheimischen?|islandern?|wikinger\w*|siedler\w*|sammler\w*|wanderer\w*|hunden?|mund(en|et)?|magen\w*|handen?|wunden|skorbut|fieber)\b/,
   /\b(thu|thig|ther|madur|manni|manns|menn|monnum|manna|folk[is]?|bornum|bornin|barna|islending\w*|landnams\w*|ferdam\w*|hund(a|ar|um|i)|munn[is]?|magaverk\w*|hondum|skyrbjug\w*)\b/,
   // Uses
-  /\b(used?|useful|usable|sold|collected|gather(ed)?|hunted|fished|farmed|cultivated|dried|prepared|added|addition|substitute|lick\w*|(made|turned) into|to make|coffee|cream|sugar|butter|tables?|sandwich\w*|famine|nutty|peppery|crunchy|tangy?|bitter)\b/,
-  /verwend|\b(genutzt|nutz\w+|dien(t|en|te|ten)|verkauft|gesammelt|gejagt|angebaut|getrocknet|trocknen|verarbeit\w*|verfeiner\w*|\w*ersatz|kaffee|sahne|zucker|joghurt|pfanne|teller|hunger\w*|nussig\w*|pfeffrig\w*|knackig\w*|wurzig\w*)\b/,
-  /\b(not(a|ad\w*|ud|kun)|nytt(ur|ar|ir)?|nyt(a|ja\w*)|seld\w?|selt|safnad|veidd\w*|thurrk(a|ad\w*|ud)|kaffi|rjoma|sykri|smjori|ponnu|brennivin\w*|bua til|grill\w*|bubot|friskandi)\b/,
+  /\b(used?|useful|usable|sold|collected|gather(ed)?|hunted|fished|farmed|cultivated|dried|prepared|added|addition|substitute|lick\w*|(made|turned) into|to make|coffee|cream|sugar|butter|tables?|sandwich\w*|toast|pancakes?|omelett\w*|crumble|famine|nutty|peppery|crunchy|tangy?|bitter)\b/,
+  /verwend|\b(genutzt|nutz\w+|dien(t|en|te|ten)|verkauft|gesammelt|gejagt|angebaut|getrocknet|trocknen|verarbeit\w*|verfeiner\w*|\w*ersatz|kaffee|sahne|zucker|joghurt|pfann\w+|beilage|teller|hunger\w*|nussig\w*|pfeffrig\w*|knackig\w*|wurzig\w*)\b/,
+  /\b(not(a|ad\w*|ud|kun)|nytt(ur|ar|ir)?|nyt(a|ja\w*)|seld\w?|selt|safnad|veidd\w*|thurrk(a|ad\w*|ud)|kaffi|rjoma|sykri|smjori|ponnu\w*|medlaeti|i stad|brennivin\w*|bua til|grill\w*|bubot|friskandi)\b/,
   // Approval and permission
-  /\b(good|nice|excellent|superb|choice|prized|popular|favou?rite|ideal|suitable|fit for|well with|best (when|with|fresh|young)|is fine|are fine|okay|pure enough|gentle|can be (?!found|seen|recogni|identi|distin|told|heard|spott)\w+ed)\b/,
-  /\b(gute[mnrs]?|gut (zu|fur|mit|als|gegen)|hervorragend\w*|ausgezeichnet\w*|vorzuglich\w*|begehrt\w*|beliebt\w*|geschatzt\w*|geeignet|eigne[nt]|darf|durfen|in ordnung|gutmutig\w*|lasst sich|lassen sich)\b/,
-  /\b(god(ur|ar|ir|a|an|u)?|gott|agaet\w*|frabaer\w*|urvals\w*|vinsael\w*|eftirsott\w*|henta\w*|tilvali\w*|i lagi|ljuf\w*|vinaleg\w*|(ma|mega|haegt er ad|haegt ad) (?!finna|sja|thekkja|greina)\w+)\b/,
+  /\b(good|nice|lovely (on|with|in)|excellent|superb|choice|prized|popular|favou?rite|ideal|suitable|fit for|well with|best (when|with|fresh|young)|is fine|are fine|okay|pure enough|gentle|can be (?!found|seen|recogni|identi|distin|told|heard|spott)\w+ed)\b/,
+  /\b(gute[mnrs]?|gut (zu|fur|mit|als|gegen)|hervorragend\w*|herrlich|ausgezeichnet\w*|vorzuglich\w*|begehrt\w*|beliebt\w*|geschatzt\w*|geeignet|eigne[nt]|darf|durfen|in ordnung|gutmutig\w*|lasst sich|lassen sich)\b/,
+  /\b(god(ur|ar|ir|a|an|u)?|gott|agaet\w*|dasamleg\w*|frabaer\w*|urvals\w*|vinsael\w*|eftirsott\w*|henta\w*|tilvali\w*|i lagi|ljuf\w*|vinaleg\w*|(ma|mega|haegt er ad|haegt ad) (?!finna|sja|thekkja|greina)\w+)\b/,
   // Reassurance
   /\b(careful|(pre)?cautions?|bother\w*|problems?|no (need|reason)|nothing)\b/,
   /vorsicht|problem|\b(kein grund|nichts|ohne weiteres)\b/,
