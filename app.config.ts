@@ -3,12 +3,15 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { getGoogleSignInPlugins } from './plugins/google-sign-in';
 import { PERMISSION_TEXTS } from './plugins/permission-texts';
+import { PRIVACY_MANIFEST } from './plugins/privacy-manifest';
+import { validateSettings } from './plugins/validate-settings';
 
-for (const name of ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_MAPBOX_TOKEN']) {
-  if (!(name in process.env))
-    throw new Error(`${name} is not set. See docs/developer/phone-builds.md.`);
-}
+validateSettings(process.env);
 
+/** Relative to android/app. */
+const NOTIFEE_MAVEN_REPOSITORY = '../../node_modules/@notifee/react-native/android/libs';
+
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 const english = PERMISSION_TEXTS.en;
 const inBackground = english.NSLocationAlwaysAndWhenInUseUsageDescription;
 
@@ -28,12 +31,16 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: 'app.varda',
+    buildNumber,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // CFBundleName appears in system dialogs, and defaults to the ASCII project name "Vara".
+    infoPlist: { CFBundleName: 'Varða', CFBundleAllowMixedLocalizations: true },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   android: {
     package: 'app.varda',
+    versionCode: Number(buildNumber),
     // The database holds positions and bookings, which stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -47,6 +54,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
     ],
   },
   plugins: [
@@ -55,6 +63,15 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     ...getGoogleSignInPlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     'expo-background-task',
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] },
+        // An app built with the iOS 27 SDK does not launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    './plugins/with-background-launch.ts',
     './plugins/with-push-service.ts',
     '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
@@ -74,7 +91,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: english.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: inBackground,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links CoreMotion, so the App Store requires the text.
+        motionUsagePermission: english.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
       },

@@ -8,6 +8,7 @@ export const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Varða takes photos to identify plants, animals and rocks.',
     NSPhotoLibraryUsageDescription:
       'Varða uses the photo that you pick, to identify it or to add it to a place.',
+    NSMotionUsageDescription: 'Varða does not read your motion or fitness data.',
   },
   de: {
     NSLocationWhenInUseUsageDescription:
@@ -17,6 +18,7 @@ export const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Varða macht Fotos, um Pflanzen, Tiere und Gesteine zu bestimmen.',
     NSPhotoLibraryUsageDescription:
       'Varða verwendet das Foto, das du auswählst, um es zu bestimmen oder einem Ort hinzuzufügen.',
+    NSMotionUsageDescription: 'Varða liest deine Bewegungs- und Fitnessdaten nicht.',
   },
   is: {
     NSLocationWhenInUseUsageDescription:
@@ -26,5 +28,6 @@ export const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Varða tekur myndir til að greina plöntur, dýr og berg.',
     NSPhotoLibraryUsageDescription:
       'Varða notar myndina sem þú velur til að greina hana eða bæta henni við stað.',
+    NSMotionUsageDescription: 'Varða les ekki gögn um hreyfingu þína eða líkamsrækt.',
   },
 };

@@ -1,6 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { withBuildProperties } from 'expo-build-properties';
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -12,8 +11,6 @@ import {
 import { CAIRN_STONES } from '../src/constants/cairn';
 
 const NOTIFEE_SERVICE = 'app.notifee.core.ForegroundService';
-/** Relative to android/app. */
-const NOTIFEE_MAVEN_REPOSITORY = '../../node_modules/@notifee/react-native/android/libs';
 
 const PERMISSIONS = [
   'POST_NOTIFICATIONS',
@@ -78,7 +75,6 @@ const withTimeSensitiveNotifications: ConfigPlugin = (config) =>
 const withPushService: ConfigPlugin = (config) =>
   withPlugins(config, [
     [AndroidConfig.Permissions.withPermissions, PERMISSIONS],
-    [withBuildProperties, { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
     withSpecialUseService,
     withNotificationIcon,
     withTimeSensitiveNotifications,
