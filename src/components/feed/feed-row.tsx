@@ -4,12 +4,12 @@ import { inLanguage } from '@varda/core/language';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { CategoryTile } from '@/components/places/category-tile';
+import { StarDisplay } from '@/components/ratings/stars';
 import { IconButton } from '@/components/ui/button';
-import { Icon, IconTile } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { usePlace } from '@/hooks/use-places';
 import { useUser } from '@/hooks/use-user';
@@ -61,15 +61,7 @@ export function FeedRow({ item, now, onPressAuthor }: Props): ReactNode {
                 </Text>
               </View>
             )}
-            {item.stars !== null && (
-              <View
-                role="img"
-                aria-label={t('feed.stars', { stars: item.stars })}
-                className="flex-row items-center gap-1">
-                <Icon glyph={Star} tone="warning" size={14} filled />
-                <Text variant="label">{item.stars}</Text>
-              </View>
-            )}
+            {item.stars !== null && <StarDisplay value={item.stars} />}
             <Text variant="small" tone="muted">
               {format.age(item.postedAt, now)}
             </Text>
