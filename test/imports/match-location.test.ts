@@ -16,6 +16,7 @@ test.each([
   ['Hotel Kea by Keahotels', 'Akureyri, Iceland', 'Hótel Kea'],
   ['Hotel reservation: Hótel Kea', 'Akureyri', 'Hótel Kea'],
   ['Hotel Dyrholaey', 'Brekkur, 871 Vik', 'Hótel Dyrhólaey'],
+  ['Hotel Skaftafell', '785 Höfn', 'Hotel Skaftafell'],
   ['Hótel Kea', '101 Reykjavík', 'Reykjavík'],
   ['Unlisted Lodge', 'Fjörugata 4, 710 Seyðisfirði', 'Seyðisfjörður'],
   ['Unlisted Lodge', '700 Egilsstöðum', 'Egilsstaðir'],

@@ -39,7 +39,7 @@ export const bookingSchema = z.object({
   point: pointSchema.nullable(),
   bookingRef: z.string().nullable(),
   isCancelled: z.boolean(),
-  /** The mail allows both day/month and month/day. `start` and `end` assume day/month. */
+  /** The mail also allows month/day order, or its weekday contradicts `start`. */
   isDateAmbiguous: z.boolean(),
   /** The mail lists several bookings of this kind under `bookingRef`, as a package tour does. */
   isReferenceShared: z.boolean(),

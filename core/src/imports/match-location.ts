@@ -8,8 +8,9 @@ export interface MatchedLocation extends Point {
   placeId: string | null;
 }
 
-/** A rural address names its postal town, which can be this far away. */
 const MAX_TOWN_DISTANCE_KM = 60;
+/** A rural address names its postal town, which can be this far away. */
+const MAX_POSTAL_DISTANCE_KM = 130;
 const MIN_LANDMARK_NOTABILITY = 3;
 
 const SYNONYMS = new Map([
@@ -91,19 +92,33 @@ function findVenue(location: string, places: readonly Place[]): Place | undefine
   return landmark ?? findUniquePlace(places, (words) => hasSameWords(words, venueWords));
 }
 
+function listPlacesNear(
+  town: Place | undefined,
+  maxDistanceKm: number,
+  places: readonly Place[]
+): readonly Place[] {
+  return town ? places.filter((place) => distanceKm(place, town) <= maxDistanceKm) : places;
+}
+
+function findNamedPlace(
+  { kind, title, location }: Booking,
+  town: Place | undefined,
+  places: readonly Place[]
+): Place | undefined {
+  const nearbyPlaces = listPlacesNear(town, MAX_TOWN_DISTANCE_KM, places);
+  if (kind !== 'hotel') return location ? findVenue(location, nearbyPlaces) : undefined;
+  if (!title) return undefined;
+  const nearbyMatch = findAccommodation(title, town, nearbyPlaces);
+  // Many farms share a one-word name, so only a longer name is matched farther from `town`.
+  if (nearbyMatch || !town || splitWords(title).length === 1) return nearbyMatch;
+  return findAccommodation(title, undefined, listPlacesNear(town, MAX_POSTAL_DISTANCE_KM, places));
+}
+
 /** Tries the mail's coordinates, then a catalogue place by name, then the town in the address. */
 export function matchLocation(booking: Booking, places: readonly Place[]): MatchedLocation | null {
-  const { kind, title, location, point } = booking;
+  const { location, point } = booking;
   if (point && isInside(point, ICELAND)) return { ...point, placeId: null };
-
   const town = findTownInAddress(location ?? '', places);
-  const candidates = town
-    ? places.filter((place) => distanceKm(place, town) <= MAX_TOWN_DISTANCE_KM)
-    : places;
-  const namedPlace =
-    kind === 'hotel'
-      ? title && findAccommodation(title, town, candidates)
-      : location && findVenue(location, candidates);
-  const place = namedPlace || town;
+  const place = findNamedPlace(booking, town, places) ?? town;
   return place ? { lat: place.lat, lng: place.lng, placeId: place.id } : null;
 }

@@ -23,6 +23,9 @@ export interface WrittenTime {
 /** Mid-year in a leap year, so that "29 Feb" parses. The year that chrono infers is not used. */
 const REFERENCE = { instant: new Date('2028-07-01T00:00:00Z'), timezone: 0 };
 
+/** In these mails "IST" is Iceland Standard Time or the German verb, not India's zone. */
+const ZONE_OVERRIDES = { IST: 0 };
+
 /** Returns the dates in `text`; a range yields two. `order` applies to "03/11" and "03-11". */
 export function parseDates(text: string, order: DateOrder): WrittenDate[] {
   const parser = order === 'day_first' ? dayFirstParser : monthFirstParser;
@@ -41,7 +44,7 @@ export function parseDates(text: string, order: DateOrder): WrittenDate[] {
 /** Returns the times in `text`; a range yields two. A time without a zone is Iceland's (UTC). */
 export function parseTimes(text: string): WrittenTime[] {
   return dayFirstParser
-    .parse(translateDate(text), REFERENCE)
+    .parse(translateDate(text), REFERENCE, { timezones: ZONE_OVERRIDES })
     .flatMap(({ start, end }) => (end ? [start, end] : [start]))
     .filter((components) => components.isCertain('hour'))
     .map((components) => ({

@@ -84,16 +84,21 @@ test.each([
   'frá kl. 15.00',
   '15:00–22:00',
   '15-22 Uhr',
+  '15:00 IST',
+  'kl. 3 e.h.',
 ])('the start time "%s" is 15:00 in Iceland', (startTime) => {
   expect(resolve({ startDate: '03.11.', startTime }).start).toBe('2027-11-03T15:00:00Z');
 });
 
-test.each(['03.11. 10:05', '03.11.2027, 10.05 Uhr', '3. nóvember kl. 10.05', 'Nov 3 at 10:05 AM'])(
-  'the time in "%s" is read from the date',
-  (startDate) => {
-    expect(resolve({ startDate }).start).toBe('2027-11-03T10:05:00Z');
-  }
-);
+test.each([
+  '03.11. 10:05',
+  '03.11.2027 10.05',
+  '03.11.2027, 10.05 Uhr',
+  '3. nóvember kl. 10.05',
+  'Nov 3 at 10:05 AM',
+])('the time in "%s" is read from the date', (startDate) => {
+  expect(resolve({ startDate }).start).toBe('2027-11-03T10:05:00Z');
+});
 
 test('a check-out window ends at its last time', () => {
   const period = { startDate: '3 Nov', endDate: '5 Nov', endTime: '07:00 - 11:00' };
@@ -109,6 +114,24 @@ test('an explicit offset is preserved', () => {
 test('an end time before the start time is on the next date', () => {
   const period = { startDate: '3 Nov', startTime: '21:30', endTime: '01:00' };
   expect(resolve(period).end).toBe('2027-11-04T01:00:00Z');
+});
+
+test.each([{ startDate: '3 Nov, 2 nights' }, { endDate: '2 Nächte' }, { endTime: '3h' }])(
+  'the duration in %j is not a day or a time',
+  (period) => {
+    expect(resolve({ startDate: '3 Nov', ...period })).toMatchObject({
+      start: '2027-11-03',
+      end: null,
+    });
+  }
+);
+
+test('an end almost a year after the start is dropped', () => {
+  expect(resolve({ startDate: '3 Nov 2027', endDate: '1 Nov' }).end).toBeNull();
+});
+
+test('a date that contradicts its weekday is ambiguous', () => {
+  expect(resolve({ startDate: 'Wed 5 Jan' }).isDateAmbiguous).toBe(true);
 });
 
 test('a slashed date without further evidence is day-first and ambiguous', () => {

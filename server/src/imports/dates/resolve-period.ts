@@ -1,5 +1,5 @@
-import { wallDateSchema } from '@varda/core/fields';
 import type { Booking } from '@varda/core/imports/imported-email';
+import { MAX_DAY_COUNT } from '@varda/core/trips/date-range';
 import { parseTime } from '@varda/core/trips/parse-time';
 import { daysBetween, instantOf, shiftDate, wallDateOf } from '@varda/core/wall-time';
 import { formatInstant } from './format-instant.ts';
@@ -11,6 +11,7 @@ import {
   type WrittenDate,
   type WrittenTime,
 } from './parse-date.ts';
+import { resolveOnOrAfter, resolveOnOrBefore } from './resolve-year.ts';
 
 /** Dates and times in the words of the mail. */
 export interface WrittenPeriod {
@@ -40,24 +41,9 @@ type Period = Pick<Booking, 'start' | 'end' | 'isDateAmbiguous'>;
 const MAX_PAST_DAYS = 7;
 const MAX_USUAL_DURATION_DAYS = 27;
 const DAY_ONLY = /^\D*(\d{1,2})\D*(?:\d{4})?$/;
+const DURATION =
+  /(?<![\d:.])(?:\d{1,2}(?:[.,]\d)? ?(?:nights?|n[aä]chte?|nætur|nótt|days?|tage?|dagar?|hours?|stunden?|std|klst)|\d ?h)\b/gi;
 const SLASHED_DATE = /(?<![\d/-])(\d{1,2})[/-](\d{1,2})[/-](?:20)?\d{2}(?![\d/-])/g;
-
-/** Returns the valid dates of `written`, ascending. Without a year, those around `nearDate`. */
-function listCandidates({ year, month, day }: WrittenDate, nearDate: string): string[] {
-  const nearYear = Number(nearDate.slice(0, 4));
-  const monthAndDay = [month, day].map((part) => String(part).padStart(2, '0')).join('-');
-  return (year ? [year] : [nearYear - 1, nearYear, nearYear + 1])
-    .map((candidateYear) => `${candidateYear}-${monthAndDay}`)
-    .filter((date) => wallDateSchema.safeParse(date).success);
-}
-
-function resolveOnOrAfter(written: WrittenDate, minDate: string): string | undefined {
-  return listCandidates(written, minDate).find((date) => written.year || date >= minDate);
-}
-
-function resolveOnOrBefore(written: WrittenDate, maxDate: string): string | undefined {
-  return listCandidates(written, maxDate).findLast((date) => written.year || date <= maxDate);
-}
 
 /** Guards against a model that invents values: drops a day or a year that is not in `text`. */
 function verifyDate(written: WrittenDate | undefined, text: string): WrittenDate | undefined {
@@ -95,10 +81,11 @@ function interpretDates(
     ? resolveOnOrBefore(start, explicitEndDate)
     : resolveOnOrAfter(start, minDate);
   if (!startDate) return null;
+  const endDate = end && resolveOnOrAfter(end, startDate);
   return {
     order,
     startDate,
-    endDate: (end && resolveOnOrAfter(end, startDate)) ?? null,
+    endDate: endDate ?? null,
     contradictsWeekday:
       start.weekday !== null && start.weekday !== instantOf(startDate).getUTCDay(),
   };
@@ -139,8 +126,31 @@ function formatBookingTime(date: string, written?: WrittenTime): string {
   return written ? formatInstant(date, written.time, written.offsetMinutes) : date;
 }
 
-/** Determines the day/month order, the year and the zone of `period`. */
-export function resolvePeriod(period: WrittenPeriod, mail: DatedText): Period {
+/** The number in "2 nights" or "3 hours" would be parsed as a day or a time. */
+function removeDurations({ startDate, startTime, endDate, endTime }: WrittenPeriod): WrittenPeriod {
+  const removeDuration = (text: string | null): string | null => text && text.replace(DURATION, '');
+  return {
+    startDate: removeDuration(startDate),
+    startTime: removeDuration(startTime),
+    endDate: removeDuration(endDate),
+    endTime: removeDuration(endTime),
+  };
+}
+
+/** Drops an implausibly late end. Within one date, an earlier `endTime` is after midnight. */
+function resolveEndDate(
+  { startDate, endDate }: Interpretation,
+  startTime?: WrittenTime,
+  endTime?: WrittenTime
+): string | null {
+  if (endDate && daysBetween(startDate, endDate) >= MAX_DAY_COUNT) return null;
+  if (!endTime || (endDate && endDate !== startDate)) return endDate;
+  return startTime && endTime.time < startTime.time ? shiftDate(startDate, 1) : startDate;
+}
+
+/** Determines the day/month order, the year and the zone of `writtenPeriod`. */
+export function resolvePeriod(writtenPeriod: WrittenPeriod, mail: DatedText): Period {
+  const period = removeDurations(writtenPeriod);
   const interpretations = DATE_ORDERS.flatMap((order) => interpretDates(period, mail, order) ?? []);
   const [best, alternative = best] = selectPlausible(interpretations, mail);
   if (!best) return { start: null, end: null, isDateAmbiguous: false };
@@ -148,13 +158,13 @@ export function resolvePeriod(period: WrittenPeriod, mail: DatedText): Period {
   // Of a window such as "07:00–11:00", the start takes the first time and the end takes the last.
   const startTime = listTimes(period.startTime, period.startDate).at(0);
   const endTime = listTimes(period.endTime, period.endDate).at(-1);
-  const endsNextDay = startTime && endTime && endTime.time < startTime.time;
-  const endDate = best.endDate ?? (endTime && shiftDate(best.startDate, endsNextDay ? 1 : 0));
+  const endDate = resolveEndDate(best, startTime, endTime);
+  const hasAlternative =
+    alternative.startDate !== best.startDate || alternative.endDate !== best.endDate;
   return {
     start: formatBookingTime(best.startDate, startTime),
-    end: endDate ? formatBookingTime(endDate, endTime) : null,
-    isDateAmbiguous:
-      alternative.startDate !== best.startDate || alternative.endDate !== best.endDate,
+    end: endDate && formatBookingTime(endDate, endTime),
+    isDateAmbiguous: hasAlternative || best.contradictsWeekday,
   };
 }
 

@@ -33,7 +33,8 @@ const WEEKDAY_PATTERNS = [
 const WORD = /(\p{L}+)\.?/gu;
 const ICELANDIC_TIME = /\bkl(?:ukkan|\.)? ?(\d{1,2})(?:[.:](\d{2}))?/gi;
 const GERMAN_TIME = /(?<![\d:.])(\d{1,2})(?:[.:](\d{2}))? ?(?:uhr|h)\b/gi;
-const DOTTED_TIME = /(?<![\d.])(\d{1,2})\.(\d{2})(?= ?[ap]\.?m)/gi;
+const DOTTED_MERIDIEM_TIME = /(?<![\d.])(\d{1,2})\.(\d{2})(?= ?[ap]\.?m)/gi;
+const DOTTED_TIME_AFTER_YEAR = /(?<=\b20\d{2},? (?:at |um )?)(\d{1,2})\.(\d{2})(?![\d.])/g;
 const DOTTED_ISO_DATE = /(?<![\d.])(20\d{2})\.(\d{2})\.(\d{2})/g;
 const DOTTED_DATE =
   /(?<![\d:])(\d{1,2})\. ?(\d{1,2})(?![\d:])(?:\.(?:( ?\d{4}|\d{2})(?![\d:]))?)?/g;
@@ -81,7 +82,10 @@ export function translateDate(text: string): string {
     .replace(/\p{Pd}/gu, '-')
     .replace(ICELANDIC_TIME, formatTime)
     .replace(GERMAN_TIME, formatTime)
-    .replace(DOTTED_TIME, formatTime)
+    .replace(/\bf\. ?h\./gi, 'am')
+    .replace(/\be\. ?h\./gi, 'pm')
+    .replace(DOTTED_MERIDIEM_TIME, formatTime)
+    .replace(DOTTED_TIME_AFTER_YEAR, formatTime)
     .replace(DOTTED_ISO_DATE, '$1-$2-$3')
     .replace(DOTTED_DATE, formatDottedDate)
     .replace(DAY_RANGE, '$1-')

@@ -95,7 +95,7 @@ export const de = {
     change: 'Das ändert eine Buchung in deiner Reise',
     changeDetail: 'Bisher: %{booking}',
     checkDates: 'Prüfe das Datum',
-    ambiguous: 'Tag und Monat könnten in dieser E-Mail vertauscht sein.',
+    ambiguous: 'Das Datum in dieser E-Mail ist nicht eindeutig.',
     past: 'Dieser Zeitraum ist schon vorbei',
   },
   pin: {

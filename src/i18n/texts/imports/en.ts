@@ -93,7 +93,7 @@ export const en = {
     change: 'This changes a booking in your trip',
     changeDetail: 'Until now: %{booking}',
     checkDates: 'Check the dates',
-    ambiguous: 'Day and month could be the other way round in this email.',
+    ambiguous: 'The dates in this email can be read in more than one way.',
     past: 'These dates are in the past',
   },
   pin: {

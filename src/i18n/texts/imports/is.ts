@@ -93,7 +93,7 @@ export const is = {
     change: 'Þetta breytir bókun í ferðinni þinni',
     changeDetail: 'Hingað til: %{booking}',
     checkDates: 'Athugaðu dagsetningarnar',
-    ambiguous: 'Dagur og mánuður gætu verið í öfugri röð í þessum pósti.',
+    ambiguous: 'Dagsetningarnar í póstinum má skilja á fleiri en einn veg.',
     past: 'Þessir dagar eru liðnir',
   },
   pin: {
