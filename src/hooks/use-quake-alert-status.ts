@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@varda/core/clock';
+import { useStore } from 'zustand';
 import { PROFILE_TOPIC } from '@/services/account/profile.service';
 import { getAlertOrigin, type AlertOrigin } from '@/services/safety/quakes.service';
 import { useApp } from './use-app';
@@ -9,14 +10,18 @@ import { useUser } from './use-user';
 
 const ORIGIN_REFRESH_INTERVAL_MS = 60 * SECOND_MS;
 
-/** What the server does with a new quake for this user. */
+/** Whether a new quake would be announced on this phone, and if not, why. */
 export type QuakeAlertStatus =
+  | { type: 'signed_out' }
+  | { type: 'notifications_denied' }
   | { type: 'off' | 'unsent' | 'all_iceland' | 'locating' | 'no_origin' }
   | { type: 'radius'; origin: AlertOrigin };
 
 export function useQuakeAlertStatus(): QuakeAlertStatus {
-  const { account, quakes } = useApp();
+  const { account, push, quakes, session } = useApp();
   const user = useUser();
+  const isSessionExpired = useStore(session.state, ({ expired }) => expired);
+  const notificationPermission = useStore(push.permission);
   const { granted } = useLocationPermission();
   const { data: unsentChange = {} } = useStored(
     ['unsent-profile-change'],
@@ -25,15 +30,17 @@ export function useQuakeAlertStatus(): QuakeAlertStatus {
   );
   const usesRadius = user !== null && user.quakeAlerts && user.quakeRadiusKm !== null;
   const originQuery = useRemote(['quake-alert-origin', granted], quakes.fetchAlertOrigin, {
-    enabled: usesRadius,
+    enabled: usesRadius && !isSessionExpired,
     refetchInterval: ORIGIN_REFRESH_INTERVAL_MS,
   });
 
+  if (!user || isSessionExpired) return { type: 'signed_out' };
   const { quakeAlerts, quakeMinMag, quakeRadiusKm } = unsentChange;
   if ([quakeAlerts, quakeMinMag, quakeRadiusKm].some((value) => value !== undefined)) {
     return { type: 'unsent' };
   }
-  if (!user?.quakeAlerts) return { type: 'off' };
+  if (!user.quakeAlerts) return { type: 'off' };
+  if (notificationPermission?.granted === false) return { type: 'notifications_denied' };
   if (!usesRadius) return { type: 'all_iceland' };
 
   // Without a connection, the last downloaded profile stands in for the server's.

@@ -11,6 +11,7 @@ import {
   buildLineSource,
   buildMarkerSource,
   buildPositionSource,
+  buildSelectionSource,
 } from '@/services/maps/style/overlay-sources';
 import { buildHighlightSource, buildPlaceSource } from '@/services/maps/style/place-sources';
 import { buildRoadSource } from '@/services/maps/style/road-source';
@@ -21,6 +22,8 @@ import { buildTownSource } from '@/services/maps/style/town-source';
 export interface MapContent extends Partial<MapOverlay> {
   places?: readonly Place[];
   position?: Point | null;
+  /** Drawn as a pin from its own source, so that a change does not rebuild `markers`. */
+  selection?: Point | null;
 }
 
 const EMPTY_LIST = [] as const;
@@ -33,7 +36,13 @@ function getRoadLines(): FeatureCollection {
 
 /** Returns the sources bottom to top. Roads are the largest, so they wait for `isMapReady`. */
 export function useMapSources(
-  { places = EMPTY_LIST, lines = EMPTY_LIST, markers = EMPTY_LIST, position = null }: MapContent,
+  {
+    places = EMPTY_LIST,
+    lines = EMPTY_LIST,
+    markers = EMPTY_LIST,
+    position = null,
+    selection = null,
+  }: MapContent,
   theme: MapTheme,
   isMapReady: boolean
 ): MapSource[] {
@@ -48,6 +57,7 @@ export function useMapSources(
     useMemo(() => buildPlaceSource(places, language, theme), [places, language, theme]),
     useMemo(() => buildHighlightSource(places, language, theme), [places, language, theme]),
     useMemo(() => buildMarkerSource(markers, theme), [markers, theme]),
+    useMemo(() => buildSelectionSource(selection, theme), [selection, theme]),
     useMemo(() => buildPositionSource(position, theme), [position, theme]),
   ];
 }

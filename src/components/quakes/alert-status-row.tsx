@@ -7,6 +7,7 @@ import { StatusRow, type StatusRowProps } from '@/components/ui/status-row';
 import { useNow } from '@/hooks/use-now';
 import { useQuakeAlertStatus } from '@/hooks/use-quake-alert-status';
 import { useWording } from '@/hooks/use-wording';
+import { openSignIn } from '@/stores/sign-in-store';
 
 const ROW_STYLES = {
   off: { icon: BellOff },
@@ -21,6 +22,13 @@ export function AlertStatusRow(): ReactNode {
   const { t, format, language } = useWording();
   const now = useNow();
   const status = useQuakeAlertStatus();
+  // `NotificationPrompt` reports this case.
+  if (status.type === 'notifications_denied') return null;
+  if (status.type === 'signed_out') {
+    const action = { label: t('common.signIn'), onPress: () => openSignIn() };
+    return <StatusRow status="warning" title={t('quakes.alerts.signIn.title')} action={action} />;
+  }
+
   const values =
     status.type === 'radius'
       ? {

@@ -27,18 +27,13 @@ export const QuakeMap = memo(function QuakeMap({ quakes, selectedQuake, onSelect
   const palette = usePalette();
   const { fix } = usePosition();
   // Strongest first, because earlier markers are drawn on top.
-  const circles = useMemo(
+  const markers = useMemo(
     () =>
       [...quakes]
         .sort((a, b) => b.magnitude - a.magnitude)
         .map((quake) => toMarker(quake, palette)),
     [quakes, palette]
   );
-  const markers = useMemo((): MapMarker[] => {
-    if (!selectedQuake) return circles;
-    const { id, lat, lng } = selectedQuake;
-    return [{ id, lat, lng, kind: 'destination' }, ...circles];
-  }, [circles, selectedQuake]);
 
   return (
     <MapCanvas
@@ -46,6 +41,7 @@ export const QuakeMap = memo(function QuakeMap({ quakes, selectedQuake, onSelect
       focus={selectedQuake ? { center: selectedQuake, zoom: SELECTION_ZOOM } : ICELAND_FOCUS}
       padding={MAP_PADDING}
       markers={markers}
+      selection={selectedQuake}
       position={fix}
       onPressMarker={onSelect}
     />

@@ -7,7 +7,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Row, type RowContent } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useApp } from '@/hooks/use-app';
@@ -58,14 +57,14 @@ function useAlertSummary(): Pick<RowContent, 'icon' | 'detail' | 'tone'> {
   const { t } = wording;
   const user = useUser();
   const { type } = useQuakeAlertStatus();
-  const permission = useStore(useApp().push.permission);
-  const statusTitle = t(`quakes.alerts.status.${type}.title`);
 
-  if (!user) return { icon: Bell, detail: t('quakes.alerts.signIn.title') };
-  if (type === 'off') return { icon: BellOff, detail: statusTitle };
-  if (permission?.granted === false) {
+  if (!user || type === 'signed_out')
+    return { icon: BellOff, detail: t('quakes.alerts.signIn.title') };
+  if (type === 'notifications_denied') {
     return { icon: BellOff, tone: 'warning', detail: t('push.denied.title') };
   }
+  const statusTitle = t(`quakes.alerts.status.${type}.title`);
+  if (type === 'off') return { icon: BellOff, detail: statusTitle };
   if (type === 'no_origin') return { icon: BellOff, tone: 'warning', detail: statusTitle };
   return { icon: Bell, detail: type === 'unsent' ? statusTitle : formatAlertRule(user, wording) };
 }

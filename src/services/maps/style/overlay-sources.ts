@@ -1,4 +1,7 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import type { Point } from '@varda/core/geo';
 import type { Feature } from 'geojson';
 import { toFeatureCollection, toPointFeature } from '../geojson';
@@ -64,6 +67,14 @@ function toMarkerFeature(marker: MapMarker, index: number, theme: MapTheme): Fea
   });
 }
 
+function buildPinLayout(theme: MapTheme): SymbolLayerSpecification['layout'] {
+  return {
+    'icon-image': `destination-${theme.name}`,
+    'icon-anchor': 'bottom',
+    'icon-allow-overlap': true,
+  };
+}
+
 /** Where markers overlap, the one with the lower index in `markers` is on top. */
 export function buildMarkerSource(markers: readonly MapMarker[], theme: MapTheme): MapSource {
   return {
@@ -117,13 +128,17 @@ export function buildMarkerSource(markers: readonly MapMarker[], theme: MapTheme
         id: 'marker-destinations',
         type: 'symbol',
         filter: IS_DESTINATION,
-        layout: {
-          'icon-image': `destination-${theme.name}`,
-          'icon-anchor': 'bottom',
-          'icon-allow-overlap': true,
-        },
+        layout: buildPinLayout(theme),
       },
     ],
+  };
+}
+
+export function buildSelectionSource(selection: Point | null, theme: MapTheme): MapSource {
+  return {
+    id: 'selection',
+    data: toFeatureCollection(selection ? [toPointFeature(selection, {})] : []),
+    layers: [{ id: 'selection-pin', type: 'symbol', layout: buildPinLayout(theme) }],
   };
 }
 
