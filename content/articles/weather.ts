@@ -6,7 +6,7 @@ export const weather: ArticleContent = {
   summary: {
     en: 'Warning colours and gust limits',
     de: 'Warnfarben und wann du nicht fährst',
-    is: 'Litir viðvarana og hvenær á ekki að aka',
+    is: 'Litir viðvarana og hviðumörk',
   },
   body: {
     en: `> Check the warnings and the roads before every drive or hike, and be ready to change your plan.

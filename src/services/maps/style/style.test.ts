@@ -3,7 +3,12 @@ import { loadBundledPlaces } from '@varda/content/catalogue';
 import { expect, test } from 'vitest';
 import { toFeatureCollection } from '../geojson';
 import { buildMapboxBaseStyle } from './mapbox-base-style';
-import { buildLineSource, buildMarkerSource, buildPositionSource } from './overlay-sources';
+import {
+  buildLineSource,
+  buildMarkerSource,
+  buildPositionSource,
+  buildSelectionSource,
+} from './overlay-sources';
 import { buildHighlightSource, buildPlaceSource } from './place-sources';
 import { buildRoadSource } from './road-source';
 import { MAP_THEMES } from './theme';
@@ -20,6 +25,7 @@ test.each(Object.values(MAP_THEMES))(
       buildPlaceSource([], 'en', theme),
       buildHighlightSource([], 'en', theme),
       buildMarkerSource([], theme),
+      buildSelectionSource(null, theme),
       buildPositionSource(null, theme),
     ];
     for (const { id, data, layers } of sources) {
