@@ -14,7 +14,7 @@ export const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Varða zeigt deinen Standort auf der Karte und sortiert Orte nach Entfernung.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'Varða erkennt deine Ankunft und meldet deinen Standort im Hintergrund, nur solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbebenradius aktiv ist.',
+      'Varða erkennt deine Ankunft und meldet deinen Standort im Hintergrund, nur solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist.',
     NSCameraUsageDescription: 'Varða macht Fotos, um Pflanzen, Tiere und Gesteine zu bestimmen.',
     NSPhotoLibraryUsageDescription:
       'Varða verwendet das Foto, das du auswählst, um es zu bestimmen oder einem Ort hinzuzufügen.',
@@ -24,7 +24,7 @@ export const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Varða sýnir hvar þú ert á kortinu og raðar stöðum eftir fjarlægð.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'Varða nemur komu þína og sendir staðsetningu í bakgrunni, aðeins meðan kveikt er á ferðavöktun, deilingu staðsetningar eða skjálftaradíus.',
+      'Varða nemur komu þína og sendir staðsetningu í bakgrunni, aðeins meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða skjálftaradíus.',
     NSCameraUsageDescription: 'Varða tekur myndir til að greina plöntur, dýr og berg.',
     NSPhotoLibraryUsageDescription:
       'Varða notar myndina sem þú velur til að greina hana eða bæta henni við stað.',

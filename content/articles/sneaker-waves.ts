@@ -26,7 +26,7 @@ If a wave takes someone, call 112 at once.
     de: `> Bleib weit vom Wasser weg, und dreh dem Meer nie den Rücken zu.
 Eine „Sneaker Wave“ ist eine einzelne Welle, die viel weiter den Strand hinaufläuft als die Wellen davor. An der Reynisfjara bei Vík starben von 2007 bis August 2025 sechs Menschen, zuletzt bei gelbem Warnlicht.
 ## Am Strand
-- Halte mindestens 30 m Abstand zum Wasser, und mehr, wenn die Schilder es verlangen. Kein Abstand ist immer sicher.
+- Halte mindestens 30 m Abstand zum Wasser, und mehr, wenn die Schilder es verlangen. Auch mit Abstand bist du nie ganz sicher.
 - Behalte das Meer im Blick, auch beim Fotografieren.
 - An der Reynisfjara gibt es keine Rettungsschwimmer.
 ## Die Warnlichter an der Reynisfjara

@@ -35,12 +35,12 @@ Der Wetterdienst warnt bis zu fünf Tage im Voraus. Eine Farbe verbindet, wie wa
 - Rot: Es besteht Lebensgefahr, der Verkehr kommt voraussichtlich zum Erliegen.
 ## Fahren bei Wind
 Vorhersagen nennen den Wind in Metern pro Sekunde (m/s). Achte auf die Böen. Diese Grenzen sind Faustregeln, kein Gesetz:
-- Böen über 20 m/s (72 km/h): Fahr weder Wohnmobil noch mit Anhänger. Mit dem Pkw langsamer fahren.
+- Böen über 20 m/s (72 km/h): Fahr weder mit Wohnmobil noch mit Anhänger. Fahr mit dem Pkw langsamer.
 - Böen ab 30 m/s (108 km/h): Fahr gar nicht.
 - Überrascht dich sehr starker Wind, halte an und stell das Fahrzeug mit der Front in den Wind.
 ## Bekannte Windstrecken
 Rechne mit starken Böen auf Kjalarnes, am Hafnarfjall, im Norden von Snæfellsnes, unterhalb der Eyjafjöll und in Öræfi.
-Flugsand beschädigt Autos und ist meist nicht versichert.
+Flugsand beschädigt Autos, und die Versicherung zahlt dafür meist nicht.
 ## Offizielle Informationen
 [Vorhersage und Warnungen](https://en.vedur.is)
 [Straßenzustand](https://umferdin.is/en)

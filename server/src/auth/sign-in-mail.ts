@@ -6,12 +6,13 @@ const TEXTS: Record<Language, { subject: string; instructions: string; warning: 
   en: {
     subject: 'Your Varða code',
     instructions: `Enter it in the app to sign in. It works once, within ${CODE_TTL_MINUTES} minutes.`,
-    warning: 'If you didn’t ask for it, ignore this mail. Don’t give the code to anyone.',
+    warning: 'If you didn’t ask for it, ignore this email. Don’t give the code to anyone.',
   },
   de: {
     subject: 'Dein Varða-Code',
     instructions: `Gib ihn in der App ein, um dich anzumelden. Er gilt einmal und nur ${CODE_TTL_MINUTES} Minuten lang.`,
-    warning: 'Wenn du ihn nicht angefordert hast, ignoriere diese Mail. Gib den Code nicht weiter.',
+    warning:
+      'Wenn du ihn nicht angefordert hast, ignoriere diese E-Mail. Gib den Code nicht weiter.',
   },
   is: {
     subject: 'Kóðinn þinn í Vörðu',

@@ -37,10 +37,10 @@ export const account = defineTexts({
   is: {
     profileChange: 'Breyting á stillingunum þínum',
     displayName: 'Birtingarnafn',
-    displayNameHint: 'Vinir finna þig undir þessu nafni og það birtist með umsögnunum þínum.',
+    displayNameHint: 'Vinir finna þig undir þessu nafni og það birtist með einkunnunum þínum.',
     signOut: {
       action: 'Skrá út',
-      despiteWarnings: 'Skrá út samt',
+      despiteWarnings: 'Skrá samt út',
       title: 'Skrá út?',
       body: 'Ferðirnar þínar og vistaðir staðir hverfa úr þessum síma en geymast á aðganginum þínum. Þú þarft nettengingu til að skrá þig aftur inn.',
       unsent: {

@@ -72,7 +72,7 @@ export const camera = defineTexts({
     },
     unavailable: {
       title: 'Die Kamera startet nicht',
-      body: 'Versuche es erneut oder wähle ein Foto aus der Galerie.',
+      body: 'Versuch es erneut oder wähle ein Foto aus der Galerie.',
     },
     photo: 'Dein Foto',
     wholePhoto: 'Ganzes Foto zeigen',
@@ -80,7 +80,7 @@ export const camera = defineTexts({
     newPhoto: 'Neues Foto',
     result: 'Ergebnis',
     failure: {
-      general: 'Bestimmung fehlgeschlagen, versuche es erneut',
+      general: 'Bestimmung fehlgeschlagen, versuch es erneut',
       dailyLimit:
         'Du hast die 30 Bestimmungen für heute verbraucht. Nach Mitternacht isländischer Zeit geht es weiter.',
     },
@@ -93,7 +93,7 @@ export const camera = defineTexts({
     },
     confidence: { high: 'Sehr wahrscheinlich', medium: 'Wahrscheinlich', low: 'Nicht eindeutig' },
     guess: 'Vermutung: %{name}',
-    lowConfidenceTip: 'Versuche ein neues Foto: ein Motiv, scharf und bei gutem Licht.',
+    lowConfidenceTip: 'Versuch ein neues Foto: ein Motiv, scharf und bei gutem Licht.',
     caution: {
       title: 'KI kann sich irren',
       body: 'Iss oder berühre nichts aufgrund dieser Antwort und halte Abstand.',
@@ -117,7 +117,7 @@ export const camera = defineTexts({
     },
   },
   is: {
-    title: 'Gervigreindarmyndavél',
+    title: 'Snjallmyndavél',
     signIn: 'Skráðu þig inn til að greina myndir',
     intro:
       'Taktu mynd af plöntu, dýri eða bergi og fáðu að vita hvað það er. Aðrir sjá ekki myndirnar þínar.',
@@ -168,7 +168,7 @@ export const camera = defineTexts({
       recent: 'Nýlegt',
       emptyTitle: 'Ekkert greint enn',
       open: 'Opna dagbók',
-      openCamera: 'Opna myndavélina',
+      openCamera: 'Opna snjallmyndavélina',
     },
   },
 });

@@ -142,6 +142,6 @@ export const common = defineTexts({
       elsewhereBody: 'Lokaðu hinum flipanum og endurhladdu þennan.',
     },
     crash: { title: 'Þessi skjár hætti að virka', body: 'Það sem þú vistaðir er enn í símanum.' },
-    notFound: { title: 'Þessi tengill vísar ekki á neitt', action: 'Opna kortið' },
+    notFound: { title: 'Þessi hlekkur vísar ekki á neitt', action: 'Opna kortið' },
   },
 });

@@ -28,7 +28,7 @@ export const maps = defineTexts({
       camera: 'KI-Kamera',
     },
     outsideIceland: 'Du bist nicht in Island, daher zeigt die Karte die ganze Insel.',
-    noPosition: 'Noch kein Standort. Prüfe, ob die Ortung an ist.',
+    noPosition: 'Noch kein Standort. Prüfe, ob er eingeschaltet ist.',
     notDownloaded: 'Keine Karte geladen. Orte und Straßen siehst du trotzdem.',
     chooseRegions: 'Regionen zum Laden wählen',
     picker: {
@@ -43,7 +43,7 @@ export const maps = defineTexts({
       position: 'Staðsetning mín',
       list: 'Listi yfir staði',
       offline: 'Kort án nets',
-      camera: 'Gervigreindarmyndavél',
+      camera: 'Snjallmyndavél',
     },
     outsideIceland: 'Þú ert ekki á Íslandi, svo kortið sýnir allt landið.',
     noPosition: 'Engin staðsetning enn. Athugaðu hvort kveikt sé á staðsetningu.',

@@ -45,7 +45,7 @@ export const navigate = defineTexts({
   },
   is: {
     mapLabel: 'Kort af leiðinni á áfangastað',
-    openMapsApp: 'Opna í kortaforriti',
+    openMapsApp: 'Opna í kortaappi',
     overview: 'Sýna alla leiðina',
     copy: 'Afrita hnit',
     bearing: '%{direction} · %{degrees}° · loftlína',

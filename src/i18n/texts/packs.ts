@@ -45,7 +45,8 @@ export const packs = defineTexts({
   de: {
     title: 'Offline-Karten',
     intro: 'Lade Karten, bevor der Empfang endet',
-    introDetail: 'Jede Karte deckt ihre ganze Region ab, rund um Orte und Highlights straßengenau.',
+    introDetail:
+      'Jede Karte deckt ihre ganze Region ab, rund um Ortschaften und Highlights straßengenau.',
     summary: '%{ready} von %{total} Regionen offline bereit',
     storage: '%{size} MB auf diesem Telefon',
     offline: 'Downloads starten, sobald du wieder online bist.',
@@ -89,7 +90,7 @@ export const packs = defineTexts({
       'Hvert kort nær yfir allan landshlutann og sýnir götur við þéttbýli og helstu staði.',
     summary: 'Landshlutar tilbúnir án nets: %{ready} af %{total}',
     storage: '%{size} MB í þessum síma',
-    offline: 'Niðurhal hefst þegar netsamband kemst á.',
+    offline: 'Niðurhal hefst þegar nettenging kemst aftur á.',
     download: 'Sækja',
     downloadAll: 'Sækja öll · um %{size} MB',
     update: 'Uppfæra',
@@ -107,18 +108,18 @@ export const packs = defineTexts({
       queued: 'Í biðröð',
       failed: 'Niðurhal mistókst',
       updateFailed: 'Uppfærsla mistókst · kortið virkar enn',
-      network: 'Bíður eftir netsambandi',
-      wifi: 'Bíður eftir þráðlausu neti',
+      network: 'Bíður eftir nettengingu',
+      wifi: 'Bíður eftir Wi-Fi',
     },
     failedHint:
-      'Athugaðu netsamband og laust pláss og reyndu aftur. Haldið er áfram þar sem frá var horfið.',
+      'Athugaðu nettengingu og laust pláss og reyndu aftur. Haldið er áfram þar sem frá var horfið.',
     metered: {
       title: 'Sækja um farsímanet?',
       body: 'Þetta notar um %{size} MB. Reikigjöld geta átt við.',
     },
     delete: {
       title: 'Eyða kortinu „%{name}“?',
-      body: 'Þú þarft netsamband til að sækja það aftur.',
+      body: 'Þú þarft nettengingu til að sækja það aftur.',
       done: 'Korti eytt',
     },
     trips: { title: 'Nákvæm kort fyrir ferðir' },

@@ -95,7 +95,7 @@ export const photos = defineTexts({
       storageFull: 'Myndageymslan okkar er full í bili',
       quota: 'Myndaplássið þitt er fullnýtt. Eyddu fyrst nokkrum myndum.',
       tooMany: 'Þú átt 20 myndir af þessum stað. Eyddu fyrst einni.',
-      placeRemoved: 'Þessi staður er ekki lengur í ferðahandbókinni.',
+      placeRemoved: 'Þessi staður er ekki lengur í leiðarvísinum.',
       interrupted: 'Sendingin rofnaði',
     },
     delete: {

@@ -129,7 +129,7 @@ export const planner = defineTexts({
     },
     progress: {
       title: 'Verið er að skipuleggja dagana…',
-      body: 'Það getur tekið nokkrar mínútur fyrir langa ferð. Hafðu appið opið.',
+      body: 'Það getur tekið nokkrar mínútur fyrir langa ferð. Hafðu Vörðu opna.',
     },
     preview: {
       title: 'Drögin þín',
@@ -149,7 +149,8 @@ export const planner = defineTexts({
     },
     failure: {
       general: 'Ekki tókst að búa til áætlun, reyndu aftur',
-      dailyLimit: 'Þú hefur búið til 10 áætlanir í dag. Þú getur búið til fleiri eftir miðnætti.',
+      dailyLimit:
+        'Þú hefur búið til 10 áætlanir í dag. Þú getur búið til fleiri eftir miðnætti að íslenskum tíma.',
       town: 'Ekki er hægt að aka þangað þessa daga. Veldu annan upphafsstað.',
       noSights: 'Of fátt er opið á svæðinu þessa daga. Prófaðu færri daga eða annan upphafsstað.',
       outsideTrip: 'Veldu daga innan ferðarinnar.',

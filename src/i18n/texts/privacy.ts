@@ -13,7 +13,7 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Your location',
-      body: 'Your phone reports its position only while safety tracking, location sharing or an earthquake radius is on, then also in the background if you allow it. All three start switched off. Our server keeps your latest position, not a track. For a driving time, it sends the two ends of the drive.',
+      body: 'Your phone reports its position only while safety tracking, location sharing or an earthquake radius is on, then also in the background if you allow it. All three start switched off. Our server keeps your latest position, not a track. For a driving time, your phone sends the two ends of the drive.',
     },
     visibility: {
       title: 'Who sees what',
@@ -28,7 +28,7 @@ export const privacy = defineTexts({
       body: 'Mapbox delivers the map, so it sees your IP address and the areas that you load. Its telemetry is off. Apple or Google take part in signing in only if you choose them.',
     },
     deletion: {
-      title: 'Taking your data back',
+      title: 'Downloading and deleting your data',
       body: 'Signing out removes your data from this phone. In Settings you can download your data or delete your account. After that, only your stars remain, in each place’s anonymous average.',
     },
   },
@@ -43,7 +43,7 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Dein Standort',
-      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheitstracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort, keinen Verlauf. Für eine Fahrzeit sendet es Start und Ziel der Fahrt.',
+      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort, keinen Verlauf. Für eine Fahrzeit sendet dein Telefon Start und Ziel der Fahrt.',
     },
     visibility: {
       title: 'Wer was sieht',
@@ -58,7 +58,7 @@ export const privacy = defineTexts({
       body: 'Mapbox liefert die Karte und sieht dabei deine IP-Adresse und die Gebiete, die du lädst. Die Telemetrie ist aus. Apple oder Google sind nur an der Anmeldung beteiligt, wenn du sie wählst.',
     },
     deletion: {
-      title: 'Deine Daten zurückholen',
+      title: 'Daten herunterladen und löschen',
       body: 'Beim Abmelden werden deine Daten von diesem Telefon entfernt. In den Einstellungen kannst du sie herunterladen oder dein Konto löschen. Danach bleiben nur deine Sterne im anonymen Durchschnitt der Orte.',
     },
   },
@@ -69,26 +69,26 @@ export const privacy = defineTexts({
     permissions: 'Skoða heimildir appsins',
     account: {
       title: 'Það sem við geymum',
-      body: 'Ef þú ert með aðgang geymir netþjónninn okkar netfangið þitt, nafn og stillingar og það sem þú bætir við: ferðir, vistaða og deilda staði, vini, umsagnir, myndir og áframsendar bókanir.',
+      body: 'Ef þú ert með aðgang geymir netþjónninn okkar netfangið þitt, nafn og stillingar og það sem þú bætir við: ferðir, vistaða og deilda staði, vini, einkunnir, myndir og áframsendar bókanir.',
     },
     location: {
       title: 'Staðsetningin þín',
-      body: 'Síminn sendir staðsetningu aðeins á meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða radíus fyrir jarðskjálfta, þá líka í bakgrunni ef þú leyfir. Slökkt er á öllu þessu í upphafi. Netþjónninn geymir síðustu staðsetningu en ekki feril. Til að fá aksturstíma sendir hann upphaf og endi leiðarinnar.',
+      body: 'Síminn sendir staðsetningu aðeins á meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða radíus fyrir jarðskjálfta, þá líka í bakgrunni ef þú leyfir. Slökkt er á öllu þessu í upphafi. Netþjónninn geymir síðustu staðsetningu en ekki feril. Til að fá aksturstíma sendir síminn upphaf og endi leiðarinnar.',
     },
     visibility: {
       title: 'Hver sér hvað',
-      body: 'Aðrir ferðalangar geta fundið birtingarnafnið þitt en ekki netfangið. Umsagnir og myndir af stöðum eru opinberar. Á meðan þú deilir staðsetningu sjá vinir hana með 1 km nákvæmni í allt að 24 klukkustundir. Neyðartengiliðurinn sér áfangastaðinn, en nákvæma síðustu staðsetningu aðeins ef þú lætur ekki vita af þér. Ferðir og myndir úr gervigreindarmyndavélinni eru einkamál.',
+      body: 'Aðrir ferðalangar geta fundið birtingarnafnið þitt en ekki netfangið. Einkunnir og myndir af stöðum eru opinberar. Á meðan þú deilir staðsetningu sjá vinir hana með 1 km nákvæmni í allt að 24 klukkustundir. Neyðartengiliðurinn sér áfangastaðinn, en nákvæma síðustu staðsetningu aðeins ef þú lætur ekki vita af þér. Ferðir og myndir úr snjallmyndavélinni eru einkamál.',
     },
     ai: {
       title: 'Gervigreind',
-      body: 'Netþjónninn okkar sendir myndir úr gervigreindarmyndavélinni, beiðnir um ferðaáætlun og áframsendan póst til gervigreindarlíkansins sem hann notar. Vistaðar myndir geyma engar upplýsingar um staðsetningu eða myndavél.',
+      body: 'Netþjónninn okkar sendir myndir úr snjallmyndavélinni, beiðnir um ferðaáætlun og áframsendan póst til gervigreindarlíkansins sem hann notar. Vistaðar myndir geyma engar upplýsingar um staðsetningu eða myndavél.',
     },
     thirdParties: {
       title: 'Önnur þjónusta',
       body: 'Kortið kemur frá Mapbox, sem sér því IP-töluna þína og svæðin sem þú sækir. Slökkt er á fjarmælingum þess. Apple og Google koma aðeins að innskráningu ef þú velur það.',
     },
     deletion: {
-      title: 'Gögnin þín til baka',
+      title: 'Að sækja gögn og eyða þeim',
       body: 'Við útskráningu hverfa gögnin þín úr þessum síma. Í stillingum geturðu sótt þau eða eytt aðganginum. Eftir það lifa aðeins stjörnurnar þínar í nafnlausu meðaltali hvers staðar.',
     },
   },

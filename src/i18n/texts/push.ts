@@ -45,7 +45,7 @@ export const push = defineTexts({
       'Ein iPhone erhält Meldungen nur sofort, solange Varða geöffnet ist. Sonst kommen sie Stunden später oder gar nicht. Notfallkontakte bekommen deshalb jeden Alarm auch per E-Mail.',
     channels: {
       alarm: 'Sicherheitsalarme',
-      tracking: 'Neues zum Sicherheitstracking',
+      tracking: 'Neues zum Sicherheits-Tracking',
       quake: 'Erdbebenmeldungen',
       quakeSwarm: 'Weitere Beben eines Schwarms',
       community: 'Community',

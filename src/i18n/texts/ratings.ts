@@ -111,7 +111,7 @@ export const ratings = defineTexts({
       comment: 'Umsögn (valfrjálst)',
       placeholder: 'Hvað ættu aðrir að vita?',
       recommend: 'Mæla með staðnum',
-      recommendDetail: 'Birtist í straumi samfélagsins',
+      recommendDetail: 'Birtist í veitu samfélagsins',
       visibility: 'Allir geta séð einkunnina þína ásamt nafninu þínu.',
       save: 'Vista einkunn',
     },

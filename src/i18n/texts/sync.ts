@@ -59,7 +59,7 @@ export const sync = defineTexts({
       failing: 'Auf diesem Telefon gesichert. Varða versucht es weiter.',
       expired: 'Melde dich erneut an, um weiter zu synchronisieren.',
     },
-    show: 'Details anzeigen',
+    show: 'Details zeigen',
     syncNow: 'Jetzt synchronisieren',
     stillWaiting: 'Das kam nicht an. Varða versucht es weiter.',
     waitingTitle: 'Wartet aufs Senden',

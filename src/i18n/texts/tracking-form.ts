@@ -67,7 +67,7 @@ export const trackingForm = defineTexts({
       required: 'Wähle, wer alarmiert werden soll.',
       hint: 'Wird jetzt informiert, auch per E-Mail, da sich eine geschlossene iPhone-App nicht wecken lässt.',
       explanation:
-        'Dein Kontakt ist in Varða mit dir befreundet, hier oder zu Hause. Das Tracking zeigt ihm deine Position erst nach einem Alarm.',
+        'Dein Kontakt ist in Varða mit dir befreundet, hier oder zu Hause. Das Tracking zeigt ihm deinen Standort erst nach einem Alarm.',
       noFriends: 'Füge zuerst Freunde hinzu',
       findFriends: 'Freunde finden',
       chooseAnother: 'Anderen Kontakt wählen',
@@ -86,7 +86,7 @@ export const trackingForm = defineTexts({
       title: 'Du musst dich selbst zurückmelden',
       denied: {
         detail:
-          'Der Standort ist aus. Varða kann weder deine Ankunft erkennen noch deine Position weitergeben.',
+          'Der Standort ist aus. Varða kann weder deine Ankunft erkennen noch deinen Standort weitergeben.',
         action: 'Standort erlauben',
       },
       foreground: {
@@ -111,7 +111,7 @@ export const trackingForm = defineTexts({
       label: 'Áfangastaður',
       placeholder: 'Leitaðu eða veldu á kortinu',
       required: 'Veldu hvert þú ætlar.',
-      onMap: 'Velja á kortinu',
+      onMap: 'Velja á korti',
       loop: 'Aftur hingað',
       loopDetail: 'Koma telst eftir að þú hefur farið frá',
     },
@@ -119,7 +119,7 @@ export const trackingForm = defineTexts({
       label: 'Neyðartengiliður',
       placeholder: 'Veldu vin',
       required: 'Veldu hver á að fá viðvörun.',
-      hint: 'Fær boð strax, líka í tölvupósti, því ekki er hægt að vekja lokað iPhone-app.',
+      hint: 'Fær skilaboð strax, líka í tölvupósti, því ekki er hægt að vekja lokað iPhone-app.',
       explanation:
         'Tengiliðurinn er vinur þinn í Vörðu, hér eða heima. Vöktunin sýnir honum staðsetningu þína aðeins eftir viðvörun.',
       noFriends: 'Bættu fyrst við vini',

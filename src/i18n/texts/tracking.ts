@@ -83,18 +83,18 @@ export const tracking = defineTexts({
     },
     signOut: {
       traveller:
-        'Your safety timer keeps running. Signed out, you can’t check in, and your contact will be alerted.',
+        'Safety tracking keeps running. Signed out, you can’t check in, and your contact will be alerted.',
       contact:
         'You are the emergency contact for a trip under way. Signed out, you get its alarm only by email.',
     },
   },
   de: {
-    title: 'Sicherheitstracking',
+    title: 'Sicherheits-Tracking',
     setUp: 'Fahrt oder Wanderung absichern',
     summary: 'Alarm, falls du nicht ankommst',
     explanation:
-      'Gib an, wohin du willst und bis wann. Meldest du dich nicht, bekommt dein Kontakt einen Alarm mit deiner letzten Position.',
-    signIn: 'Melde dich für das Sicherheitstracking an',
+      'Gib an, wohin du willst und bis wann. Meldest du dich nicht, bekommt dein Kontakt einen Alarm mit deinem letzten Standort.',
+    signIn: 'Melde dich für das Sicherheits-Tracking an',
     signInAgain: 'Für die Rückmeldung neu anmelden',
     off: 'Das Tracking ist aus',
     start: 'Tracking starten',
@@ -103,8 +103,8 @@ export const tracking = defineTexts({
     needHelp: 'Brauchst du Hilfe? 112 anrufen',
     icelandTime: '%{time} isländischer Zeit',
     yourContact: 'Dein Kontakt',
-    positionSent: 'Zuletzt gesendete Position',
-    noPositionSent: 'Noch keine Position gesendet',
+    positionSent: 'Zuletzt gesendeter Standort',
+    noPositionSent: 'Noch kein Standort gesendet',
     countdown: { remaining: 'Erwartet in', late: 'Über der erwarteten Zeit' },
     phase: {
       failed: 'Das Tracking wurde nicht gestartet',
@@ -136,7 +136,7 @@ export const tracking = defineTexts({
     },
     otherDevice: {
       title: 'Diese Tour wurde auf einem anderen Telefon gestartet',
-      action: 'Position dieses Telefons verwenden',
+      action: 'Standort dieses Telefons verwenden',
     },
     cancel: {
       title: 'Tracking abbrechen?',
@@ -163,7 +163,7 @@ export const tracking = defineTexts({
     },
     notification: {
       arrivedTitle: 'Du bist angekommen: %{destination}',
-      arrivedBody: 'Das Sicherheitstracking endet hier. Starte es neu, wenn du weiterreist.',
+      arrivedBody: 'Das Sicherheits-Tracking endet hier. Starte es neu, wenn du weiterreist.',
     },
     queued: {
       start: 'Tracking gestartet',
@@ -174,7 +174,7 @@ export const tracking = defineTexts({
     },
     signOut: {
       traveller:
-        'Dein Sicherheitstimer läuft weiter. Abgemeldet kannst du dich nicht zurückmelden, und dein Kontakt wird alarmiert.',
+        'Das Sicherheits-Tracking läuft weiter. Abgemeldet kannst du dich nicht zurückmelden, und dein Kontakt wird alarmiert.',
       contact:
         'Du bist Notfallkontakt einer laufenden Tour. Abgemeldet bekommst du den Alarm nur per E-Mail.',
     },
@@ -182,7 +182,7 @@ export const tracking = defineTexts({
   is: {
     title: 'Öryggisvöktun',
     setUp: 'Vakta akstur eða göngu',
-    summary: 'Vinur fær boð ef þú skilar þér ekki',
+    summary: 'Vinur fær viðvörun ef þú skilar þér ekki',
     explanation:
       'Segðu hvert þú ætlar og hvenær þú kemur. Ef þú lætur ekki vita fær vinur viðvörun með síðustu staðsetningu þinni.',
     signIn: 'Skráðu þig inn til að nota öryggisvöktun',
@@ -220,9 +220,9 @@ export const tracking = defineTexts({
       protected: '%{contact} fær viðvörun kl. %{time} ef þú hefur ekki látið vita.',
     },
     notice: {
-      unsent: 'Hefur ekki fengið boð enn',
-      unopened: 'Hefur ekki opnað boðin enn',
-      opened: 'Hefur opnað boðin',
+      unsent: 'Hefur ekki fengið skilaboðin enn',
+      unopened: 'Hefur ekki opnað skilaboðin enn',
+      opened: 'Hefur opnað skilaboðin',
     },
     otherDevice: {
       title: 'Vöktunin var hafin í öðrum síma',
@@ -259,7 +259,7 @@ export const tracking = defineTexts({
       arrive: 'Koma',
       extend: 'Vöktun lengd',
       cancel: 'Vöktun hætt',
-      opened: 'Boð opnuð',
+      opened: 'Skilaboð opnuð',
     },
     signOut: {
       traveller:

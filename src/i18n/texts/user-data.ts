@@ -62,7 +62,7 @@ export const userData = defineTexts({
       profile: 'Name, E-Mail-Adresse, Einstellungen und Standort',
       plans: 'Reisen, gespeicherte Orte und weitergeleitete Buchungen',
       contributions: 'Bewertungen, Kommentare, Fotos und Ergebnisse der KI-Kamera',
-      community: 'Freunde, geteilte Orte, Sicherheitstracking und Mitteilungen',
+      community: 'Freunde, geteilte Orte, Sicherheits-Tracking und Mitteilungen',
     },
     confirm: {
       title: 'Konto endgültig löschen?',
@@ -70,7 +70,7 @@ export const userData = defineTexts({
       action: 'Endgültig löschen',
     },
     ownTrip: {
-      title: 'Sicherheitstracking ist aktiv',
+      title: 'Sicherheits-Tracking ist aktiv',
       detail: 'Mit dem Löschen endet es. Kommst du nicht an, wird niemand alarmiert.',
     },
     watchedTrip: {
@@ -88,7 +88,7 @@ export const userData = defineTexts({
     deletion: {
       title: 'Eyða aðgangi',
       summary: 'Aðganginum %{email} verður eytt af netþjóni okkar og úr þessum síma.',
-      deleted: 'Þetta eyðist',
+      deleted: 'Þessu verður eytt',
       kept: 'Stjörnurnar þínar haldast nafnlausar í meðaltali staðanna. Sótt kort verða áfram í símanum.',
       keepCopy: 'Taktu afrit fyrst',
       photoLinks:
@@ -100,12 +100,12 @@ export const userData = defineTexts({
     groups: {
       profile: 'Nafn, netfang, stillingar og staðsetning',
       plans: 'Ferðir, vistaðir staðir og áframsendar bókanir',
-      contributions: 'Einkunnir, umsagnir, myndir og greiningar myndavélar',
+      contributions: 'Einkunnir, umsagnir, myndir og greiningar snjallmyndavélar',
       community: 'Vinir, deildir staðir, öryggisvöktun og tilkynningar',
     },
     confirm: {
       title: 'Eyða aðganginum endanlega?',
-      body: 'Þetta gerist strax og er ekki hægt að afturkalla.',
+      body: 'Þetta gerist strax og ekki er hægt að afturkalla það.',
       action: 'Eyða endanlega',
     },
     ownTrip: {

@@ -42,7 +42,7 @@ export const warnings = defineTexts({
     screenTitle: 'Wetterwarnung',
     none: 'Zurzeit keine Warnungen',
     noneDetail: 'Lies vor dem Start trotzdem die Vorhersage.',
-    showAll: 'Alle Warnungen anzeigen (%{total})',
+    showAll: 'Alle Warnungen zeigen (%{total})',
     nearby: '%{area} · in deiner Nähe',
     unknownArea: 'Gebiet nicht angegeben',
     mapLabel: 'Karte des Warngebiets',

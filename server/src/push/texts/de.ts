@@ -44,14 +44,14 @@ export const de: PushTexts = {
   }),
   safety_arrived: ({ destName }) => ({
     title: `Du bist angekommen: ${destName}`,
-    body: 'Das Sicherheitstracking ist beendet. Starte es neu, wenn du weiterreist.',
+    body: 'Das Sicherheits-Tracking ist beendet. Starte es neu, wenn du weiterreist.',
   }),
 
   safety_started: ({ travellerName, destName, expectedArrival }) => ({
     title: `${travellerName} hat dich als Notfallkontakt gewählt`,
     body: `Ziel: ${destName}. Erwartet am ${formatTime(expectedArrival)}.`,
     mailParagraphs: [
-      `Wenn sich ${travellerName} 45 Minuten danach nicht gemeldet hat, bekommst du in der App und per E-Mail einen Alarm mit der letzten bekannten Position. Varða alarmiert keine Rettungskräfte: Das wäre dann deine Aufgabe.`,
+      `Wenn sich ${travellerName} 45 Minuten danach nicht gemeldet hat, bekommst du in der App und per E-Mail einen Alarm mit dem letzten bekannten Standort. Varða alarmiert keine Rettungskräfte: Das wäre dann deine Aufgabe.`,
       `Bitte öffne diese Tour in Varða unter „Sicherheit“, damit ${travellerName} weiß, dass du sie gesehen hast. Eine geschlossene iPhone-App lässt sich nicht wecken, achte deshalb auf deine E-Mails.`,
     ],
   }),
@@ -59,7 +59,7 @@ export const de: PushTexts = {
     const lastFix = formatLastFix(data, formatTime);
     return {
       title: `${data.travellerName} hat sich nicht gemeldet`,
-      body: `Ziel: ${data.destName}, erwartet am ${formatTime(data.expectedArrival)}. ${lastFix ? `Letzte Position: ${lastFix}.` : 'Es ist keine Position bekannt.'}`,
+      body: `Ziel: ${data.destName}, erwartet am ${formatTime(data.expectedArrival)}. ${lastFix ? `Letzter Standort: ${lastFix}.` : 'Es ist kein Standort bekannt.'}`,
       mailParagraphs: [
         `Ziel: ${formatDestination(data)}`,
         'Vielleicht liegt es nur an fehlendem Empfang oder einem leeren Akku.',

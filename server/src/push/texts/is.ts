@@ -13,7 +13,7 @@ export const is: PushTexts = {
   }),
   friend_request: ({ senderName }) => ({
     title: 'Vinabeiðni',
-    body: `${senderName} vill gerast vinur þinn.`,
+    body: `${senderName} vill verða vinur þinn.`,
   }),
   friend_accepted: ({ senderName }) => ({
     title: 'Nýr vinur',
@@ -66,7 +66,7 @@ export const is: PushTexts = {
         'Ástæðan gæti einfaldlega verið sambandsleysi eða tóm rafhlaða.',
         '1. Hringdu eða sendu skilaboð.',
         `2. Ef enginn svarar skaltu hringja í 112, eða ${EMERGENCY_NUMBER_FROM_ABROAD} frá útlöndum, og lesa upp upplýsingarnar hér að ofan.`,
-        'Varða hefur ekki kallað út björgunarsveitir. Við skrifum aftur ef látið er vita.',
+        'Varða hefur ekki kallað út björgunarsveitir. Við skrifum aftur ef viðkomandi lætur vita af sér.',
       ],
     };
   },

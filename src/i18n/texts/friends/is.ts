@@ -29,7 +29,7 @@ export const is = {
     friend:
       'Þið eruð vinir. Þið getið sent staði ykkar á milli og verið neyðartengiliðir. Staðsetningin þín sést aðeins á meðan þú deilir henni.',
     incoming:
-      'Ef þú samþykkir getur viðkomandi sent þér staði, valið þig sem neyðartengilið og séð staðsetningu þína á meðan þú deilir henni. Ekki er látið vita ef þú hafnar.',
+      'Ef þú samþykkir getur viðkomandi sent þér staði, valið þig sem neyðartengilið og séð staðsetningu þína á meðan þú deilir henni. Viðkomandi fær ekki að vita ef þú hafnar.',
     outgoing: 'Beiðnin hefur verið send. Þið verðið vinir þegar hún er samþykkt.',
     blocked:
       'Þið sjáist ekki í leit og getið ekki haft samband. Vinátta kemst ekki aftur á þótt banninu sé aflétt.',
@@ -62,7 +62,7 @@ export const is = {
     label: 'Nafn eða boðskóði',
     results: 'Ferðalangar',
     codeMatch: 'Eigandi kóðans',
-    namesakes: 'Ertu ekki viss hver er hvað? Biddu um boðskóðann.',
+    namesakes: 'Ertu ekki viss hver er hver? Biddu um boðskóðann.',
     empty: 'Enginn fannst',
     emptyDetail: 'Athugaðu nafnið eða kóðann, eða sendu boð. Ekki er hægt að leita eftir netfangi.',
   },

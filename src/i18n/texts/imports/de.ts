@@ -24,7 +24,7 @@ export const de = {
     failed: 'Nicht erkannt',
     confirmed: 'Bestätigt',
     ignored: 'Ignoriert',
-    removed: 'Aus Reise entfernt',
+    removed: 'Aus der Reise entfernt',
     duplicate: 'Doppelt',
     change: 'Geändert',
     cancellation: 'Storniert',
@@ -80,7 +80,7 @@ export const de = {
     updated: 'Buchung aktualisiert',
     invalid: 'Prüfe die markierten Felder.',
     invalidDates:
-      'Das Ende muss nach dem Beginn liegen, bei einer Unterkunft mindestens eine Nacht.',
+      'Das Ende muss nach dem Beginn liegen. Eine Unterkunft braucht mindestens eine Nacht.',
   },
   destination: {
     update: 'In „%{trip}“ ändern',

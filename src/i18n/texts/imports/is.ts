@@ -82,7 +82,7 @@ export const is = {
   },
   destination: {
     update: 'Uppfæra í „%{trip}“',
-    add: 'Bæta við „%{trip}“',
+    add: 'Bæta í „%{trip}“',
     extend: 'Lengja „%{trip}“',
     addSecond: 'Önnur bókun í „%{trip}“',
     create: 'Ný ferð',
@@ -98,7 +98,7 @@ export const is = {
   },
   pin: {
     missing: 'Við fundum staðinn ekki á kortinu',
-    townOnly: 'Pinninn er í miðjum bænum: %{town}',
+    townOnly: 'Punkturinn er í miðjum bænum: %{town}',
     action: 'Velja staðinn á kortinu',
   },
 };

@@ -3,7 +3,7 @@ export const de = {
   search: 'Orte suchen',
   count: { one: '%{total} Ort', other: '%{total} Orte' },
   order: {
-    distance: 'Nächste zuerst',
+    distance: 'Nächstgelegene zuerst',
     notability: 'Bekannteste zuerst',
     relevance: 'Beste Treffer zuerst',
   },
@@ -99,7 +99,7 @@ export const de = {
   },
   access: {
     car: 'Mit jedem Auto',
-    '4x4': 'Nur mit Geländewagen',
+    '4x4': 'Nur mit Allrad (4x4)',
     ferry: 'Mit der Fähre',
     boat: 'Mit dem Boot',
     foot: 'Zu Fuß',

@@ -48,7 +48,7 @@ export const en = {
     categories: 'Categories',
     limitDistance: 'Limit distance',
     distance: 'Distance',
-    anyDistance: 'All of Iceland',
+    anyDistance: 'All Iceland',
     within: 'Within %{km} km',
     noFix: 'Waiting for your position',
     savedOnly: 'Saved only',

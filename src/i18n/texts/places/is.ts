@@ -79,7 +79,7 @@ export const is = {
   noRatings: 'Engar einkunnir enn',
   tip: 'Gott ráð',
   nearby: 'Í nágrenninu',
-  nearbyNote: 'Fjarlægðir eru í beinni loftlínu frá þessum stað.',
+  nearbyNote: 'Fjarlægðir eru í loftlínu frá þessum stað.',
   photo: {
     label: 'Mynd %{position} af %{total}',
     credit: 'Mynd: %{credit}',
@@ -94,7 +94,7 @@ export const is = {
     access: 'Aðkoma',
     walk: '%{access}, síðan minnst %{distance} gangandi',
     hike: 'Gangandi, minnst %{distance} frá næsta vegi',
-    interests: 'Áhugasvið',
+    interests: 'Áhugamál',
   },
   access: {
     car: 'Fært öllum bílum',

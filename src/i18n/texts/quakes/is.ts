@@ -15,7 +15,7 @@ export const is = {
   stale: { title: 'Síðast uppfært: %{age}', detail: 'Nýrri skjálfta vantar á listann.' },
   missing: {
     title: 'Skjálftar hafa ekki verið sóttir',
-    body: 'Listinn þarf nettengingu einu sinni. Eftir það má lesa hann án tengingar.',
+    body: 'Listinn þarf nettengingu einu sinni. Eftir það má lesa hann án nets.',
   },
   alerts: {
     title: 'Skjálftaviðvaranir',

@@ -109,7 +109,7 @@ export const de = {
     needs_4x4: '%{title}: Die Fahrt dorthin geht nur mit Allrad.',
     out_of_season:
       '%{title}: Die Fahrt führt über eine Straße, die zu dieser Jahreszeit meist gesperrt ist.',
-    fuel: '%{distance} ohne bekannte Tankstelle. Tanke vorher voll.',
+    fuel: '%{distance} ohne bekannte Tankstelle. Tank vorher voll.',
     short_daylight:
       'Deine Stopps im Freien dauern mit Fahrten etwa %{required}, es ist aber nur %{available} lang hell.',
     fuelAfter: '%{distance} ohne bekannte Tankstelle. Vorher volltanken: %{station}.',
@@ -204,7 +204,7 @@ export const de = {
     maps: 'Karten, im Detail um deine Stopps',
     download: {
       active: 'Wird geladen …',
-      network: 'Wartet auf eine Verbindung',
+      network: 'Wartet auf Verbindung',
       wifi: 'Wartet auf WLAN',
     },
   },

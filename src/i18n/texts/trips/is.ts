@@ -103,9 +103,9 @@ export const is = {
     out_of_season: 'Vegur utan opnunartíma',
   },
   warning: {
-    late: '%{title}: tíminn dugar ekki fyrir aksturinn, það vantar %{time} upp á.',
-    dark: '%{title}: þá er myrkur. Bjart er frá %{from} til %{until}.',
-    needs_4x4: '%{title}: leiðin þangað er aðeins fyrir jeppa.',
+    late: '%{title}: Tíminn dugar ekki fyrir aksturinn, það vantar %{time} upp á.',
+    dark: '%{title}: Þá er myrkur. Bjart er frá %{from} til %{until}.',
+    needs_4x4: '%{title}: Leiðin þangað er aðeins fyrir jeppa.',
     out_of_season: '%{title}: Leiðin liggur um veg sem er yfirleitt lokaður á þessum árstíma.',
     fuel: '%{distance} án þekktrar bensínstöðvar. Fylltu tankinn fyrst.',
     short_daylight:
@@ -177,7 +177,7 @@ export const is = {
   },
   add: {
     action: 'Bæta í ferð',
-    title: 'Bæta við ferð',
+    title: 'Bæta í ferð',
     added: 'Bætt við: %{day}',
     duplicate: 'Þegar á þessum degi',
     closest: 'Næst: %{distance}',
@@ -191,7 +191,7 @@ export const is = {
     notReady: 'Ekki enn tilbúið án nets',
     notReadyDetail: 'Sæktu afganginn meðan þú ert í sambandi.',
     inProgress: 'Undirbý…',
-    inProgressDetail: 'Hafðu appið opið þar til þessu lýkur.',
+    inProgressDetail: 'Hafðu Vörðu opna þar til þessu lýkur.',
     failed: 'Ekki tókst að sækja allt',
     failedDetail: 'Það sem er komið geymist. Reyndu aftur til að sækja afganginn.',
     plan: 'Áætlun og bókanir',
@@ -200,6 +200,6 @@ export const is = {
     saved: 'Í þessum síma',
     missing: 'Um %{size} MB ósótt',
     maps: 'Kort, með götum við viðkomustaði',
-    download: { active: 'Sæki …', network: 'Bíður eftir sambandi', wifi: 'Bíður eftir Wi-Fi' },
+    download: { active: 'Sæki…', network: 'Bíður eftir nettengingu', wifi: 'Bíður eftir Wi-Fi' },
   },
 };
