@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { createSerialQueue } from '@/lib/serial-queue';
 import type { Conditions } from './device/device';
@@ -37,8 +38,4 @@ export function reconcileState<T>(options: ReconcileOptions<T>): () => void {
       applyIfChanged();
     }),
   ]);
-}
-
-export function combineUnsubscribes(unsubscribes: (() => void)[]): () => void {
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

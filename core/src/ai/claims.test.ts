@@ -3,7 +3,7 @@ import {
   mentionsEdibilityOrSafety,
   promisesSafety,
   splitSentences,
-  withoutClaims,
+  removeClaims,
 } from './claims.ts';
 
 test.each([
@@ -97,5 +97,5 @@ test('an abbreviation does not end a sentence', () => {
 
 test('a travel tip may speak of food and danger, but not promise safety', () => {
   const tip = 'Eat the soup. The waves are dangerous. The water is safe for children.';
-  expect(withoutClaims(tip, promisesSafety)).toBe('Eat the soup. The waves are dangerous.');
+  expect(removeClaims(tip, promisesSafety)).toBe('Eat the soup. The waves are dangerous.');
 });

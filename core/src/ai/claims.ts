@@ -40,7 +40,7 @@ export function mentionsEdibilityOrSafety(text: string): boolean {
 }
 
 /** Returns `text` without the sentences for which `isClaim` is true. */
-export function withoutClaims(text: string, isClaim: (sentence: string) => boolean): string {
+export function removeClaims(text: string, isClaim: (sentence: string) => boolean): string {
   return splitSentences(text)
     .filter((sentence) => !isClaim(sentence))
     .join(' ')

@@ -1,4 +1,4 @@
-import { normalizeModelText, promisesSafety, withoutClaims } from '@varda/core/ai/claims';
+import { normalizeModelText, promisesSafety, removeClaims } from '@varda/core/ai/claims';
 import { fold } from '@varda/core/fold';
 import { inLanguage, type Language } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
@@ -37,5 +37,5 @@ export function selectTip(place: Place, modelTip: string, language: Language): s
   if (visibleText.length > MAX_TIP_LENGTH) return catalogueText;
   const isRejected = (sentence: string): boolean =>
     !catalogueText.includes(sentence) && isForbiddenSentence(sentence, place);
-  return withoutClaims(visibleText, isRejected) || catalogueText;
+  return removeClaims(visibleText, isRejected) || catalogueText;
 }

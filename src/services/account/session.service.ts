@@ -17,6 +17,10 @@ export interface SessionState {
 
 export interface Session extends Credentials {
   state: StoreApi<SessionState>;
+  /** Returns undefined for a guest. */
+  getUserId(): string | undefined;
+  /** Calls `listener` on sign-in, sign-out and account switch. Returns the unsubscribe function. */
+  onUserChange(listener: () => void): () => void;
   load(): Promise<void>;
   begin(signedIn: SignedIn): Promise<void>;
   /** Deletes the token, and in one transaction the user and all user-owned SQLite rows. */
@@ -50,7 +54,12 @@ export function createSession({ secrets }: Device, db: Database): Session {
   return {
     state,
     token: () => token,
-    refused(rejectedToken) {
+    getUserId: () => state.getState().user?.id,
+    onUserChange: (listener) =>
+      state.subscribe((current, previous) => {
+        if (current.user?.id !== previous.user?.id) listener();
+      }),
+    markTokenRejected(rejectedToken) {
       if (rejectedToken === token) publishState(true);
     },
     async load() {

@@ -34,7 +34,7 @@ export interface ApiClient {
 export interface Credentials {
   token(): string | null;
   /** Called with the token that the server answered 401 to. */
-  refused(token: string): void;
+  markTokenRejected(token: string): void;
 }
 
 const TIMEOUT_MS = 20_000;
@@ -52,18 +52,19 @@ export function createApiClient(baseURL: string, credentials: Credentials): ApiC
 
   return {
     async call<Reply>(method: Method, url: string, options: CallOptions<Reply> = {}) {
-      const { body, reply, ...rest } = options;
+      const { body, reply, ...requestConfig } = options;
       const token = credentials.token();
       const headers = {
         Authorization: token && `Bearer ${token}`,
         ...(body === undefined && { 'Content-Type': false }),
       };
       try {
-        const { data } = await http.request({ method, url, data: body, headers, ...rest });
+        const { data } = await http.request({ method, url, data: body, headers, ...requestConfig });
         return reply?.parse(data) as Reply;
-      } catch (thrown) {
-        const error = explain(thrown);
-        if (token && error instanceof ApiError && error.status === 401) credentials.refused(token);
+      } catch (cause) {
+        const error = explain(cause);
+        if (token && error instanceof ApiError && error.status === 401)
+          credentials.markTokenRejected(token);
         throw error;
       }
     },

@@ -7,13 +7,13 @@ import {
   type ReadMarks,
 } from '@varda/core/community/feed';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { createSerialQueue } from '@/lib/serial-queue';
 import type { Method } from '@/services/api/api-client';
 import type { Foundation, Startable } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import type { PushService } from '@/services/push/push.service';
-import { combineUnsubscribes } from '@/services/reconcile';
 import type { Sync } from '@/services/sync/sync.service';
 import { createShares, type Shares } from './shares';
 
@@ -38,23 +38,20 @@ export function createFeed(dependencies: Foundation & { push: PushService; sync:
   const { api, push, session } = dependencies;
   const state = createStore(() => ({ unreadCount: 0 }));
   const enqueue = createSerialQueue();
-  const getUserId = (): string | undefined => session.state.getState().user?.id;
 
   /** Requests run one at a time, so an older count cannot overwrite a newer one. */
   function updateUnreadCount(method: Method, path: string, body?: ReadMarks): Promise<void> {
-    const userId = getUserId();
+    const userId = session.getUserId();
     return enqueue(async () => {
-      if (!userId || userId !== getUserId()) return;
+      if (!userId || userId !== session.getUserId()) return;
       const response = await api.call(method, path, { body, reply: unreadCountSchema });
-      if (userId === getUserId()) state.setState(response);
+      if (userId === session.getUserId()) state.setState(response);
     });
   }
 
   const refreshUnreadCount = (): Promise<void> => updateUnreadCount('GET', '/feed/unread');
 
-  session.state.subscribe((current, previous) => {
-    if (current.user?.id !== previous.user?.id) state.setState({ unreadCount: 0 });
-  });
+  session.onUserChange(() => state.setState({ unreadCount: 0 }));
 
   return {
     ...createShares(dependencies),

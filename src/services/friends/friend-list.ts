@@ -15,29 +15,26 @@ export interface FriendListCache {
 
 export function createFriendListCache({ api, db, session }: Foundation): FriendListCache {
   const state = createStore<{ list: FriendList | undefined }>(() => ({ list: undefined }));
-  const getUserId = (): string | undefined => session.state.getState().user?.id;
   let lastRequestNumber = 0;
   let appliedRequestNumber = 0;
 
-  session.state.subscribe((current, previous) => {
-    if (current.user?.id !== previous.user?.id) state.setState({ list: undefined });
-  });
+  session.onUserChange(() => state.setState({ list: undefined }));
 
   return {
     state,
     async load() {
-      const userId = getUserId();
+      const userId = session.getUserId();
       if (!userId) return;
       const list = await db.read((sql) => readValue<FriendList>(sql, STORAGE_KEY, userId));
       if (list) state.setState({ list });
     },
     async refreshList() {
-      const userId = getUserId();
+      const userId = session.getUserId();
       if (!userId) return;
       const requestNumber = ++lastRequestNumber;
       const list = await api.call('GET', '/friends', { reply: friendListSchema });
       // Responses can arrive out of order, or after sign-out.
-      if (requestNumber < appliedRequestNumber || userId !== getUserId()) return;
+      if (requestNumber < appliedRequestNumber || userId !== session.getUserId()) return;
       appliedRequestNumber = requestNumber;
       if (JSON.stringify(list) === JSON.stringify(state.getState().list)) return;
       state.setState({ list });

@@ -6,13 +6,13 @@ import {
 import { formatInviteCode } from '@varda/core/community/invite-code';
 import { buildInviteLink } from '@varda/core/community/links';
 import { friendLocationsSchema, type FriendLocation } from '@varda/core/community/location';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { ApiError, type CallOptions, type Method } from '@/services/api/api-client';
 import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import type { PushService } from '@/services/push/push.service';
-import { combineUnsubscribes } from '@/services/reconcile';
 import { createFriendListCache, type FriendListCache } from './friend-list';
 
 /** The list is readable offline. Every change needs a connection, and refreshes the list. */

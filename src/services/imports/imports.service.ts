@@ -8,6 +8,7 @@ import {
 } from '@varda/core/imports/imported-email';
 import type { ItemDraft } from '@varda/core/trips/items';
 import type { Startable } from '@/services/foundation';
+import { ignoreNotFound } from '@/services/sync/requests';
 import { saveBooking, type ImportDependencies } from './save-booking';
 
 const DECISION_TOPIC = 'importDecision';
@@ -35,7 +36,7 @@ export function createImports(dependencies: ImportDependencies): Imports {
   const { api, sync, trips } = dependencies;
 
   // A decision about a deleted or expired mail is obsolete, and not a rejected change.
-  sync.onAnswer(DECISION_TOPIC, ({ refusal }) => (refusal?.status === 404 ? 'handled' : undefined));
+  sync.onAnswer(DECISION_TOPIC, ignoreNotFound);
 
   function queueDecision(email: ImportedEmail, decision: ImportDecision): Promise<void> {
     return sync.request({

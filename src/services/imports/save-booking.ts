@@ -8,25 +8,18 @@ import { applyUpdates, insertItems, reorderAfterEdit } from '@varda/core/trips/o
 import type { Trip } from '@varda/core/trips/trip';
 import { report } from '@/lib/report';
 import type { Foundation } from '@/services/foundation';
-import type { LocalEdit } from '@/services/sync/records';
 import type { Sync } from '@/services/sync/sync.service';
+import { buildTrip, toItemEdits } from '@/services/trips/trip-records';
 import type { Trips } from '@/services/trips/trips.service';
 
 export type ImportDependencies = Foundation & { sync: Sync; trips: Trips };
 
 const ROUTE_TIMEOUT_MS = 3 * SECOND_MS;
 
-function buildTrip({ device, clock, wording }: Foundation, destination: Destination): Trip {
+function resolveTrip(foundation: Foundation, destination: Destination): Trip {
   if (destination.action !== 'create') return { ...destination.trip, ...destination.range };
-  const createdAt = clock.now().toISOString();
-  return {
-    ...destination.range,
-    id: device.newId(),
-    title: wording().t('trips.form.defaultName'),
-    vehicle: '2wd',
-    createdAt,
-    updatedAt: createdAt,
-  };
+  const title = foundation.wording().t('trips.form.defaultName');
+  return buildTrip(foundation, { ...destination.range, title, vehicle: '2wd' });
 }
 
 /** Returns null without a previous stop or a connection. The leg cache fetches the route later. */
@@ -55,7 +48,7 @@ export async function saveBooking(
   destination: Destination
 ): Promise<{ tripId: string; itemId: string }> {
   const { sync, trips } = dependencies;
-  const trip = buildTrip(dependencies, destination);
+  const trip = resolveTrip(dependencies, destination);
   const items = await sync.list('planItem', trip.id);
   const replacedItem = destination.action === 'update' ? destination.item : null;
   const item = createItem({ ...draft, source: 'import' }, replacedItem?.id ?? importId, trip.id);
@@ -65,10 +58,9 @@ export async function saveBooking(
 
   const itinerary = { trip, items: applyUpdates(items, updates) };
   const driveMinutesFromPrev = await fetchDriveMinutes(trips, itinerary, item.id);
-  const itemEdits = updates.map((update): LocalEdit => ({
-    kind: 'planItem',
-    put: update.id === item.id ? { ...update, driveMinutesFromPrev } : update,
-  }));
+  const itemEdits = toItemEdits(
+    updates.map((update) => (update.id === item.id ? { ...update, driveMinutesFromPrev } : update))
+  );
   await sync.edit(
     destination.action === 'add' ? itemEdits : [{ kind: 'trip', put: trip }, ...itemEdits]
   );

@@ -4,6 +4,7 @@ import {
   IDENTIFY_EDGE_PX,
   type Identification,
 } from '@varda/core/identify/identification';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import type { Account } from '@/services/account/account.service';
 import type { Sql } from '@/services/db/database';
@@ -164,8 +165,7 @@ export function createJournal(
     refresh: puller.run,
     run() {
       deleteOrphans().catch(report);
-      const cleanups = [puller.stop, onEachOccasion(dependencies, puller.run)];
-      return () => cleanups.forEach((cleanup) => cleanup());
+      return combineUnsubscribes([puller.stop, onEachOccasion(dependencies, puller.run)]);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Region } from '@varda/core/places/place';
 import type { StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import type { Foundation, Startable } from '@/services/foundation';
 import type { Sync } from '@/services/sync/sync.service';
@@ -105,12 +106,10 @@ export function createPacks(dependencies: Foundation & { sync: Sync }): Packs {
         db.watch((topics) => {
           if (topics.includes('trip')) deleteStaleTripDownloads().catch(report);
         }),
-        session.state.subscribe((current, previous) => {
-          if (current.user?.id !== previous.user?.id) deleteStaleTripDownloads().catch(report);
-        }),
+        session.onUserChange(() => void deleteStaleTripDownloads().catch(report)),
       ];
       deleteStaleTripDownloads().then(store.deleteOrphanedPacks).catch(report);
-      return () => cleanups.forEach((cleanup) => cleanup());
+      return combineUnsubscribes(cleanups);
     },
   };
 }

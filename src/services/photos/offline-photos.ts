@@ -5,6 +5,7 @@ import {
   type PhotosPage,
   type UserPhoto,
 } from '@varda/core/media/user-photo';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation } from '@/services/foundation';
 import type { PageSource } from '@/services/places/page-source';
 import { startPhotoPrefetch } from '@/services/places/photo-prefetch';
@@ -23,7 +24,7 @@ export function startOfflinePhotos(
   const fetchedAtByPlaceId = new Map<string, number>();
 
   async function refreshStaleLists(placeIds: string[]): Promise<void> {
-    const userId = session.state.getState().user?.id;
+    const userId = session.getUserId();
     const nowMs = clock.now().getTime();
     const staleIds = placeIds.filter(
       (id) => nowMs - (fetchedAtByPlaceId.get(id) ?? 0) > LIST_MAX_AGE_MS
@@ -55,8 +56,5 @@ export function startOfflinePhotos(
   const unsubscribe = session.state.subscribe(({ user }) => {
     if (!user) fetchedAtByPlaceId.clear();
   });
-  return () => {
-    prefetch.stop();
-    unsubscribe();
-  };
+  return combineUnsubscribes([prefetch.stop, unsubscribe]);
 }

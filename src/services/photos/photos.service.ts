@@ -1,5 +1,6 @@
 import { photosPageSchema, type PhotosPage, type UserPhoto } from '@varda/core/media/user-photo';
 import type { ReportReason } from '@varda/core/reports/report';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Account } from '@/services/account/account.service';
 import { ApiError } from '@/services/api/api-client';
 import type { Foundation, Startable } from '@/services/foundation';
@@ -48,8 +49,7 @@ export function createPhotos(dependencies: Foundation & { sync: Sync; account: A
         label: 'reports.photo',
       }),
     run() {
-      const cleanups = [uploads.start(), startOfflinePhotos(dependencies, pageSource)];
-      return () => cleanups.forEach((cleanup) => cleanup());
+      return combineUnsubscribes([uploads.start(), startOfflinePhotos(dependencies, pageSource)]);
     },
   };
 }

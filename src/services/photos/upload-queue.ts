@@ -1,5 +1,6 @@
 import { PHOTO_EDGE_PX } from '@varda/core/media/media';
 import type { StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { createSerialQueue } from '@/lib/serial-queue';
 import type { Account } from '@/services/account/account.service';
@@ -74,14 +75,13 @@ export function createUploadQueue(dependencies: Foundation & { account: Account 
     },
     start() {
       runExclusively(deleteOrphans).catch(report);
-      const cleanups = [
+      return combineUnsubscribes([
         worker.stop,
         onEachOccasion(dependencies, worker.sendQueue),
         session.state.subscribe(({ user }) => {
           if (!user) worker.abortActiveUpload();
         }),
-      ];
-      return () => cleanups.forEach((cleanup) => cleanup());
+      ]);
     },
   };
 }

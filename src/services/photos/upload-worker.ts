@@ -102,17 +102,17 @@ export function createUploadWorker(
     const upload = uploads.find(({ rejectionCode }) => rejectionCode === null);
     if (!upload || scope.isClosed()) return;
     await attemptUpload(scope, upload);
-    void lane.run();
+    void sender.run();
   }
 
-  const lane = createLane(sendNextUpload, MAX_RETRY_DELAY_MS, async () => {});
+  const sender = createLane(sendNextUpload, MAX_RETRY_DELAY_MS, async () => {});
 
   return {
     state,
-    sendQueue: lane.run,
+    sendQueue: sender.run,
     abortActiveUpload: () => controller.abort(),
     stop() {
-      lane.stop();
+      sender.stop();
       controller.abort();
     },
   };

@@ -15,7 +15,6 @@ export function createPageSource<Page>(
   resource: 'ratings' | 'photos',
   pageSchema: z.ZodType<Page>
 ): PageSource<Page> {
-  const getUserId = (): string | undefined => session.state.getState().user?.id;
   const getCacheKey = (placeId: string): string => `place-${resource}:${placeId}`;
 
   function cachePages(
@@ -23,7 +22,7 @@ export function createPageSource<Page>(
     pagesByPlaceId: Map<string, Page>
   ): Promise<void> {
     return db.write([], async (sql) => {
-      if (userId !== getUserId()) return;
+      if (userId !== session.getUserId()) return;
       for (const [placeId, page] of pagesByPlaceId) {
         await writeValue(sql, getCacheKey(placeId), page, userId);
       }
@@ -32,7 +31,7 @@ export function createPageSource<Page>(
 
   return {
     async fetchPage(placeId, cursor, signal) {
-      const userId = getUserId();
+      const userId = session.getUserId();
       const page = await api.call('GET', `/places/${encodeURIComponent(placeId)}/${resource}`, {
         params: { cursor },
         reply: pageSchema,
@@ -42,7 +41,7 @@ export function createPageSource<Page>(
       return page;
     },
     readCachedPage: (placeId) =>
-      db.read((sql) => readValue(sql, getCacheKey(placeId), getUserId())),
+      db.read((sql) => readValue(sql, getCacheKey(placeId), session.getUserId())),
     cachePages,
   };
 }

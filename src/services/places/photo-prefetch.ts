@@ -1,3 +1,4 @@
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { createSerialQueue } from '@/lib/serial-queue';
 import type { Foundation } from '@/services/foundation';
@@ -46,11 +47,5 @@ export function startPhotoPrefetch(
   const unsubscribeRecords = db.watch((topics) => {
     if (RECORD_KINDS.some((kind) => topics.includes(kind))) trigger();
   });
-  return {
-    trigger,
-    stop() {
-      unsubscribeOccasions();
-      unsubscribeRecords();
-    },
-  };
+  return { trigger, stop: combineUnsubscribes([unsubscribeOccasions, unsubscribeRecords]) };
 }

@@ -2,6 +2,7 @@ import { CATALOGUE_VERSION, loadBundledPlaces } from '@varda/content/catalogue';
 import { MINUTE_MS } from '@varda/core/clock';
 import type { PlaceBundle } from '@varda/core/places/changes';
 import { createStore } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation, Startable } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import { createLane } from '@/services/sync/lane';
@@ -71,7 +72,7 @@ export function createPlaces(
       const photoPrefetch = startPhotoPrefetch(dependencies, (placeIds) =>
         placeIds.flatMap((id) => getCatalogue().findPlace(id)?.photoUrls ?? [])
       );
-      const cleanups = [
+      return combineUnsubscribes([
         updater.stop,
         photoPrefetch.stop,
         storedChanges.subscribe(photoPrefetch.trigger),
@@ -79,8 +80,7 @@ export function createPlaces(
         sync.state.subscribe((current, previous) => {
           if (current.syncedAt !== previous.syncedAt) updater.nudge();
         }),
-      ];
-      return () => cleanups.forEach((cleanup) => cleanup());
+      ]);
     },
   };
 }

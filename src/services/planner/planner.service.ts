@@ -12,11 +12,14 @@ import { listTripDays, type TripDay } from '@varda/core/trips/days';
 import type { Itinerary } from '@varda/core/trips/itinerary';
 import { applyUpdates } from '@varda/core/trips/order';
 import type { Trip } from '@varda/core/trips/trip';
-import { ApiError } from '@/services/api/api-client';
 import type { Foundation, Startable } from '@/services/foundation';
-import type { LocalEdit } from '@/services/sync/records';
 import type { Sync } from '@/services/sync/sync.service';
-import { findItinerary } from '@/services/trips/trip-editor';
+import {
+  buildTrip,
+  findItinerary,
+  requireItinerary,
+  toItemEdits,
+} from '@/services/trips/trip-records';
 
 /** A plan that is not saved yet. Its ids are final, which makes `acceptDraft` idempotent. */
 export interface PlanDraft {
@@ -37,40 +40,18 @@ export interface Planner extends Startable {
 const BASE_TIMEOUT_MS = MINUTE_MS;
 const TIMEOUT_MS_PER_DAY = MINUTE_MS / 2;
 
-export function createPlanner({
-  api,
-  sync,
-  device,
-  clock,
-  wording,
-}: Foundation & { sync: Sync }): Planner {
+export function createPlanner(dependencies: Foundation & { sync: Sync }): Planner {
+  const { api, sync, device, wording } = dependencies;
+
   function createEmptyItinerary({ startDate, endDate, vehicle }: PlanOptions): Itinerary {
     const title = wording().t('planner.tripTitle', { count: countDays({ startDate, endDate }) });
-    const createdAt = clock.now().toISOString();
-    return {
-      trip: {
-        id: device.newId(),
-        title,
-        startDate,
-        endDate,
-        vehicle,
-        createdAt,
-        updatedAt: createdAt,
-      },
-      items: [],
-    };
-  }
-
-  async function requireItinerary(tripId: string): Promise<Itinerary> {
-    const itinerary = await findItinerary(sync, tripId);
-    if (!itinerary) throw new ApiError(404, 'not_found', `tripId ${tripId} does not exist`);
-    return itinerary;
+    return { trip: buildTrip(dependencies, { title, startDate, endDate, vehicle }), items: [] };
   }
 
   /** The server plans around its own copy of the trip, so both copies must be equal. */
   async function loadSyncedItinerary(tripId: string): Promise<Itinerary> {
     if (!(await sync.flush())) throw new Error(`Sync failed before planning tripId ${tripId}`);
-    return requireItinerary(tripId);
+    return requireItinerary(sync, tripId);
   }
 
   return {
@@ -101,10 +82,8 @@ export function createPlanner({
     async acceptDraft({ trip, isNewTrip, insertions }) {
       const saved = isNewTrip
         ? await findItinerary(sync, trip.id)
-        : await requireItinerary(trip.id);
-      const itemEdits = resolveInsertions(insertions, saved?.items ?? []).map(
-        (item): LocalEdit => ({ kind: 'planItem', put: item })
-      );
+        : await requireItinerary(sync, trip.id);
+      const itemEdits = toItemEdits(resolveInsertions(insertions, saved?.items ?? []));
       await sync.edit(saved ? itemEdits : [{ kind: 'trip', put: trip }, ...itemEdits]);
     },
   };

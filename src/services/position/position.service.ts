@@ -1,5 +1,5 @@
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation } from '@/services/foundation';
-import { combineUnsubscribes } from '@/services/reconcile';
 import type { Sync } from '@/services/sync/sync.service';
 import { createLocator, type Locator } from './locator';
 import { createReporter, type Reporter } from './reporter';

@@ -1,11 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '@varda/core/clock';
 import type { Fix, PositionReport } from '@varda/core/position/fix';
 import { createStore } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { PROFILE_TOPIC } from '@/services/account/profile.service';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
-import { combineUnsubscribes, reconcileState } from '@/services/reconcile';
+import { reconcileState } from '@/services/reconcile';
 import type { Sync } from '@/services/sync/sync.service';
 import type { BackgroundUpdateOptions } from './location-provider';
 import type { Locator } from './locator';

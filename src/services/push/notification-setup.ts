@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import type { Foundation } from '@/services/foundation';
-import { combineUnsubscribes } from '@/services/reconcile';
 import type { NotificationPermission } from './alert-provider';
 
 /** The notification permission and the Android channels. */

@@ -1,11 +1,12 @@
 import { ICELAND, isInside } from '@varda/core/geo';
 import { pushBatchSchema, type PushMessage } from '@varda/core/push/message';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { createSerialQueue } from '@/lib/serial-queue';
 import type { Foundation } from '@/services/foundation';
 import type { Position } from '@/services/position/position.service';
-import { combineUnsubscribes, reconcileState } from '@/services/reconcile';
+import { reconcileState } from '@/services/reconcile';
 import type { Sync } from '@/services/sync/sync.service';
 import { openUserScope, type UserScope } from '@/services/sync/user-scope';
 import type { LocalNotification } from './alert-provider';

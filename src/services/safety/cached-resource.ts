@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@varda/core/clock';
 import type { Versioned } from '@varda/core/versioned';
-import { z } from 'zod';
+import type { z } from 'zod';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
+import { emptyBodySchema } from '@/services/api/empty-body';
 import { readValue, writeValue } from '@/services/db/repositories/values.repo';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
-import { combineUnsubscribes } from '@/services/reconcile';
 import { createLane } from '@/services/sync/lane';
 
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
@@ -38,8 +39,7 @@ export function createCachedResource<T extends Versioned>(
     const { online, foreground } = conditions.getState();
     if (!online || !(foreground || refreshesInBackground)) return;
     const knownVersion = await db.read((sql) => readValue<string>(sql, versionKey));
-    // The body of a 204 response is the empty string.
-    const reply = schema.or(z.literal(''));
+    const reply = schema.or(emptyBodySchema);
     const response = await api.call('GET', path, { params: { knownVersion }, reply });
     if (response === '') return;
     await db.write([path], async (sql) => {

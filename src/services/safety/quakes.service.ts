@@ -1,10 +1,10 @@
 import { userSchema, type User } from '@varda/core/account/user';
 import { isInside, type Point } from '@varda/core/geo';
 import { QUAKE_ALERT_AREA, quakeListSchema, type QuakeList } from '@varda/core/hazards/quake';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation } from '@/services/foundation';
 import type { Position } from '@/services/position/position.service';
 import type { PushService } from '@/services/push/push.service';
-import { combineUnsubscribes } from '@/services/reconcile';
 import { createCachedResource, type CachedResource } from './cached-resource';
 
 /** The position that the server measures a user's alert radius from. */

@@ -49,7 +49,7 @@ function readQueue({ read, userId }: UserScope): Promise<QueuedRequest[]> {
   return read((sql) => readEntries<NewRequest>(sql, 'queued_requests', userId));
 }
 
-async function ask(scope: UserScope, request: QueuedRequest): Promise<Answer> {
+async function sendRequest(scope: UserScope, request: QueuedRequest): Promise<Answer> {
   const { method, path, body } = request;
   try {
     const reply = await scope.call(method, path, { body, reply: replySchema });
@@ -67,7 +67,7 @@ export function createRequests(): Requests {
   /** The request leaves the queue last, so that a kill repeats the answer and never loses it. */
   async function deliver(scope: UserScope, request: QueuedRequest): Promise<void> {
     const { position, topic, label, subject } = request;
-    const answer = await ask(scope, request);
+    const answer = await sendRequest(scope, request);
     if (scope.isClosed()) return;
 
     answered.add(position);

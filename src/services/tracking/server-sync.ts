@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@varda/core/clock';
 import { safetyOverviewSchema, safetyTripSchema } from '@varda/core/tracking/safety-trip';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { onEachOccasion } from '@/services/occasions';
-import { combineUnsubscribes } from '@/services/reconcile';
 import { createLane } from '@/services/sync/lane';
 import type { Answer } from '@/services/sync/requests';
 import type { TrackingDependencies } from './dependencies';
@@ -22,7 +22,7 @@ export function createServerSync(
   store: TrackingStore
 ): ServerSync {
   const { api, clock, conditions, position, push, session, sync, wording } = dependencies;
-  const lane = createLane(fetchOverview, POLL_INTERVAL_MS, async () => {});
+  const fetcher = createLane(fetchOverview, POLL_INTERVAL_MS, async () => {});
   let responseCount = 0;
 
   const canFetch = (): boolean => conditions.getState().online && !session.state.getState().expired;
@@ -35,7 +35,7 @@ export function createServerSync(
       reply: safetyOverviewSchema,
     });
     const unsentRequests = await sync.unsent(TRACKING_TOPIC);
-    if (user.id !== session.state.getState().user?.id) return;
+    if (user.id !== session.getUserId()) return;
     // ownTrip may predate a command response, or already include a command that is still queued.
     const isOwnTripCurrent = responseCount === countBeforeRequest && unsentRequests.length === 0;
     await store.updateState({
@@ -64,10 +64,10 @@ export function createServerSync(
     if (!refusal) {
       await store.updateState({ ownTrip: safetyTripSchema.parse(reply) });
       // A fix sent before the server had the trip was not attached to it.
-      if (command.action === 'start') void position.reportNow().then(lane.run);
+      if (command.action === 'start') void position.reportNow().then(fetcher.run);
       return;
     }
-    void lane.run();
+    void fetcher.run();
     if (command.action === 'start') {
       const failedStart = { destName: command.body.destName, code: refusal.code };
       await announceFailedStart(command.tripId, failedStart);
@@ -77,22 +77,23 @@ export function createServerSync(
   }
 
   sync.onAnswer(TRACKING_TOPIC, handleResponse);
-  push.onBackgroundRun(lane.run);
+  push.onBackgroundRun(fetcher.run);
 
   return {
-    refresh: async () => (await lane.run()) && canFetch(),
+    refresh: async () => (await fetcher.run()) && canFetch(),
     run() {
       const timer = setInterval(() => {
-        if (conditions.getState().foreground && hasOpenTrip(store.state.getState())) lane.nudge();
+        if (conditions.getState().foreground && hasOpenTrip(store.state.getState()))
+          fetcher.nudge();
       }, POLL_INTERVAL_MS);
       return combineUnsubscribes([
         () => clearInterval(timer),
-        lane.stop,
-        onEachOccasion(dependencies, () => void lane.run()),
+        fetcher.stop,
+        onEachOccasion(dependencies, () => void fetcher.run()),
         // The possible contacts are the accepted friends.
-        dependencies.friends.state.subscribe(() => void lane.run()),
+        dependencies.friends.state.subscribe(() => void fetcher.run()),
         push.onReceive(({ kind }) => {
-          if (kind.startsWith('safety_') || kind === 'friend_accepted') void lane.run();
+          if (kind.startsWith('safety_') || kind === 'friend_accepted') void fetcher.run();
         }),
       ]);
     },

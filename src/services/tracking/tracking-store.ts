@@ -67,13 +67,12 @@ export function createTrackingStore({
     trip: null,
     hasUnsentCheckIn: false,
   }));
-  const getUserId = (): string | undefined => session.state.getState().user?.id;
   let stored = EMPTY;
 
   async function publishState(): Promise<void> {
-    const userId = getUserId();
+    const userId = session.getUserId();
     const commands = (await sync.unsent(TRACKING_TOPIC)).map(toCommand);
-    if (userId !== getUserId()) return;
+    if (userId !== session.getUserId()) return;
     const { ownTrip, contacts } = stored;
     const hasCheckIn = commands.some(
       ({ action, tripId }) => action !== 'start' && tripId === ownTrip?.id
@@ -89,17 +88,17 @@ export function createTrackingStore({
     state,
     publishState,
     async loadState() {
-      const userId = getUserId();
+      const userId = session.getUserId();
       stored = EMPTY;
       state.setState(state.getInitialState());
       if (!userId) return;
       const value = await db.read((sql) => readValue<StoredTracking>(sql, STORAGE_KEY, userId));
-      if (userId !== getUserId()) return;
+      if (userId !== session.getUserId()) return;
       stored = value ?? EMPTY;
       await publishState();
     },
     async updateState(changes) {
-      const userId = getUserId();
+      const userId = session.getUserId();
       if (!userId) return;
       // Set before any await, so that a request that leaves the queue is never missing from both.
       const value = (stored = { ...stored, ...changes });

@@ -8,9 +8,9 @@ import {
 } from '@varda/core/tracking/safety-trip';
 import type { TripPlan } from '@varda/core/tracking/start-form';
 import type { StoreApi } from 'zustand/vanilla';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import type { Startable } from '@/services/foundation';
-import { combineUnsubscribes } from '@/services/reconcile';
 import { createArrivalMonitor } from './arrival-monitor';
 import type { TrackingDependencies } from './dependencies';
 import { toQueuedRequest, TRACKING_TOPIC, type TrackingCommand } from './projection';
@@ -116,9 +116,7 @@ export function createTracking(dependencies: TrackingDependencies): Tracking {
     load: store.loadState,
     run: () =>
       combineUnsubscribes([
-        session.state.subscribe((current, previous) => {
-          if (current.user?.id !== previous.user?.id) store.loadState().catch(report);
-        }),
+        session.onUserChange(() => void store.loadState().catch(report)),
         db.watch((topics) => {
           if (topics.includes(TRACKING_TOPIC)) store.publishState().catch(report);
         }),

@@ -52,8 +52,6 @@ async function requestLeg(api: ApiClient, request: LegRequest): Promise<LegResul
 }
 
 export function createLegCache({ api, db, clock, session }: Foundation): LegCache {
-  const getUserId = (): string | undefined => session.state.getState().user?.id;
-
   async function fetchRow(request: LegRequest): Promise<LegRow> {
     return {
       key: createLegKey(request),
@@ -66,7 +64,7 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
   function storeRows(userId: string, rows: readonly LegRow[]): Promise<void> {
     return db.write([LEGS_TOPIC], async (sql) => {
       // A response that arrives after sign-out must not be stored.
-      if (getUserId() === userId) await upsertLegs(sql, userId, rows);
+      if (session.getUserId() === userId) await upsertLegs(sql, userId, rows);
     });
   }
 
@@ -89,11 +87,11 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
 
   return {
     async findResults(keys) {
-      const userId = getUserId();
+      const userId = session.getUserId();
       return userId ? db.read((sql) => selectLegResults(sql, userId, keys)) : new Map();
     },
     async listRoutesTo(destination) {
-      const userId = getUserId();
+      const userId = session.getUserId();
       if (!userId) return [];
       const results = await db.read((sql) =>
         selectLegResultsByDestination(sql, userId, createPointKey(destination))
@@ -101,14 +99,14 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
       return results.flatMap((result) => (result.status === 'routed' ? result.route : []));
     },
     async fetchLeg(request) {
-      const userId = getUserId();
+      const userId = session.getUserId();
       if (!userId) return null;
       const row = await fetchRow(request);
       await storeRows(userId, [row]);
       return row.result;
     },
     async reconcile(requests) {
-      const userId = getUserId();
+      const userId = session.getUserId();
       if (!userId) return;
       const requestsByKey = new Map(requests.map((request) => [createLegKey(request), request]));
       const usedKeys = [...requestsByKey.keys()];
@@ -119,7 +117,11 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
       const pending = [...requestsByKey]
         .filter(([key, request]) => needsFetch(request, fetchTimes.get(key)))
         .map(([, request]) => request);
-      for (let index = 0; index < pending.length && getUserId() === userId; index += BATCH_SIZE) {
+      for (
+        let index = 0;
+        index < pending.length && session.getUserId() === userId;
+        index += BATCH_SIZE
+      ) {
         await fetchBatch(userId, pending.slice(index, index + BATCH_SIZE));
       }
     },

@@ -1,13 +1,12 @@
 import type { TripDetails } from '@varda/core/trips/forms';
 import { createItem, shiftItem, type Item, type ItemDraft } from '@varda/core/trips/items';
-import type { Itinerary } from '@varda/core/trips/itinerary';
 import { insertItems, moveToIndex, reorderAfterEdit } from '@varda/core/trips/order';
 import { rescheduleItems } from '@varda/core/trips/reschedule';
 import { daysBetween } from '@varda/core/wall-time';
 import { ApiError } from '@/services/api/api-client';
 import type { Foundation } from '@/services/foundation';
-import type { LocalEdit } from '@/services/sync/records';
 import type { Sync } from '@/services/sync/sync.service';
+import { buildTrip, requireItinerary, toItemEdits } from './trip-records';
 
 /** Each method is one SQLite transaction and works offline. */
 export interface TripEditor {
@@ -27,24 +26,8 @@ export interface TripEditor {
   restoreItem(item: Item): Promise<void>;
 }
 
-export async function findItinerary(sync: Sync, tripId: string): Promise<Itinerary | null> {
-  const [trip, items] = await Promise.all([
-    sync.get('trip', tripId),
-    sync.list('planItem', tripId),
-  ]);
-  return trip && { trip, items };
-}
-
-function toItemEdits(items: readonly Item[]): LocalEdit[] {
-  return items.map((item) => ({ kind: 'planItem', put: item }));
-}
-
-export function createTripEditor({ sync, device, clock }: Foundation & { sync: Sync }): TripEditor {
-  async function requireItinerary(tripId: string): Promise<Itinerary> {
-    const itinerary = await findItinerary(sync, tripId);
-    if (!itinerary) throw new ApiError(404, 'not_found', `tripId ${tripId} does not exist`);
-    return itinerary;
-  }
+export function createTripEditor(dependencies: Foundation & { sync: Sync }): TripEditor {
+  const { sync, device } = dependencies;
 
   async function editItem(
     itemId: string,
@@ -61,24 +44,24 @@ export function createTripEditor({ sync, device, clock }: Foundation & { sync: S
 
   return {
     async createTrip(details, drafts = []) {
-      const trip = { ...details, id: device.newId(), createdAt: clock.now().toISOString() };
+      const trip = buildTrip(dependencies, details);
       const items = insertItems(createItems(trip.id, drafts), []);
       await sync.edit([{ kind: 'trip', put: trip }, ...toItemEdits(items)]);
       return trip.id;
     },
     async updateTrip(tripId, changes) {
-      const { trip, items } = await requireItinerary(tripId);
+      const { trip, items } = await requireItinerary(sync, tripId);
       const updatedTrip = { ...trip, ...changes };
       const updatedItems = rescheduleItems(trip, updatedTrip, items);
       await sync.edit([{ kind: 'trip', put: updatedTrip }, ...toItemEdits(updatedItems)]);
     },
     deleteTrip: (tripId) => sync.remove('trip', tripId),
     async addItems(tripId, drafts) {
-      const { items } = await requireItinerary(tripId);
+      const { items } = await requireItinerary(sync, tripId);
       await sync.edit(toItemEdits(insertItems(createItems(tripId, drafts), items)));
     },
     async addItemAtIndex(tripId, draft, targetIndex) {
-      const { items } = await requireItinerary(tripId);
+      const { items } = await requireItinerary(sync, tripId);
       const [item] = createItems(tripId, [draft]);
       await sync.edit(toItemEdits(moveToIndex(item, targetIndex, items)));
     },

@@ -4,12 +4,14 @@ import { listLegs, listTripDays, type TripDay } from '@varda/core/trips/days';
 import type { Itinerary } from '@varda/core/trips/itinerary';
 import type { Trip } from '@varda/core/trips/trip';
 import { wallDateOf } from '@varda/core/wall-time';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation, Startable } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import { createLane } from '@/services/sync/lane';
 import type { Sync } from '@/services/sync/sync.service';
 import { createLegCache, type LegCache } from './leg-cache';
-import { createTripEditor, findItinerary, type TripEditor } from './trip-editor';
+import { createTripEditor, type TripEditor } from './trip-editor';
+import { findItinerary } from './trip-records';
 
 export const TRIP_TOPICS = ['trip', 'planItem'];
 
@@ -84,13 +86,12 @@ export function createTrips(dependencies: Foundation & { sync: Sync }): Trips {
         clearTimeout(debounceTimer);
         debounceTimer = setTimeout(legWorker.nudge, DEBOUNCE_MS);
       });
-      const unsubscribeFromNetwork = onEachOccasion(dependencies, legWorker.run);
-      return () => {
-        unsubscribeFromWrites();
-        unsubscribeFromNetwork();
-        clearTimeout(debounceTimer);
-        legWorker.stop();
-      };
+      return combineUnsubscribes([
+        unsubscribeFromWrites,
+        onEachOccasion(dependencies, legWorker.run),
+        () => clearTimeout(debounceTimer),
+        legWorker.stop,
+      ]);
     },
   };
 }

@@ -1,12 +1,12 @@
 import { accountStatusSchema, userDataExportSchema } from '@varda/core/account/user-data';
 import { MINUTE_MS } from '@varda/core/clock';
 import { wallDateOf } from '@varda/core/wall-time';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import type { Account } from '@/services/account/account.service';
 import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation, Startable } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
-import { combineUnsubscribes } from '@/services/reconcile';
 
 const REQUEST_TIMEOUT_MS = MINUTE_MS;
 

@@ -1,0 +1,3 @@
+export function combineUnsubscribes(unsubscribes: (() => void)[]): () => void {
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}
