@@ -28,7 +28,10 @@ function projectFor(platform) {
       '<rootDir>/test/phones/layout-mocks.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/phones/theme.ts'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/phones/no-styles.json' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/phones/no-styles.json',
+      '\\.geojson$': '<rootDir>/test/phones/asset-module.json',
+    },
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES.join('|')})`],
   };

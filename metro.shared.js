@@ -9,7 +9,7 @@ const fromRoot = (file) => path.relative(process.cwd(), path.join(__dirname, fil
 module.exports = function metroConfigFor(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  config.resolver.assetExts.push('wasm');
+  config.resolver.assetExts.push('wasm', 'geojson');
   return withUniwindConfig(config, {
     cssEntryFile: fromRoot('src/global.css'),
     dtsFile: fromRoot('src/uniwind-types.d.ts'),

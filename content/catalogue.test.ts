@@ -1,12 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
 import { fold } from '@varda/core/fold';
 import { distanceKm } from '@varda/core/geo';
 import { LANGUAGES } from '@varda/core/language';
 import { CATEGORIES, REGIONS, placeSchema } from '@varda/core/places/place';
 import { describe, expect, test } from 'vitest';
 import { hashPlaces } from '../scripts/catalogue/hash-places.ts';
+import { packCatalogue } from '../scripts/catalogue/pack-catalogue.ts';
 import retiredIds from '../scripts/catalogue/retired-ids.json';
 import { CATALOGUE_VERSION, loadBundledPlaces } from './catalogue.ts';
 import { isOutdoorPlace } from './outdoor.ts';
+import packedCatalogue from './packed-catalogue.json';
 import { TOWNS, findNearestTown } from './towns.ts';
 
 const places = loadBundledPlaces();
@@ -42,7 +45,11 @@ describe('structure', () => {
     expect(listIdsWhere(({ kind }) => kind === 'town')).toEqual(TOWNS.map(({ id }) => id));
   });
 
-  test('CATALOGUE_VERSION is current (run scripts/catalogue/write-version.ts)', () => {
+  test('packed-catalogue.json is current (run scripts/catalogue/write-bundle.ts)', () => {
+    expect(isDeepStrictEqual(packedCatalogue, packCatalogue())).toBe(true);
+  });
+
+  test('CATALOGUE_VERSION is current (run scripts/catalogue/write-bundle.ts)', () => {
     expect(CATALOGUE_VERSION).toBe(hashPlaces(places));
   });
 });

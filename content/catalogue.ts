@@ -1,25 +1,33 @@
-import type { Place } from '@varda/core/places/place';
+import type { Place, Region } from '@varda/core/places/place';
 import catalogueVersion from './catalogue-version.json';
 import { composeDescription } from './compose-description.ts';
-import { GUIDE, type GuideEntry } from './guide.ts';
+import type { GuideTexts } from './guide.ts';
 import { KINDS } from './kinds.ts';
-import type { PlaceRow, PlaceTable } from './place-row.ts';
-import table from './places.json';
+import packedCatalogue from './packed-catalogue.json';
+import { unpackJson } from './packed-json.ts';
+import type { PlaceRow } from './place-row.ts';
 import { TOWNS } from './towns.ts';
 import { getDefaultSeason, getDefaultVisitMinutes } from './visit-facts.ts';
 
 /** Hash of the output of `loadBundledPlaces`; changes whenever that output changes. */
 export const CATALOGUE_VERSION: string = catalogueVersion.version;
 
-const { hoursAsOf, rows } = table as PlaceTable;
+const { hoursAsOf } = packedCatalogue;
 const townsById = Object.fromEntries(TOWNS.map((town) => [town.id, town]));
+const guideTextCache: Partial<Record<Region, Record<string, GuideTexts>>> = {};
+
+/** Unpacks the texts of `region` on first use. */
+function findGuideTexts(region: Region, placeId: string): GuideTexts | undefined {
+  guideTextCache[region] ??= unpackJson<Record<string, GuideTexts>>(
+    packedCatalogue.guideTexts[region]
+  );
+  return guideTextCache[region][placeId];
+}
 
 function toPlace(row: PlaceRow): Place {
   const [id, name, kind, lat, lng, region, townId, townKm, by, walkKm, extras = {}] = row;
-  const entry: GuideEntry | undefined = GUIDE[region][id];
-  const overrides = entry ? { ...extras, ...entry.facts } : extras;
   const town = townsById[townId];
-  const access = entry?.facts.access ?? { by, walkKm };
+  const access = { by, walkKm };
   const defaults = KINDS[kind];
   return {
     id,
@@ -27,9 +35,15 @@ function toPlace(row: PlaceRow): Place {
     lng,
     name: { en: extras.en ?? name, de: extras.de ?? name, is: name },
     aliases: extras.aliases,
-    description: entry?.description ?? composeDescription({ kind, lat, lng, town, townKm, access }),
-    tip: entry?.tip,
-    category: entry?.gem ? 'hidden_gem' : (overrides.category ?? defaults.category),
+    // Getters, because the app reads the texts of one place at a time.
+    get description() {
+      const facts = { kind, lat, lng, town, townKm, access };
+      return findGuideTexts(region, id)?.description ?? composeDescription(facts);
+    },
+    get tip() {
+      return findGuideTexts(region, id)?.tip;
+    },
+    category: extras.category ?? defaults.category,
     kind,
     region,
     near: town.name,
@@ -37,13 +51,13 @@ function toPlace(row: PlaceRow): Place {
     ratingAvg: 0,
     ratingCount: 0,
     photoUrls: [],
-    notability: overrides.notability ?? defaults.notability,
-    interests: overrides.interests ?? defaults.interests,
-    visitMinutes: overrides.visitMinutes ?? getDefaultVisitMinutes(kind, access),
-    season: overrides.season ?? getDefaultSeason(access),
+    notability: extras.notability ?? defaults.notability,
+    interests: extras.interests ?? defaults.interests,
+    visitMinutes: extras.visitMinutes ?? getDefaultVisitMinutes(kind, access),
+    season: extras.season ?? getDefaultSeason(access),
     access,
-    bathing: overrides.bathing ?? defaults.bathing,
-    hazards: overrides.hazards ?? defaults.hazards,
+    bathing: extras.bathing ?? defaults.bathing,
+    hazards: extras.hazards ?? defaults.hazards,
     openingHours: extras.hours,
     openingHoursAsOf: extras.hours && hoursAsOf,
     phone: extras.phone,
@@ -55,6 +69,6 @@ let cachedPlaces: Place[] | undefined;
 
 /** Returns the places bundled with the app and loaded by the server. The array is cached. */
 export function loadBundledPlaces(): Place[] {
-  cachedPlaces ??= rows.map(toPlace);
+  cachedPlaces ??= unpackJson<PlaceRow[]>(packedCatalogue.rows).map(toPlace);
   return cachedPlaces;
 }

@@ -11,12 +11,12 @@ import westfjords from './guide/westfjords.json';
 import type { VisitFacts } from './kinds.ts';
 import type { Access } from './place-row.ts';
 
-export type GuideEntry = {
+export type GuideTexts = { description: Record<Language, string>; tip: Record<Language, string> };
+
+export type GuideEntry = GuideTexts & {
   /** The reason for the `hidden_gem` category, which this field sets. Not shown in the app. */
   gem?: string;
   facts: Partial<VisitFacts> & { access?: Access };
-  description: Record<Language, string>;
-  tip: Record<Language, string>;
 };
 
 /** The written entries of each region, by place id. */

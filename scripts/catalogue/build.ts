@@ -42,4 +42,4 @@ writeFileSync('scripts/catalogue/retired-ids.json', `${JSON.stringify(retiredIds
 console.log(`${places.length} places, ${retiredIds.length} retired ids`);
 
 // Imported dynamically because it loads the tables written above.
-await import('./write-version.ts');
+await import('./write-bundle.ts');

@@ -23,3 +23,6 @@ writeFileSync(OUTPUT_FILE, `${json.replaceAll('],', '],\n')}\n`);
 
 const totalKm = sections.reduce((sum, { lengthM }) => sum + lengthM / 1000, 0);
 console.log(`Wrote ${sections.length} sections, ${Math.round(totalKm)} km`);
+
+// Imported dynamically because it loads the table written above.
+await import('./write-map-asset.ts');

@@ -1,5 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import type { TextKey, Translate } from '@/i18n/translate';
 import { useWording } from './use-wording';
@@ -19,15 +24,27 @@ function describe(issue: z.core.$ZodRawIssue, t: Translate, byField: FieldTexts)
   return t(issue.format === 'email' ? 'common.invalid.email' : 'common.invalid.general');
 }
 
-/** A form that a schema of core/ checks. `byField` words the rules that aren't about length. */
-export function useCheckedForm<Typed extends FieldValues, Checked>(
-  schema: z.ZodType<Checked, Typed>,
-  defaultValues: DefaultValues<NoInfer<Typed>>,
+/** Keeps the first issue of each top-level field. */
+function toFieldErrors<Input extends FieldValues>(issues: z.core.$ZodIssue[]): FieldErrors<Input> {
+  const entries = issues.map(({ path, code, message }) => [path[0] ?? '', { type: code, message }]);
+  return Object.fromEntries(entries.reverse());
+}
+
+/** A form validated by `schema`. `byField` has the error text of each field with rules of its own. */
+export function useCheckedForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
   byField: FieldTexts = {}
-): UseFormReturn<Typed, unknown, Checked> {
+): UseFormReturn<Input, unknown, Output> {
   const { t } = useWording();
-  return useForm({
+  return useForm<Input, unknown, Output>({
     defaultValues,
-    resolver: zodResolver(schema, { error: (issue) => describe(issue, t, byField) }),
+    // Under Metro, @hookform/resolvers/zod would bundle a second copy of react-hook-form.
+    resolver(values) {
+      const result = schema.safeParse(values, { error: (issue) => describe(issue, t, byField) });
+      return result.success
+        ? { values: result.data, errors: {} }
+        : { values: {}, errors: toFieldErrors<Input>(result.error.issues) };
+    },
   });
 }

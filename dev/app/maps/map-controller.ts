@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import {
   Map as MapLibreMap,
   type GeoJSONSource,
@@ -34,6 +35,10 @@ function addSource(map: MapLibreMap, { id, data, cluster }: MapSource): void {
       clusterMaxZoom: cluster.maxZoom,
     }),
   });
+}
+
+function loadSourceAsset(map: MapLibreMap, { id, asset }: MapSource): void {
+  if (asset) map.getSource<GeoJSONSource>(id)?.setData(Asset.fromModule(asset).uri);
 }
 
 function addLayers(map: MapLibreMap, { id, layers }: MapSource): void {
@@ -93,6 +98,8 @@ export function createMapController(
   function notifyWhenDrawn(): void {
     if (!appliedSources.every(({ id }) => map.isSourceLoaded(id))) return;
     map.off('render', notifyWhenDrawn);
+    // MapLibre has one worker, so parsing the assets any earlier would delay the pins.
+    for (const source of appliedSources) loadSourceAsset(map, source);
     options.onReady();
   }
 

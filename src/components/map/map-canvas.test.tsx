@@ -3,6 +3,7 @@ import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
 import { act, render, screen } from '@testing-library/react-native';
 import { loadBundledPlaces } from '@varda/content/catalogue';
 import { CATEGORIES } from '@varda/core/places/place';
+import { Asset } from 'expo-asset';
 import { NativeModules } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { AppContext } from '@/hooks/use-app';
@@ -14,7 +15,7 @@ import { MAP_IMAGES } from './map-images';
 
 const PLACES = loadBundledPlaces().slice(0, 3);
 
-function renderCanvas(props = {}, { online = true } = {}) {
+async function renderCanvas(props = {}, { online = true } = {}) {
   const app = {
     device: { maps: createPhoneMaps() },
     conditions: createStore(() => ({ online })),
@@ -25,7 +26,9 @@ function renderCanvas(props = {}, { online = true } = {}) {
   });
   // MapView renders its children after the first layout.
   const container = screen.UNSAFE_getByType(MapView).children[0];
-  act(() => container.props.onLayout({ nativeEvent: { layout: { width: 360, height: 600 } } }));
+  await act(async () =>
+    container.props.onLayout({ nativeEvent: { layout: { width: 360, height: 600 } } })
+  );
 }
 
 function findComponent(type, id) {
@@ -38,15 +41,15 @@ test('createPhoneMaps disables telemetry', async () => {
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
-test('the Mapbox logo and attribution are enabled', () => {
-  renderCanvas();
+test('the Mapbox logo and attribution are enabled', async () => {
+  await renderCanvas();
   const { logoEnabled, attributionEnabled } = screen.UNSAFE_getByType(MapView).props;
   expect(logoEnabled).toBe(true);
   expect(attributionEnabled).toBe(true);
 });
 
-test('all places are features of one clustered source', () => {
-  renderCanvas();
+test('all places are features of one clustered source', async () => {
+  await renderCanvas();
   const { cluster, shape } = findComponent(ShapeSource, 'places').props;
   expect(cluster).toBe(true);
   expect(shape.features).toHaveLength(PLACES.length);
@@ -57,9 +60,9 @@ test.each(['light', 'dark'])('every category has a %s pin image', (themeName) =>
   expect(Object.keys(MAP_IMAGES[themeName])).toEqual(expect.arrayContaining(expectedNames));
 });
 
-test('a press that hits several pins reports the nearest place', () => {
+test('a press that hits several pins reports the nearest place', async () => {
   const onPressPlace = jest.fn();
-  renderCanvas({ onPressPlace });
+  await renderCanvas({ onPressPlace });
   const { onPress, shape } = findComponent(ShapeSource, 'places').props;
   onPress({
     features: shape.features,
@@ -68,15 +71,15 @@ test('a press that hits several pins reports the nearest place', () => {
   expect(onPressPlace).toHaveBeenCalledWith(PLACES[1].id);
 });
 
-test('a press on the base map reports its point', () => {
+test('a press on the base map reports its point', async () => {
   const onPress = jest.fn();
-  renderCanvas({ onPress });
+  await renderCanvas({ onPress });
   screen.UNSAFE_getByType(MapView).props.onPress({ geometry: { coordinates: [-20, 64] } });
   expect(onPress).toHaveBeenCalledWith({ lat: 64, lng: -20 });
 });
 
-test('a position change does not render the place source again', () => {
-  renderCanvas({ onPressPlace: jest.fn() });
+test('a position change does not render the place source again', async () => {
+  await renderCanvas({ onPressPlace: jest.fn() });
   const renderSource = jest.spyOn(findComponent(ShapeSource, 'places').instance, 'render');
   screen.rerender(
     <MapCanvas label="Map" places={PLACES} position={PLACES[0]} onPressPlace={jest.fn()} />
@@ -84,18 +87,28 @@ test('a position change does not render the place source again', () => {
   expect(renderSource).not.toHaveBeenCalled();
 });
 
-test('online, bundled roads end at the zoom level where Mapbox roads begin', () => {
-  renderCanvas();
+test('the road source receives the file URL of its asset and no shape', async () => {
+  const localUri = 'file:///app/road-lines.geojson';
+  jest.spyOn(Asset, 'loadAsync').mockResolvedValueOnce([{ localUri }]);
+  await renderCanvas();
+  expect(findComponent(ShapeSource, 'roads').props).toMatchObject({
+    url: localUri,
+    shape: undefined,
+  });
+});
+
+test('online, bundled roads end at the zoom level where Mapbox roads begin', async () => {
+  await renderCanvas();
   expect(findComponent(LineLayer, 'roads-trunk').props.maxZoomLevel).toBe(BASE_ROADS_MIN_ZOOM);
 });
 
-test('offline, bundled roads are drawn at every zoom level', () => {
-  renderCanvas({}, { online: false });
+test('offline, bundled roads are drawn at every zoom level', async () => {
+  await renderCanvas({}, { online: false });
   expect(findComponent(LineLayer, 'roads-trunk').props.maxZoomLevel).toBeGreaterThan(MAX_ZOOM);
 });
 
-test('after a tile error, bundled roads are drawn at every zoom level', () => {
-  renderCanvas();
+test('after a tile error, bundled roads are drawn at every zoom level', async () => {
+  await renderCanvas();
   act(() => screen.UNSAFE_getByType(MapView).props.onMapLoadingError());
   expect(findComponent(LineLayer, 'roads-trunk').props.maxZoomLevel).toBeGreaterThan(MAX_ZOOM);
 });

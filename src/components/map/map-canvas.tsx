@@ -56,7 +56,7 @@ export function MapCanvas({
   const animationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   const [isReady, setIsReady] = useState(false);
   const [initialFocus] = useState(focus ?? ICELAND_FOCUS);
-  const sources = useMapSources(content, theme, isReady);
+  const sources = useMapSources(content, theme);
   const cameraRef = useRef<MapCamera>(null);
   const appliedFocusRef = useRef(focus);
 

@@ -1,10 +1,7 @@
-import { loadRoadLines } from '@varda/content/roads';
 import type { Point } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
-import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 import { useWording } from '@/hooks/use-wording';
-import { toFeatureCollection } from '@/services/maps/geojson';
 import type { MapSource } from '@/services/maps/map-provider';
 import type { MapOverlay } from '@/services/maps/overlay';
 import {
@@ -27,14 +24,9 @@ export interface MapContent extends Partial<MapOverlay> {
 }
 
 const EMPTY_LIST = [] as const;
-let cachedRoadLines: FeatureCollection | undefined;
+const ROAD_LINES_ASSET: number = require('../../../assets/map/road-lines.geojson');
 
-function getRoadLines(): FeatureCollection {
-  cachedRoadLines ??= loadRoadLines();
-  return cachedRoadLines;
-}
-
-/** Returns the sources bottom to top. Roads are the largest, so they wait for `isMapReady`. */
+/** Returns the sources bottom to top. */
 export function useMapSources(
   {
     places = EMPTY_LIST,
@@ -43,15 +35,11 @@ export function useMapSources(
     position = null,
     selection = null,
   }: MapContent,
-  theme: MapTheme,
-  isMapReady: boolean
+  theme: MapTheme
 ): MapSource[] {
   const { language } = useWording();
   return [
-    useMemo(
-      () => buildRoadSource(isMapReady ? getRoadLines() : toFeatureCollection([]), theme),
-      [isMapReady, theme]
-    ),
+    useMemo(() => buildRoadSource(ROAD_LINES_ASSET, theme), [theme]),
     useMemo(() => buildLineSource(lines, theme), [lines, theme]),
     useMemo(() => buildTownSource(theme), [theme]),
     useMemo(() => buildPlaceSource(places, language, theme), [places, language, theme]),

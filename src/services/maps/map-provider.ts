@@ -19,6 +19,8 @@ export type MapLayer =
 export interface MapSource {
   id: string;
   data: FeatureCollection;
+  /** Metro asset module of a GeoJSON file that replaces `data`, parsed off the JavaScript thread. */
+  asset?: number;
   /** Bottom to top. May depend on the theme only. */
   layers: MapLayer[];
   cluster?: { radius: number; maxZoom: number };

@@ -1,5 +1,14 @@
 import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { Asset } from 'expo-asset';
+import {
+  memo,
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { report } from '@/lib/report';
 import { HITBOX_SIZE, type MapLayer, type MapSource, type MapViewProps } from './map-provider';
 
 const HITBOX = { width: HITBOX_SIZE, height: HITBOX_SIZE };
@@ -20,6 +29,16 @@ function toLayerStyle({ layout, paint }: MapLayer): object {
   return Object.fromEntries(entries);
 }
 
+/** Returns the file URL of `asset`. In a release build, `loadAsync` reads it from the app package. */
+function useAssetUrl(asset: number | undefined): string | undefined {
+  const [url, setUrl] = useState<string>();
+  useEffect(() => {
+    if (!asset) return;
+    Asset.loadAsync(asset).then(([{ localUri }]) => setUrl(localUri ?? undefined), report);
+  }, [asset]);
+  return url;
+}
+
 /** Memoized because ShapeSource serializes its whole `shape` on every render. */
 export const PhoneMapSource = memo(function PhoneMapSource({
   source,
@@ -27,6 +46,10 @@ export const PhoneMapSource = memo(function PhoneMapSource({
   maxZoom,
   onPress,
 }: Props): ReactNode {
+  const assetUrl = useAssetUrl(source.asset);
+  // The native source keeps its first `shape` across style changes, so it is mounted with `url` only.
+  if (source.asset && !assetUrl) return null;
+
   function renderLayer(layer: MapLayer): ReactElement {
     const props = {
       id: layer.id,
@@ -44,7 +67,8 @@ export const PhoneMapSource = memo(function PhoneMapSource({
   return (
     <ShapeSource
       id={source.id}
-      shape={source.data}
+      url={assetUrl}
+      shape={assetUrl ? undefined : source.data}
       cluster={source.cluster !== undefined}
       clusterRadius={source.cluster?.radius}
       clusterMaxZoomLevel={source.cluster?.maxZoom}

@@ -1,5 +1,5 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { FeatureCollection } from 'geojson';
+import { toFeatureCollection } from '../geojson';
 import type { MapSource } from '../map-provider';
 import { BOLD_FONT, buildLabelPaint } from './labels';
 import type { MapTheme } from './theme';
@@ -29,11 +29,12 @@ export function scaleLineWidth(widthAtZoom12: number): ExpressionSpecification {
   ];
 }
 
-/** `roadLines` is the output of `loadRoadLines`. */
-export function buildRoadSource(roadLines: FeatureCollection, theme: MapTheme): MapSource {
+/** `asset` is the Metro asset module of a file with the output of `loadRoadLines`. */
+export function buildRoadSource(asset: number, theme: MapTheme): MapSource {
   return {
     id: ROAD_SOURCE_ID,
-    data: roadLines,
+    data: toFeatureCollection([]),
+    asset,
     layers: [
       {
         id: 'roads-ferry',

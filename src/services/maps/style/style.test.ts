@@ -1,7 +1,6 @@
 import { featureFilter, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { loadBundledPlaces } from '@varda/content/catalogue';
 import { expect, test } from 'vitest';
-import { toFeatureCollection } from '../geojson';
 import { buildMapboxBaseStyle } from './mapbox-base-style';
 import {
   buildLineSource,
@@ -19,7 +18,7 @@ test.each(Object.values(MAP_THEMES))(
   (theme) => {
     const style = buildMapboxBaseStyle(theme);
     const sources = [
-      buildRoadSource(toFeatureCollection([]), theme),
+      buildRoadSource(1, theme),
       buildLineSource([], theme),
       buildTownSource(theme),
       buildPlaceSource([], 'en', theme),
