@@ -14,7 +14,7 @@ test('the guide has at least 400 entries', () => {
 });
 
 test('every entry is applied to a place in the region of its file', () => {
-  const unappliedEntries = entries.filter(({ id, tip }) => placesById[id]?.tip !== tip);
+  const unappliedEntries = entries.filter(({ id, tip }) => placesById[id]?.tip?.en !== tip.en);
   expect(unappliedEntries.map(({ id }) => id)).toEqual([]);
 });
 

@@ -28,6 +28,13 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock')
 );
 
+jest.mock('expo-asset', () => {
+  const assetModule = jest.requireActual<{ Asset: object }>('expo-asset');
+  const loadAsync = jest.fn(async () => [{ localUri: 'file:///app/asset' }]);
+  Object.assign(assetModule.Asset, { loadAsync });
+  return assetModule;
+});
+
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual<object>('expo-crypto'),
   randomUUID: () => crypto.randomUUID(),

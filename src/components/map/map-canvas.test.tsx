@@ -89,7 +89,7 @@ test('a position change does not render the place source again', async () => {
 
 test('the road source receives the file URL of its asset and no shape', async () => {
   const localUri = 'file:///app/road-lines.geojson';
-  jest.spyOn(Asset, 'loadAsync').mockResolvedValueOnce([{ localUri }]);
+  jest.mocked(Asset.loadAsync).mockResolvedValueOnce([{ localUri }]);
   await renderCanvas();
   expect(findComponent(ShapeSource, 'roads').props).toMatchObject({
     url: localUri,
