@@ -14,6 +14,7 @@ import { buildHighlightSource, buildPlaceSource } from '@/services/maps/style/pl
 import { buildRoadSource } from '@/services/maps/style/road-source';
 import type { MapTheme } from '@/services/maps/style/theme';
 import { buildTownSource } from '@/services/maps/style/town-source';
+import roadLinesAsset from '../../../assets/map/road-lines.geojson';
 
 /** Memoize each value: a new identity makes the map parse that source again. */
 export interface MapContent extends Partial<MapOverlay> {
@@ -24,7 +25,6 @@ export interface MapContent extends Partial<MapOverlay> {
 }
 
 const EMPTY_LIST = [] as const;
-const ROAD_LINES_ASSET: number = require('../../../assets/map/road-lines.geojson');
 
 /** Returns the sources bottom to top. */
 export function useMapSources(
@@ -39,7 +39,7 @@ export function useMapSources(
 ): MapSource[] {
   const { language } = useWording();
   return [
-    useMemo(() => buildRoadSource(ROAD_LINES_ASSET, theme), [theme]),
+    useMemo(() => buildRoadSource(roadLinesAsset, theme), [theme]),
     useMemo(() => buildLineSource(lines, theme), [lines, theme]),
     useMemo(() => buildTownSource(theme), [theme]),
     useMemo(() => buildPlaceSource(places, language, theme), [places, language, theme]),

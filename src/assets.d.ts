@@ -1,0 +1,5 @@
+declare module '*.geojson' {
+  /** A Metro asset module. */
+  const asset: number;
+  export default asset;
+}
