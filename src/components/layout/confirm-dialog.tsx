@@ -19,6 +19,8 @@ export function ConfirmDialog(): ReactNode {
       aria-label={title}
       onRequestClose={() => answer(false)}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
         className="bg-black/60"
         contentContainerClassName="grow justify-center px-5 py-16">
         <View className="gap-2 rounded-lg border border-border bg-card p-4">

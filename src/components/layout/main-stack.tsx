@@ -6,13 +6,11 @@ import { useStore } from 'zustand';
 import { useAlertNavigation } from '@/hooks/use-alert-navigation';
 import { useApp } from '@/hooks/use-app';
 import { useDeletionNotice } from '@/hooks/use-deletion-notice';
-import { usePalette } from '@/hooks/use-palette';
 import { useSignInOnExpiry } from '@/hooks/use-sign-in-on-expiry';
 import { ConfirmDialog } from './confirm-dialog';
 import { Toast } from './toast';
 
 export function MainStack(): ReactNode {
-  const { background } = usePalette();
   const onboarded = useStore(useApp().preferences.state, (state) => state.onboarded);
   useSignInOnExpiry();
   useDeletionNotice();
@@ -21,8 +19,7 @@ export function MainStack(): ReactNode {
   return (
     <View testID="app" className="flex-1">
       <BottomSheetProvider>
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
+        <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Protected guard={!onboarded}>
             <Stack.Screen name="onboarding" />

@@ -1,8 +1,8 @@
 import { ModalBottomSheet, type ModalDetent } from '@swmansion/react-native-bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/hooks/use-wording';
@@ -22,6 +22,8 @@ interface Props {
 }
 
 const CORNERS = { borderTopLeftRadius: 14, borderTopRightRadius: 14 };
+/** Space above a focused input for its label. */
+const INPUT_TOP_MARGIN = 40;
 const DRAGGABLE: ModalDetent[] = [0, 'content'];
 const HELD_OPEN: ModalDetent[] = [{ value: 0, programmatic: true }, 'content'];
 
@@ -30,6 +32,16 @@ function SheetContent({ title, onClose, footer, children }: Omit<Props, 'open'>)
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const maxHeight = useWindowDimensions().height - insets.top - 24;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  // The keyboard shrinks the viewport. KeyboardAwareScrollView does not support a moving parent.
+  function scrollToFocusedInput(): void {
+    if (keyboardHeight === 0 || !contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - INPUT_TOP_MARGIN) })
+    );
+  }
 
   return (
     <View
@@ -44,10 +56,13 @@ function SheetContent({ title, onClose, footer, children }: Omit<Props, 'open'>)
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToFocusedInput}
         keyboardShouldPersistTaps="handled"
-        className="shrink grow-0"
-        contentContainerClassName="gap-4 p-3">
-        {children}
+        className="shrink grow-0">
+        <View ref={contentRef} className="gap-4 p-3">
+          {children}
+        </View>
       </ScrollView>
       {footer && <View className="gap-2 p-3">{footer}</View>}
     </View>
