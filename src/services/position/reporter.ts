@@ -18,9 +18,15 @@ const DUE_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 const TRACKING_FIX_INTERVAL_MS = MINUTE_MS;
 const SHARING_FIX_INTERVAL_MS = 5 * MINUTE_MS;
 
+export interface TrackingStatus {
+  /** This phone is on an open safety trip. */
+  isTracking: boolean;
+  /** Keeps the location task running without reports, so that iOS does not suspend the sender. */
+  hasUnsentCheckIn: boolean;
+}
+
 export interface Reporter {
-  /** Sets whether this phone is on an open safety trip. */
-  setTracking(isTracking: boolean): void;
+  setTrackingStatus(status: TrackingStatus): void;
   /** Takes a new fix and sends it, if reporting is enabled. Never rejects. */
   reportNow(): Promise<void>;
   /** Sends the latest known fix if a report is due. Never rejects. */
@@ -34,14 +40,17 @@ export function createReporter(
   locator: Locator
 ): Reporter {
   const { api, clock, conditions, db, device, preferences, session, sync, wording } = dependencies;
-  const trackingStore = createStore(() => false);
+  const trackingStore = createStore<TrackingStatus>(() => ({
+    isTracking: false,
+    hasUnsentCheckIn: false,
+  }));
   let dueAtMs = 0;
 
   function isEnabled(): boolean {
     const { user, expired } = session.state.getState();
     if (!user || expired) return false;
     const hasQuakeRadius = user.quakeAlerts && user.quakeRadiusKm !== null;
-    return trackingStore.getState() || user.shareLocation || hasQuakeRadius;
+    return trackingStore.getState().isTracking || user.shareLocation || hasQuakeRadius;
   }
 
   const canSend = (): boolean => isEnabled() && conditions.getState().online;
@@ -57,7 +66,11 @@ export function createReporter(
     const isFresh = clock.now().getTime() - Date.parse(fix.fixAt) < SHARING_FIX_INTERVAL_MS;
     setDueIn(isFresh ? REPORT_INTERVAL_MS : RETRY_DELAY_MS);
     const forSharing = session.state.getState().user?.shareLocation ?? false;
-    const body: PositionReport = { ...fix, forTracking: trackingStore.getState(), forSharing };
+    const body: PositionReport = {
+      ...fix,
+      forTracking: trackingStore.getState().isTracking,
+      forSharing,
+    };
     try {
       await api.call('POST', '/me/position', { body });
     } catch (error) {
@@ -85,8 +98,9 @@ export function createReporter(
 
   function getBackgroundOptions(): BackgroundUpdateOptions | null | undefined {
     const { permission } = locator.state.getState();
-    const isTracking = trackingStore.getState();
-    const isNeeded = isTracking ? permission.granted : permission.background && isEnabled();
+    const { isTracking, hasUnsentCheckIn } = trackingStore.getState();
+    const isNeeded =
+      isTracking || hasUnsentCheckIn ? permission.granted : permission.background && isEnabled();
     if (!isNeeded) return null;
     // Android cannot start the task from the background. A task that already runs continues.
     if (!conditions.getState().foreground) return undefined;
@@ -99,7 +113,7 @@ export function createReporter(
   }
 
   return {
-    setTracking: (isTracking) => trackingStore.setState(isTracking),
+    setTrackingStatus: (status) => trackingStore.setState(status),
     reportNow,
     async reportIfDue() {
       if (isDue()) await sendFix(locator.state.getState().fix);

@@ -192,6 +192,17 @@ describe('system resources', () => {
     await expect.poll(() => getResources(phone), POLL).toEqual([true, true, true]);
   });
 
+  test('the location task keeps a locked phone running until its arrival is sent', async () => {
+    const { phone, app } = await startOnPhone();
+    phone.set({ online: false, foreground: false });
+    await app.tracking.checkIn('arrive');
+    await expect.poll(() => phone.location.system.geofence, POLL).toBeNull();
+    expect(phone.location.system.backgroundUpdates).not.toBeNull();
+
+    phone.set({ online: true });
+    await expect.poll(() => phone.location.system.backgroundUpdates, POLL).toBeNull();
+  });
+
   test.each([
     ['a cancellation', (app) => app.tracking.checkIn('cancel')],
     ['sign-out', (app) => app.account.signOut()],

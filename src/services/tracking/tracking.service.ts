@@ -81,7 +81,8 @@ export function createTracking(dependencies: TrackingDependencies): Tracking {
   }
 
   state.subscribe((current) => {
-    position.setTracking(getDeviceTrip(current) !== null);
+    const { hasUnsentCheckIn } = current;
+    position.setTrackingStatus({ isTracking: getDeviceTrip(current) !== null, hasUnsentCheckIn });
     push.state.setState({ hasOpenTrip: hasOpenTrip(current) });
   });
   sync.onAnswer(NOTICE_TOPIC, () => {
