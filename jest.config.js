@@ -1,20 +1,21 @@
 // `*.test.tsx` needs React Native and runs here, once for each phone. `*.test.ts` runs under Vitest.
 
-const UNBUILT_PACKAGES = [
-  '@?react-native',
-  '@?expo',
-  '@notifee',
+/** Package name prefixes. These need Babel for Flow syntax or for Expo's preset. */
+const BABEL_PACKAGES = ['@?react-native', '@?expo', '@notifee'];
+const ESBUILD_PACKAGES = [
   '@rnmapbox',
   '@shopify',
   '@swmansion',
+  'expo-router',
   'lucide-react-native',
+  'react-native-(calendars|draggable-flatlist|gesture-handler|reanimated|screens|svg)',
   'standard-navigation',
   'uniwind',
 ];
 
-function projectFor(platform) {
+function createProject(platform) {
   const preset = `jest-expo/${platform}`;
-  const babel = {
+  const babelOptions = {
     presets: ['babel-preset-expo'],
     caller: { name: 'metro', bundler: 'jest', platform },
   };
@@ -24,17 +25,33 @@ function projectFor(platform) {
     testMatch: ['**/*.test.tsx'],
     setupFiles: [
       '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+      '<rootDir>/test/phones/hermes.ts',
       '<rootDir>/test/phones/native-modules.ts',
       '<rootDir>/test/phones/layout-mocks.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/phones/theme.ts'],
     moduleNameMapper: {
+      // Metro resolves this entry too. The prebuilt one logs a warning about its JSX transform.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
       '\\.css$': '<rootDir>/test/phones/no-styles.json',
       '\\.geojson$': '<rootDir>/test/phones/asset-module.json',
     },
-    transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES.join('|')})`],
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.m?[jt]sx?$`]: [
+        '<rootDir>/test/phones/esbuild-transformer.cjs',
+        { platform },
+      ],
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
+    ],
   };
 }
 
-module.exports = { testTimeout: 180_000, projects: ['ios', 'android'].map(projectFor) };
+module.exports = {
+  // The default leaves one core idle.
+  maxWorkers: '100%',
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map(createProject),
+};
