@@ -10,6 +10,9 @@ import { useSignInOnExpiry } from '@/hooks/use-sign-in-on-expiry';
 import { ConfirmDialog } from './confirm-dialog';
 import { Toast } from './toast';
 
+// From iOS 26 the back swipe starts anywhere by default, and competes with panning a map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function MainStack(): ReactNode {
   const onboarded = useStore(useApp().preferences.state, (state) => state.onboarded);
   useSignInOnExpiry();
@@ -19,7 +22,7 @@ export function MainStack(): ReactNode {
   return (
     <View testID="app" className="flex-1">
       <BottomSheetProvider>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="(tabs)" />
           <Stack.Protected guard={!onboarded}>
             <Stack.Screen name="onboarding" />

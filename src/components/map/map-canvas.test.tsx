@@ -37,7 +37,7 @@ function findComponent(type, id) {
 
 test('createPhoneMaps disables telemetry', async () => {
   createPhoneMaps();
-  await Promise.resolve();
+  await new Promise(setImmediate);
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 

@@ -38,7 +38,9 @@ export function DistanceFilter({ radiusKm, onChange }: Props): ReactNode {
       />
       {radiusKm !== null && (
         <Slider
-          aria-label={t('places.filter.distance')}
+          // The native slider ignores aria-* props.
+          accessibilityLabel={t('places.filter.distance')}
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={RADIUS_STEPS_KM[0]}
           aria-valuemax={RADIUS_STEPS_KM.at(-1)}
           aria-valuenow={radiusKm}
