@@ -4,7 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { loadBundledPlaces } from '@varda/content/catalogue';
 import { CATEGORIES } from '@varda/core/places/place';
 import { Asset } from 'expo-asset';
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { AppContext } from '@/hooks/use-app';
 import { MAX_ZOOM } from '@/services/maps/focus';
@@ -39,6 +39,21 @@ test('createPhoneMaps disables telemetry', async () => {
   createPhoneMaps();
   await new Promise(setImmediate);
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('a background launch defers the telemetry call until the foreground', async () => {
+  const { setTelemetryEnabled } = NativeModules.RNMBXModule;
+  setTelemetryEnabled.mockClear();
+  AppState.currentState = 'background';
+  createPhoneMaps();
+  await new Promise(setImmediate);
+  expect(setTelemetryEnabled).not.toHaveBeenCalled();
+
+  AppState.currentState = 'active';
+  const [, handleChange] = AppState.addEventListener.mock.lastCall;
+  handleChange('active');
+  await new Promise(setImmediate);
+  expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
 test('the Mapbox logo and attribution are enabled', async () => {

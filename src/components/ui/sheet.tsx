@@ -71,7 +71,8 @@ function SheetContent({ title, onClose, footer, children }: Omit<Props, 'open'>)
 
 /**
  * A bottom sheet as tall as its content. The content is drawn outside the screen's navigator, so
- * call navigation hooks in the component that renders the sheet.
+ * call navigation hooks in the component that renders the sheet. Keep an input's state inside the
+ * content: the portal delivers props one commit late, and a native TextInput reverts to the old value.
  */
 export function Sheet({ open, onClose, unsaved, ...content }: Props): ReactNode {
   const { t } = useWording();
