@@ -29,6 +29,7 @@
       --color-night: #46566b;
       --color-twilight: #b9a684;
       --color-daylight: #f2c14e;
+      --color-star: #c27c00;
     }
 
     @variant dark {
@@ -49,6 +50,7 @@
       --color-night: #323e4f;
       --color-twilight: #7d7355;
       --color-daylight: #e8bf5e;
+      --color-star: #f0be5c;
     }
 
     @variant black {
@@ -69,6 +71,7 @@
       --color-night: #323e4f;
       --color-twilight: #7d7355;
       --color-daylight: #e8bf5e;
+      --color-star: #f0be5c;
     }
   }
 }

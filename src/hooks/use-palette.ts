@@ -14,6 +14,8 @@ const TOKENS = [
   'warning',
   'danger',
   'on-color',
+  'star',
+  'daylight',
 ] as const;
 const VARIABLES = TOKENS.map((token) => `--color-${token}`);
 

@@ -1,8 +1,7 @@
-import { MINUTE_MS } from '@varda/core/clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@varda/core/clock';
 import type { Language } from '@varda/core/language';
 import { wallDateOf, wallTimeOf } from '@varda/core/wall-time';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { is } from 'date-fns/locale/is';
@@ -71,12 +70,12 @@ export function formatsFor(language: Language, t: Translate): Formats {
       return `${pattern(wallDateOf(at), patterns.day)}, ${wallTimeOf(at)}`;
     },
     age(instant, now) {
-      if (now.getTime() - new Date(instant).getTime() < MINUTE_MS) return t('common.justNow');
-      return formatDistanceStrict(instant, now, {
-        locale,
-        addSuffix: true,
-        roundingMethod: 'trunc',
-      });
+      // The Icelandic locale of date-fns doesn't decline its units, so the bundles hold these texts.
+      const ageMs = now.getTime() - new Date(instant).getTime();
+      if (ageMs < MINUTE_MS) return t('common.justNow');
+      if (ageMs < HOUR_MS) return t('common.age.minutes', { count: Math.floor(ageMs / MINUTE_MS) });
+      if (ageMs < DAY_MS) return t('common.age.hours', { count: Math.floor(ageMs / HOUR_MS) });
+      return t('common.age.days', { count: Math.floor(ageMs / DAY_MS) });
     },
   };
 }

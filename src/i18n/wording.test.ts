@@ -32,3 +32,13 @@ test('distances and durations round into the next unit', () => {
   expect([0.347, 0.998, 9.97].map(distance)).toEqual(['350\u00a0m', '1.0\u00a0km', '10\u00a0km']);
   expect([45, 59.7, 125].map(duration)).toEqual(['45 min', '1 h', '2 h 5 min']);
 });
+
+test.each([
+  ['2027-12-03T11:59:01Z', 'rétt í þessu'],
+  ['2027-12-03T11:39:00Z', 'fyrir 21 mínútu'],
+  ['2027-12-03T11:00:01Z', 'fyrir 59 mínútum'],
+  ['2027-12-03T11:00:00Z', 'fyrir 1 klst.'],
+  ['2027-12-01T11:00:00Z', 'fyrir 2 dögum'],
+])('the Icelandic age of %s is "%s"', (instant, expected) => {
+  expect(WORDING.is.format.age(instant, new Date('2027-12-03T12:00:00Z'))).toBe(expected);
+});

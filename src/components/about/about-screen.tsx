@@ -57,6 +57,7 @@ export function AboutScreen(): ReactNode {
         {DATA_SOURCES.map(({ id, attribution, url }) => (
           <Row
             key={id}
+            external
             title={attribution}
             detail={t(`about.sources.${id}`)}
             onPress={() => openUrl.run(url)}

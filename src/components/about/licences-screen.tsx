@@ -27,7 +27,12 @@ export function LicencesScreen(): ReactNode {
         keyExtractor={({ name }) => name}
         renderItem={({ item, index }) => (
           <View className="px-3">
-            <Row title={item.name} detail={item.spdxId} onPress={() => showLicence(index)} />
+            <Row
+              external
+              title={item.name}
+              detail={item.spdxId}
+              onPress={() => showLicence(index)}
+            />
           </View>
         )}
       />

@@ -1,5 +1,5 @@
 import { parseArticleBody, type ArticleBlock } from '@varda/core/articles/article-body';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
 import Phone from 'lucide-react-native/icons/phone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -16,10 +16,10 @@ function LinkRow({ text, url }: { text: string; url: string }): ReactNode {
   const [hostOrNumber] = url.replace(/^(tel:|https:\/\/(www\.)?)/, '').split('/');
   return (
     <Row
-      icon={url.startsWith('tel:') ? Phone : ExternalLink}
+      icon={url.startsWith('tel:') ? Phone : Globe}
       title={text}
       detail={hostOrNumber}
-      chevron={false}
+      external
       onPress={openLink.run}
     />
   );

@@ -47,7 +47,7 @@ export function FeedView({ friendList }: { friendList: FriendListQuery }): React
   }
 
   const header = (
-    <View className="gap-4 pb-2">
+    <View className="gap-4 pb-3">
       <SyncStatus />
       <UserSection
         title={t('friends.sections.incoming')}

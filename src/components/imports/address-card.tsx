@@ -24,7 +24,7 @@ export function AddressCard({ address }: { address: string }): ReactNode {
         {address}
       </Text>
       <Button
-        variant="selected"
+        variant="outline"
         icon={Copy}
         label={t('imports.address.copy')}
         onPress={copyAddress.run}

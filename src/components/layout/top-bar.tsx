@@ -27,23 +27,26 @@ export function TopBar({ title, tab, actions }: TopBarProps): ReactNode {
   return (
     <View className={cn('min-h-12 flex-row items-center border-b border-border', tab && 'pl-3')}>
       {!tab && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
-      <Text
-        variant="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        className="min-w-0 flex-1 pr-2 text-lg leading-6">
-        {title}
-      </Text>
-      {!online && (
-        <View
-          role="status"
-          className="mr-2 flex-row items-center gap-1.5 rounded-md bg-warning-tint px-2 py-1">
-          <Icon glyph={WifiOff} tone="warning" size={14} />
-          <Text variant="label" tone="warning" maxFontSizeMultiplier={1.2}>
-            {t('common.offline')}
-          </Text>
-        </View>
-      )}
+      {/* The offline badge wraps below a long title instead of truncating it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1 pr-2">
+        <Text
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="max-w-full text-lg leading-6">
+          {title}
+        </Text>
+        {!online && (
+          <View
+            role="status"
+            className="flex-row items-center gap-1.5 rounded-md bg-warning-tint px-2 py-0.5">
+            <Icon glyph={WifiOff} tone="warning" size={14} />
+            <Text variant="label" tone="warning" maxFontSizeMultiplier={1.2}>
+              {t('common.offline')}
+            </Text>
+          </View>
+        )}
+      </View>
       {actions}
       {tab && (
         <IconButton

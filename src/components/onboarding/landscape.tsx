@@ -10,7 +10,7 @@ const GROUND = 'M0 236Q168 204 336 236V260H0Z';
 
 /** A decorative highland scene that fills the free height. `children` is centred in the foreground. */
 export function Landscape({ children }: { children: ReactNode }): ReactNode {
-  const { primary, warning, isDark } = usePalette();
+  const { primary, daylight, isDark } = usePalette();
   return (
     <View
       aria-hidden
@@ -21,7 +21,7 @@ export function Landscape({ children }: { children: ReactNode }): ReactNode {
         style={StyleSheet.absoluteFill}
         viewBox="0 0 336 260"
         preserveAspectRatio="xMidYMax slice">
-        <Circle cx={232} cy={70} r={15} fill={warning} opacity={0.4} />
+        <Circle cx={232} cy={70} r={15} fill={daylight} />
         <Path d={FAR_RIDGE} fill={primary} opacity={0.12} />
         <Path d={SNOW_CAP} fill="white" opacity={isDark ? 0.3 : 1} />
         <Path d={NEAR_RIDGE} fill={primary} opacity={0.12} />

@@ -20,7 +20,7 @@ export function NotificationSection(): ReactNode {
   return (
     <Section title={t('push.title')} note={t('push.iphoneNote')}>
       <NotificationPrompt />
-      <Row icon={Siren} title={t('push.channels.alarm')} value={t('push.alwaysOn')} />
+      <Row icon={Siren} title={t('push.channels.alarm')} detail={t('push.alwaysOn')} />
       <SwitchRow
         icon={Activity}
         title={t('push.channels.quake')}

@@ -2,6 +2,7 @@ import { QUAKE_RADII_KM } from '@varda/core/account/profile';
 import type { User } from '@varda/core/account/user';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { LocationPrompt } from '@/components/position/location-prompt';
 import { NotificationPrompt } from '@/components/push/notification-prompt';
@@ -27,7 +28,7 @@ function AlertSettings({ user }: { user: User }): ReactNode {
     ...(usesRadius && granted && !background ? [t('quakes.alerts.foregroundNote')] : []),
     t('quakes.alerts.delayNote'),
     t('quakes.alerts.swarmNote'),
-    t('quakes.alerts.iphoneNote'),
+    ...(Platform.OS === 'android' ? [] : [t('quakes.alerts.iphoneNote')]),
   ];
 
   return (

@@ -16,7 +16,7 @@ export function StarDisplay({ value }: { value: number }): ReactNode {
   });
   const renderStars = (filled: boolean): ReactNode =>
     STAR_VALUES.map((stars) => (
-      <Icon key={stars} glyph={Star} tone="warning" size={DISPLAY_SIZE} filled={filled} />
+      <Icon key={stars} glyph={Star} tone="star" size={DISPLAY_SIZE} filled={filled} />
     ));
 
   return (
@@ -56,7 +56,7 @@ export function StarInput({ value, onChange }: InputProps): ReactNode {
           <Icon
             glyph={Star}
             size={32}
-            tone={stars <= value ? 'warning' : 'muted'}
+            tone={stars <= value ? 'star' : 'muted'}
             filled={stars <= value}
           />
         </Pressable>

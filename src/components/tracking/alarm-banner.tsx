@@ -36,7 +36,7 @@ function Banner({
         onPress={() => router.navigate(path)}
         className="min-h-12 flex-row items-center gap-2.5 px-3 py-2 active:opacity-70">
         <Icon glyph={TriangleAlert} tone={tone} />
-        <Text variant="label" tone={tone} className="flex-1">
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3} className="flex-1">
           {text}
         </Text>
         <Icon glyph={ChevronRight} tone={tone} size={18} />

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { Avatar } from '@/components/friends/avatar';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -40,7 +41,8 @@ export function ContactSheet({ open, onClose, selectedId, onSelect }: Props): Re
         {contacts.map(({ id, displayName }) => (
           <Row
             key={id}
-            icon={id === selectedId ? Check : UserRound}
+            leading={<Avatar name={displayName} />}
+            trailing={id === selectedId && <Icon glyph={Check} tone="primary" />}
             tone={id === selectedId ? 'primary' : undefined}
             title={displayName}
             chevron={false}

@@ -39,7 +39,7 @@ function AgendaDay({ day, onPress }: { day: TripDay; onPress(): void }): ReactNo
       {day.entries.map((entry) => (
         <View key={entry.key} className="flex-row items-center gap-2">
           <Icon glyph={ITEM_ICONS[entry.item.kind]} tone="muted" size={16} />
-          <Text variant="small" numberOfLines={2} className="flex-1">
+          <Text variant="small" numberOfLines={4} className="flex-1">
             {entry.item.title}
             {entry.phase !== 'single' && (
               <Text

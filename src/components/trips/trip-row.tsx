@@ -17,7 +17,8 @@ export function TripRow({ trip, today }: { trip: Trip; today: string }): ReactNo
   function describeProgress(): string {
     if (dayNumber) return t('trips.list.dayOf', { day: dayNumber, days: countDays(trip) });
     if (trip.endDate < today) return t('trips.days', { count: countDays(trip) });
-    return t('trips.list.startsIn', { count: daysBetween(today, trip.startDate) });
+    const count = daysBetween(today, trip.startDate);
+    return count === 1 ? t('trips.list.tomorrow') : t('trips.list.startsIn', { count });
   }
 
   return (

@@ -68,7 +68,11 @@ function Surface({
         icon && <Icon glyph={icon} tone={tone} filled={filledIcon} />
       )}
       {children && (
-        <Text variant="strong" tone={tone} className="shrink text-center">
+        <Text
+          variant="strong"
+          tone={tone}
+          maxFontSizeMultiplier={1.5}
+          className="shrink text-center">
           {children}
         </Text>
       )}

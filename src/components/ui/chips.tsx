@@ -54,7 +54,7 @@ function Chips<Value>({
                 onPress(choice.value);
               }}
               className={cn(
-                'min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-md border px-3 active:opacity-70',
+                'min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-md border px-3 py-1.5 active:opacity-70',
                 on ? 'border-primary bg-primary-tint' : 'border-border bg-card'
               )}>
               {glyph && (

@@ -20,6 +20,7 @@ export function Loaded<T>({ from: { data, error, refetch }, children }: Props<T>
   if (!error) return <Spinner className="p-8" />;
 
   const isOffline = error instanceof NoConnection;
+  const textKey = failureText(error);
   const action = isUnauthorizedError(error)
     ? { label: t('common.signIn'), onPress: () => openSignIn() }
     : { label: t('common.retry'), onPress: refetch };
@@ -27,7 +28,7 @@ export function Loaded<T>({ from: { data, error, refetch }, children }: Props<T>
     <StatusRow
       status={isOffline ? 'info' : 'warning'}
       icon={isOffline ? WifiOff : undefined}
-      title={t(failureText(error))}
+      title={t(textKey === 'common.failure.general' ? 'common.loadFailed' : textKey)}
       action={action}
     />
   );

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, IconTile, type Glyph } from './icon';
@@ -14,12 +15,14 @@ export interface RowContent {
 }
 
 interface Props extends RowContent {
-  /** A short figure at the end, such as a distance. */
+  /** A short figure at the end, such as a distance. It replaces the chevron. */
   value?: string;
   /** A control of its own beside the row, in the chevron's place. */
   trailing?: ReactNode;
   /** False for a row that acts at once instead of leading somewhere. */
   chevron?: boolean;
+  /** `onPress` opens another app, so the chevron becomes an external-link icon. */
+  external?: boolean;
   onPress?(): void;
   testID?: string;
 }
@@ -45,7 +48,8 @@ export function RowBody({ title, detail, icon, leading, tone }: RowContent): Rea
 export function Row({
   value,
   trailing,
-  chevron = !trailing,
+  chevron = !trailing && !value,
+  external,
   onPress,
   testID,
   ...content
@@ -54,7 +58,11 @@ export function Row({
     <>
       <RowBody {...content} />
       {value ? (
-        <Text variant="small" tone="muted" className="max-w-[45%] text-right">
+        <Text
+          variant="small"
+          tone="muted"
+          maxFontSizeMultiplier={1.2}
+          className="max-w-[30%] text-right">
           {value}
         </Text>
       ) : null}
@@ -68,7 +76,9 @@ export function Row({
           onPress={() => onPress()}
           className={`${ROW_LAYOUT} flex-1 active:opacity-60`}>
           {body}
-          {chevron && <Icon glyph={ChevronRight} tone="muted" size={18} />}
+          {chevron && (
+            <Icon glyph={external ? ExternalLink : ChevronRight} tone="muted" size={18} />
+          )}
         </Pressable>
       ) : (
         <View className={`${ROW_LAYOUT} flex-1`}>{body}</View>

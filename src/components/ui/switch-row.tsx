@@ -27,8 +27,12 @@ export function SwitchRow({ on, onChange, disabled, ...content }: Props): ReactN
         disabled && 'opacity-50'
       )}>
       <RowBody {...content} />
-      <View className={cn('w-12 rounded-full p-1', on ? 'items-end bg-primary' : 'bg-outline')}>
-        <View className="size-5 rounded-full bg-card" />
+      <View
+        className={cn(
+          'h-7 w-12 justify-center rounded-full border-2',
+          on ? 'items-end border-primary bg-primary px-0.5' : 'border-outline bg-sunken px-1'
+        )}>
+        <View className={cn('rounded-full', on ? 'size-5 bg-card' : 'size-4 bg-outline')} />
       </View>
     </Pressable>
   );

@@ -21,6 +21,7 @@ const styles = cva('', {
       primary: 'text-primary',
       warning: 'text-warning',
       danger: 'text-danger',
+      star: 'text-star',
       'on-color': 'text-on-color',
     },
   },
@@ -30,7 +31,20 @@ const styles = cva('', {
 type Props = TextProps & VariantProps<typeof styles>;
 export type Tone = NonNullable<Props['tone']>;
 
+/** Large variants scale less, so that one long word still fits a 360 px line. */
+function getMaxFontScale(variant: Props['variant']): number {
+  if (variant === 'display') return 1.3;
+  return variant === 'title' ? 1.6 : 2;
+}
+
 export function Text({ variant, tone, className, ...props }: Props): ReactNode {
   const role = variant === 'title' || variant === 'heading' ? 'heading' : undefined;
-  return <NativeText role={role} className={cn(styles({ variant, tone }), className)} {...props} />;
+  return (
+    <NativeText
+      role={role}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      className={cn(styles({ variant, tone }), className)}
+      {...props}
+    />
+  );
 }

@@ -57,7 +57,7 @@ export const camera = defineTexts({
   },
   de: {
     title: 'KI-Kamera',
-    signIn: 'Melde dich für die KI-Kamera an',
+    signIn: 'Melde dich an, um Fotos zu bestimmen',
     intro:
       'Fotografiere eine Pflanze, ein Tier oder Gestein und erfahre, was es ist. Deine Fotos bleiben privat.',
     hint: 'Eine Pflanze, ein Tier oder Gestein groß ins Bild nehmen',

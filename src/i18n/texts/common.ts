@@ -36,6 +36,12 @@ export const common = defineTexts({
     },
     duration: { minutes: '%{minutes} min', hours: '%{hours} h', both: '%{hours} h %{minutes} min' },
     justNow: 'just now',
+    loadFailed: 'This couldn’t be loaded',
+    age: {
+      minutes: { one: '%{count} minute ago', other: '%{count} minutes ago' },
+      hours: { one: '%{count} hour ago', other: '%{count} hours ago' },
+      days: { one: '%{count} day ago', other: '%{count} days ago' },
+    },
     boot: {
       title: 'Varða couldn’t start',
       body: 'Your saved data couldn’t be opened. Check that the phone has free storage, then try again.',
@@ -84,6 +90,12 @@ export const common = defineTexts({
       both: '%{hours} Std. %{minutes} Min.',
     },
     justNow: 'gerade eben',
+    loadFailed: 'Das ließ sich nicht laden',
+    age: {
+      minutes: { one: 'vor %{count} Minute', other: 'vor %{count} Minuten' },
+      hours: { one: 'vor %{count} Stunde', other: 'vor %{count} Stunden' },
+      days: { one: 'vor %{count} Tag', other: 'vor %{count} Tagen' },
+    },
     boot: {
       title: 'Varða konnte nicht starten',
       body: 'Deine Daten ließen sich nicht öffnen. Prüfe, ob auf dem Telefon Speicher frei ist, und versuch es erneut.',
@@ -135,6 +147,12 @@ export const common = defineTexts({
       both: '%{hours} klst. %{minutes} mín.',
     },
     justNow: 'rétt í þessu',
+    loadFailed: 'Ekki tókst að sækja þetta',
+    age: {
+      minutes: { one: 'fyrir %{count} mínútu', other: 'fyrir %{count} mínútum' },
+      hours: { one: 'fyrir %{count} klst.', other: 'fyrir %{count} klst.' },
+      days: { one: 'fyrir %{count} degi', other: 'fyrir %{count} dögum' },
+    },
     boot: {
       title: 'Ekki tókst að ræsa Vörðu',
       body: 'Ekki tókst að opna gögnin þín. Athugaðu hvort pláss sé laust í símanum og reyndu aftur.',

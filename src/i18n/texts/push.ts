@@ -39,7 +39,7 @@ export const push = defineTexts({
   de: {
     title: 'Mitteilungen',
     alwaysOn: 'Immer aktiv',
-    quakeDetail: 'Stärke und Umkreis unter „Sicherheit“',
+    quakeDetail: 'Details unter „Sicherheit“',
     communityDetail: 'Anfragen und geteilte Orte',
     iphoneNote:
       'Ein iPhone erhält Meldungen nur sofort, solange Varða geöffnet ist. Sonst kommen sie Stunden später oder gar nicht. Notfallkontakte bekommen deshalb jeden Alarm auch per E-Mail.',

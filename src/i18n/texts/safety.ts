@@ -81,7 +81,7 @@ export const safety = defineTexts({
       searching: 'Leita að staðsetningu þinni',
       searchingDetail: 'Það gengur hraðast utandyra og virkar án sambands.',
       at: '%{name}',
-      offset: '%{name}: %{distance} %{direction} af staðnum',
+      offset: '%{distance} %{direction} af staðnum „%{name}“',
       direction: {
         n: 'norður',
         ne: 'norðaustur',

@@ -67,7 +67,7 @@ export const watch = defineTexts({
       readOut: 'Lies Standort, Ziel und Zeiten von dieser Seite vor.',
       note: 'Varða hat keine Rettungskräfte alarmiert.',
     },
-    callInIceland: 'Notruf in Island',
+    callInIceland: 'Notruf 112 in Island',
     callFromAbroad: 'Notruf aus dem Ausland',
     stale: 'Zuletzt aktualisiert: %{age}',
     staleDetail: 'Das kann veraltet sein. Alarme erreichen dich nur mit Verbindung.',

@@ -21,6 +21,7 @@ export function ContactSection({ place: { phone, website } }: { place: Place }):
     <Section title={t('places.contact.title')}>
       {phone ? (
         <Row
+          external
           icon={Phone}
           title={phone}
           detail={t('places.contact.phone')}
@@ -29,6 +30,7 @@ export function ContactSection({ place: { phone, website } }: { place: Place }):
       ) : null}
       {website ? (
         <Row
+          external
           icon={Globe}
           title={formatHost(website)}
           detail={t('places.contact.website')}

@@ -79,8 +79,10 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
           <PlaceSummary place={place} onRatingPress={scrollToRatings} />
           <PlaceWarnings place={place} />
           <PlaceDescription place={place} />
-          <VisitSection place={place} />
-          <TrackToPlaceRow placeId={place.id} />
+          <View>
+            <VisitSection place={place} />
+            <TrackToPlaceRow placeId={place.id} />
+          </View>
           <HoursSection place={place} />
           <ContactSection place={place} />
           <View

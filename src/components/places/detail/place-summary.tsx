@@ -73,7 +73,7 @@ export function PlaceSummary({ place, onRatingPress }: Props): ReactNode {
             <Attribute
               filled
               icon={Star}
-              color={palette.warning}
+              color={palette.star}
               text={t('places.rating', {
                 average: format.number(ratingAvg, 1),
                 count: ratingCount,

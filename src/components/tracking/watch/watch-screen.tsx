@@ -23,6 +23,7 @@ import { useNow } from '@/hooks/use-now';
 import { useTracking } from '@/hooks/use-tracking';
 import { useWording } from '@/hooks/use-wording';
 import { goBack } from '@/lib/go-back';
+import { openNavigate } from '@/lib/open-navigate';
 import { report } from '@/lib/report';
 import { getEffectiveStatus } from '@/services/tracking/trip-phase';
 import { EmptyTrackingScreen } from '../empty-tracking-screen';
@@ -42,18 +43,16 @@ function EmergencyCallActions(): ReactNode {
   const { t } = useWording();
   const callEmergency = useEmergencyCall();
   return (
-    <View className="flex-row gap-2">
+    <View className="gap-2">
       <Button
         variant="danger"
         icon={Phone}
-        className="flex-1 px-3"
         label={t('watch.callInIceland')}
         onPress={callEmergency}
       />
       <Button
         variant="outline"
         icon={Phone}
-        className="flex-1 px-3"
         label={t('watch.callFromAbroad')}
         onPress={() => callEmergency(EMERGENCY_NUMBER_FROM_ABROAD)}
       />
@@ -97,6 +96,7 @@ function WatchedTrip({ trip, fetchedAt }: { trip: SafetyTrip; fetchedAt: string 
           icon={MapPin}
           title={trip.destName}
           detail={formatCoordinates(getDestinationPoint(trip))}
+          onPress={() => openNavigate({ ...getDestinationPoint(trip), name: trip.destName })}
         />
         <Row
           icon={Clock}

@@ -56,7 +56,7 @@ export const de = {
       'Diese E-Mail enthält mehr als 20 Buchungen. Leite weniger auf einmal weiter.',
     unreadable: 'Wir konnten diese E-Mail oder ihren Anhang nicht lesen',
     model_unavailable: 'Wir können diese E-Mail gerade nicht lesen und versuchen es weiter',
-    hint: 'Du kannst sie unten lesen und die Buchung selbst eintragen.',
+    hint: 'Du kannst die E-Mail unten lesen und die Buchung selbst eintragen.',
   },
   action: {
     read: 'E-Mail lesen',

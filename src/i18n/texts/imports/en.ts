@@ -55,7 +55,7 @@ export const en = {
     too_many_bookings: 'This email holds more than 20 bookings. Forward fewer at a time.',
     unreadable: 'We couldn’t read this email or its attachment',
     model_unavailable: 'We can’t read this email right now, and will keep trying',
-    hint: 'You can read it below and enter the booking yourself.',
+    hint: 'You can read the email below and enter the booking yourself.',
   },
   action: {
     read: 'Read the email',

@@ -39,7 +39,7 @@ export const de = {
     iphoneNote:
       'Ein iPhone erhält Meldungen nur sofort, solange Varða geöffnet ist. Sonst kommen sie später oder gar nicht.',
     signIn: {
-      title: 'Für Meldungen anmelden',
+      title: 'Melde dich an, um Meldungen zu erhalten',
       body: 'Wähle, wie stark und wie nah ein Erdbeben sein muss, damit Varða es dir meldet.',
     },
     status: {

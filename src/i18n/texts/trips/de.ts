@@ -29,6 +29,7 @@ export const de = {
     past: 'Vergangene Reisen',
     shortcuts: 'Schneller zum Plan',
     dayOf: 'Tag %{day} von %{days}',
+    tomorrow: 'morgen',
     startsIn: { one: 'in %{count} Tag', other: 'in %{count} Tagen' },
   },
   form: {
@@ -130,7 +131,7 @@ export const de = {
     car_rental: 'Abholung und Rückgabe',
     tour: 'Alles mit fest gebuchter Zeit',
     note: 'Eine Erinnerung für den Tag',
-    drive: 'In den nächsten Ort oder zum Flughafen',
+    drive: 'Zum nächsten Ort oder Flughafen',
   },
   phase: {
     check_in: 'Check-in',
@@ -153,7 +154,7 @@ export const de = {
     removeLocation: 'Ort entfernen',
     departure: 'Abfahrt',
     arrival: 'Ankunft',
-    icelandTime: 'Uhrzeiten sind optional und gelten in isländischer Zeit.',
+    icelandTime: 'Uhrzeiten sind optional (isländische Zeit).',
     nextDay: 'Folgetag',
     invalidStay: 'Der Check-out muss mindestens einen Tag nach dem Check-in liegen.',
     invalidDates: 'Das Ende muss nach dem Beginn liegen.',

@@ -29,6 +29,7 @@ export const en = {
     past: 'Past trips',
     shortcuts: 'Get a head start',
     dayOf: 'Day %{day} of %{days}',
+    tomorrow: 'tomorrow',
     startsIn: { one: 'in %{count} day', other: 'in %{count} days' },
   },
   form: {

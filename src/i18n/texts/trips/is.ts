@@ -29,6 +29,7 @@ export const is = {
     past: 'Liðnar ferðir',
     shortcuts: 'Flýttu fyrir þér',
     dayOf: 'Dagur %{day} af %{days}',
+    tomorrow: 'á morgun',
     startsIn: { one: 'eftir %{count} dag', other: 'eftir %{count} daga' },
   },
   form: {
