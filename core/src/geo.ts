@@ -42,3 +42,7 @@ export function compassPoint(from: Point, to: Point): CompassPoint {
 export function isInside({ lat, lng }: Point, [west, south, east, north]: Box): boolean {
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
+
+export function isInIceland(point: Point): boolean {
+  return isInside(point, ICELAND);
+}

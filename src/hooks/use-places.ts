@@ -1,4 +1,4 @@
-import { ICELAND, isInside, type Point } from '@varda/core/geo';
+import { isInIceland, type Point } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
@@ -22,9 +22,7 @@ export function usePlace(id: string | null | undefined): Place | undefined {
 
 /** The origin for sorting by distance: the current or last fix, or null outside Iceland. */
 export function useSortOrigin(): Point | null {
-  return useStore(useApp().position.state, ({ fix }) =>
-    fix && isInside(fix, ICELAND) ? fix : null
-  );
+  return useStore(useApp().position.state, ({ fix }) => (fix && isInIceland(fix) ? fix : null));
 }
 
 /** Searches all places, ignoring the filter. */

@@ -1,12 +1,12 @@
 import { findNearestTown } from '@varda/content/towns';
 import type { FriendLocation } from '@varda/core/community/location';
-import { distanceKm, ICELAND, isInside, type Point } from '@varda/core/geo';
+import { distanceKm, isInIceland, type Point } from '@varda/core/geo';
 import type { Wording } from './wording';
 
 const MAX_NEAR_DISTANCE_KM = 10;
 
 function describeArea(point: Point, { t, format }: Wording): string {
-  if (!isInside(point, ICELAND)) return t('locationSharing.abroad');
+  if (!isInIceland(point)) return t('locationSharing.abroad');
   const town = findNearestTown(point);
   const townDistanceKm = distanceKm(point, town);
   if (townDistanceKm < MAX_NEAR_DISTANCE_KM) return t('locationSharing.near', { town: town.name });

@@ -1,6 +1,6 @@
 import { distanceKm } from '../geo.ts';
 import { interpolatePosition, toLngLat, toPoint, type LngLat } from '../roads/section.ts';
-import { isStop, listLegs, type TripDay } from '../trips/days.ts';
+import { listDayPoints, listLegs, type TripDay } from '../trips/days.ts';
 import type { Leg } from '../trips/legs.ts';
 import { daysBetween, instantOf, shiftDate, wallDateOf } from '../wall-time.ts';
 import { isInWarningArea } from './warning-area.ts';
@@ -33,8 +33,7 @@ function sampleLeg(leg: Leg): LngLat[] {
 }
 
 function listDayPositions(day: TripDay): LngLat[] {
-  const stops = [...(day.origin ? [day.origin] : []), ...day.entries.filter(isStop)];
-  return [...stops.map((stop) => toLngLat(stop.point)), ...listLegs([day]).flatMap(sampleLeg)];
+  return [...listDayPoints(day).map(toLngLat), ...listLegs([day]).flatMap(sampleLeg)];
 }
 
 function overlapsDate(warning: Warning, date: string): boolean {

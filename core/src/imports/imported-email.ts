@@ -92,6 +92,6 @@ export function isPending({ status }: ImportedEmail): boolean {
   return status === 'received' || status === 'parsing';
 }
 
-export function isDecided({ status }: ImportedEmail): boolean {
+export function isDecided({ status }: Pick<ImportedEmail, 'status'>): boolean {
   return status === 'confirmed' || status === 'ignored';
 }

@@ -1,8 +1,8 @@
 import { fold } from '../fold.ts';
-import { distanceKm, ICELAND, isInside, type Point } from '../geo.ts';
-import type { Place } from '../places/place.ts';
+import { distanceKm, isInIceland, type Point } from '../geo.ts';
+import { listPlaceNames, type Place } from '../places/place.ts';
 import type { Booking } from './imported-email.ts';
-import { findTownInAddress, listNames } from './match-town.ts';
+import { findTownInAddress } from './match-town.ts';
 
 export interface MatchedLocation extends Point {
   placeId: string | null;
@@ -50,7 +50,7 @@ function findUniquePlace(
   places: readonly Place[],
   isMatch: (nameWords: string[]) => boolean
 ): Place | undefined {
-  const matches = places.filter((place) => listNames(place).map(splitWords).some(isMatch));
+  const matches = places.filter((place) => listPlaceNames(place).map(splitWords).some(isMatch));
   return matches.length === 1 ? matches[0] : undefined;
 }
 
@@ -65,7 +65,7 @@ function findAccommodation(
   const exactMatch = findUniquePlace(accommodations, (words) => hasSameWords(words, titleWords));
   if (exactMatch || !town) return exactMatch;
 
-  const townWords = listNames(town).flatMap(splitWords);
+  const townWords = listPlaceNames(town).flatMap(splitWords);
   const isDistinctive = (word: string): boolean =>
     !GENERIC_WORDS.has(word) && !townWords.includes(word);
   return findUniquePlace(
@@ -117,7 +117,7 @@ function findNamedPlace(
 /** Tries the mail's coordinates, then a catalogue place by name, then the town in the address. */
 export function matchLocation(booking: Booking, places: readonly Place[]): MatchedLocation | null {
   const { location, point } = booking;
-  if (point && isInside(point, ICELAND)) return { ...point, placeId: null };
+  if (point && isInIceland(point)) return { ...point, placeId: null };
   const town = findTownInAddress(location ?? '', places);
   const place = findNamedPlace(booking, town, places) ?? town;
   return place ? { lat: place.lat, lng: place.lng, placeId: place.id } : null;

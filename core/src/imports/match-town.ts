@@ -1,5 +1,5 @@
 import { fold } from '../fold.ts';
-import type { Place } from '../places/place.ts';
+import { listPlaceNames, type Place } from '../places/place.ts';
 
 /** Folded nominative and dative endings. An Icelandic address puts the town in the dative. */
 const DATIVE_ENDINGS = [
@@ -18,12 +18,8 @@ const DATIVE_ENDINGS = [
   ['a', 'u'],
 ] as const;
 
-export function listNames({ name, aliases = [] }: Place): string[] {
-  return [...new Set([...Object.values(name), ...aliases])];
-}
-
 function listSpellings(town: Place): string[] {
-  return listNames(town).flatMap((name) => {
+  return listPlaceNames(town).flatMap((name) => {
     const nominative = fold(name);
     const endings = DATIVE_ENDINGS.find(([ending]) => nominative.endsWith(ending));
     return endings

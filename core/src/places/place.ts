@@ -53,6 +53,7 @@ export const ACCESS_MODES = ['car', '4x4', 'ferry', 'boat', 'foot'] as const;
 
 /** A readable slug such as `gullfoss`, kept for the life of the place. */
 export const placeIdSchema = z.string().regex(/^[\w-]{1,80}$/);
+export const placeParamsSchema = z.object({ id: placeIdSchema });
 
 const monthSchema = z.int().min(1).max(12);
 
@@ -93,6 +94,11 @@ export const placeSchema = pointSchema.extend({
   website: z.string().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
+
+/** The name in every language, and the aliases. */
+export function listPlaceNames({ name, aliases = [] }: Place): string[] {
+  return [...Object.values(name), ...aliases];
+}
 
 export const townSchema = pointSchema.extend({
   id: placeIdSchema,

@@ -6,3 +6,8 @@ export function isMonthInSeason(month: number, season: Place['season']): boolean
   const { from, to } = season;
   return from <= to ? month >= from && month <= to : month >= from || month <= to;
 }
+
+/** `date` is `YYYY-MM-DD`. */
+export function isDateInSeason(date: string, season: Place['season']): boolean {
+  return isMonthInSeason(Number(date.slice(5, 7)), season);
+}

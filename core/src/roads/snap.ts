@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
 import type { Point } from '../geo.ts';
+import { getKmPerLngDegree, KM_PER_LAT_DEGREE, projectOntoSegment } from '../planar.ts';
 import type { AccessLevel } from './access-level.ts';
-import type { RoadSection } from './section.ts';
+import { toPoint, type RoadSection } from './section.ts';
 
 /** The projection of a point onto a road section. */
 export interface Snap {
@@ -17,38 +18,21 @@ export type Snapper = (point: Point, accessLevel: AccessLevel) => Snap[];
 
 export const MAX_GAP_KM = 10;
 
-const KM_PER_DEGREE = 111.195;
 const SEARCH_RADII_KM = [0.3, 1.5, MAX_GAP_KM + 1];
 /** Prefers a short walk from an all-year road to a long detour on a restricted one. */
 const PENALTY_KM_PER_ACCESS_LEVEL = 0.3;
 /** Distance marks cannot separate two carriageways, so all roads within this tolerance tie. */
 const TIE_TOLERANCE_KM = 0.03;
 
-function getKmPerLngDegree(lat: number): number {
-  return KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
-}
-
 function getPenalisedGapKm({ gapKm, section }: Snap): number {
   return gapKm + section.accessLevel * PENALTY_KM_PER_ACCESS_LEVEL;
 }
 
-function projectOntoSegment(point: Point, section: RoadSection, segmentIndex: number): Snap {
-  const [startLng, startLat] = section.line[segmentIndex];
-  const [endLng, endLat] = section.line[segmentIndex + 1];
-  const kmPerLngDegree = getKmPerLngDegree(point.lat);
-  const segmentX = (endLng - startLng) * kmPerLngDegree;
-  const segmentY = (endLat - startLat) * KM_PER_DEGREE;
-  const pointX = (point.lng - startLng) * kmPerLngDegree;
-  const pointY = (point.lat - startLat) * KM_PER_DEGREE;
-  const squaredLength = segmentX ** 2 + segmentY ** 2;
-  const projection =
-    squaredLength > 0 ? (pointX * segmentX + pointY * segmentY) / squaredLength : 0;
-  const segmentFraction = Math.max(0, Math.min(1, projection));
-  return {
-    section,
-    fraction: (segmentIndex + segmentFraction) / (section.line.length - 1),
-    gapKm: Math.hypot(pointX - segmentFraction * segmentX, pointY - segmentFraction * segmentY),
-  };
+function snapToSegment(point: Point, section: RoadSection, segmentIndex: number): Snap {
+  const start = toPoint(section.line[segmentIndex]);
+  const end = toPoint(section.line[segmentIndex + 1]);
+  const { fraction, gapKm } = projectOntoSegment(point, start, end);
+  return { section, fraction: (segmentIndex + fraction) / (section.line.length - 1), gapKm };
 }
 
 export function createSnapper(sections: RoadSection[]): Snapper {
@@ -66,12 +50,12 @@ export function createSnapper(sections: RoadSection[]): Snapper {
   function findSnapsInRadius(point: Point, radiusKm: number, accessLevel: AccessLevel): Snap[] {
     const { lat, lng } = point;
     const lngRadius = radiusKm / getKmPerLngDegree(lat);
-    const latRadius = radiusKm / KM_PER_DEGREE;
+    const latRadius = radiusKm / KM_PER_LAT_DEGREE;
     return spatialIndex
       .search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius)
       .map((segmentId) => segments[segmentId])
       .filter(({ section }) => section.accessLevel <= accessLevel)
-      .map(({ section, index }) => projectOntoSegment(point, section, index))
+      .map(({ section, index }) => snapToSegment(point, section, index))
       .filter(({ gapKm }) => gapKm <= MAX_GAP_KM)
       .sort((a, b) => getPenalisedGapKm(a) - getPenalisedGapKm(b));
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { publicUserSchema } from '../community/friendship.ts';
 import { idSchema, instantSchema, typedText } from '../fields.ts';
 import { latSchema, lngSchema } from '../geo.ts';
 import { fixSchema } from '../position/fix.ts';
@@ -67,15 +68,12 @@ export const safetyTripSchema = z.object({
 });
 export type SafetyTrip = z.infer<typeof safetyTripSchema>;
 
-export const safetyContactSchema = z.object({ id: idSchema, displayName: z.string() });
-export type SafetyContact = z.infer<typeof safetyContactSchema>;
-
 /** The response of `GET /safety-trips`. Its trips are open or ended in the last 12 hours. */
 export const safetyOverviewSchema = z.object({
   ownTrip: safetyTripSchema.nullable(),
   /** The trips whose contact is the caller. */
   watchedTrips: z.array(safetyTripSchema),
   /** The caller's accepted friends. */
-  contacts: z.array(safetyContactSchema),
+  contacts: z.array(publicUserSchema),
 });
 export type SafetyOverview = z.infer<typeof safetyOverviewSchema>;

@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { fold } from '../fold.ts';
+import { formatCoordinates } from '../format-coordinates.ts';
 import { instantOf, shiftDate } from '../wall-time.ts';
 import { getEndDate, getItemPoint, type Item } from './items.ts';
 import type { Itinerary } from './itinerary.ts';
@@ -56,7 +57,7 @@ function toEventProperties(item: Item, bookingRefLabel: string): Properties {
     uid: item.id,
     summary: item.title,
     ...toTimeProperties(item),
-    location: item.address ?? (point && `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`),
+    location: item.address ?? (point && formatCoordinates(point)),
     geo: point && [point.lat, point.lng],
     description: [bookingLine, item.note].filter(Boolean).join('\n'),
   };

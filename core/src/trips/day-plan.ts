@@ -1,7 +1,7 @@
-import { ICELAND, isInside, type Point } from '../geo.ts';
+import { isInIceland, type Point } from '../geo.ts';
 import type { Place } from '../places/place.ts';
 import { calculateDaylight, type Daylight } from './daylight.ts';
-import { isStop, listLegs, type TripDay } from './days.ts';
+import { listDayPoints, listLegs, type TripDay } from './days.ts';
 import { findLongestFuelGap } from './fuel.ts';
 import type { Item } from './items.ts';
 import { sumLegs, type DrivingTotal } from './legs.ts';
@@ -25,10 +25,9 @@ export interface DayPlan extends TripDay {
 }
 
 /** Morning values are for the day's first position and evening values for its last. */
-function calculateTravelDaylight({ date, origin, entries }: TripDay): Daylight {
-  const points = [...(origin ? [origin] : []), ...entries.filter(isStop)]
-    .map((stop) => stop.point)
-    .filter((point) => isInside(point, ICELAND));
+function calculateTravelDaylight(day: TripDay): Daylight {
+  const { date } = day;
+  const points = listDayPoints(day).filter(isInIceland);
   const { dawn, sunrise } = calculateDaylight(date, points[0] ?? REYKJAVIK);
   return { ...calculateDaylight(date, points.at(-1) ?? REYKJAVIK), dawn, sunrise };
 }

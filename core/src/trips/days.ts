@@ -55,6 +55,12 @@ export function listTripDays(itinerary: Itinerary, legResults: LegResults = new 
   });
 }
 
+/** Returns the positions of `origin` and of the day's stops, in driving order. */
+export function listDayPoints({ origin, entries }: TripDay): Point[] {
+  const stops = entries.filter(isStop);
+  return (origin ? [origin, ...stops] : stops).map((stop) => stop.point);
+}
+
 export function listLegs(days: readonly TripDay[]): Leg[] {
   return days.flatMap((day) => day.entries).flatMap((entry) => entry.leg ?? []);
 }

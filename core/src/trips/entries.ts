@@ -1,4 +1,6 @@
 import type { Point } from '../geo.ts';
+import { minutesOfTime } from '../wall-time.ts';
+import { MINUTES_PER_DAY } from './daylight.ts';
 import { getEndDate, getItemPoint, isOvernight, type Item } from './items.ts';
 import { findInsertionIndex, listItemsOnDate } from './order.ts';
 
@@ -124,4 +126,15 @@ export function listDayEntries(date: string, items: readonly Item[]): DayEntry[]
       dayEntries
     ),
   ];
+}
+
+/** Returns the times in minutes since midnight. `end` exceeds 1,440 for an overnight item. */
+export function getEntryMinutes({ item, startTime, endTime }: DayEntry): {
+  start: number | null;
+  end: number | null;
+} {
+  return {
+    start: startTime ? minutesOfTime(startTime) : null,
+    end: endTime ? minutesOfTime(endTime) + (isOvernight(item) ? MINUTES_PER_DAY : 0) : null,
+  };
 }

@@ -1,5 +1,6 @@
 import { distanceKm, type Point } from '../geo.ts';
 import type { Route } from '../roads/route.ts';
+import { toPoint } from '../roads/section.ts';
 
 const KM_PER_DEGREE_LATITUDE = 111;
 
@@ -15,7 +16,7 @@ export function findAlongRoute<T extends Point>(
   candidates: readonly T[],
   radiusKm: number
 ): RouteMatch<T>[] {
-  const vertices = route.line.map(([lng, lat]) => ({ lat, lng }));
+  const vertices = route.line.map(toPoint);
   const maxLatitudeDelta = radiusKm / KM_PER_DEGREE_LATITUDE;
   const matches: RouteMatch<T>[] = [];
   let lineKm = 0;

@@ -1,7 +1,6 @@
-import { minutesOfTime } from '../wall-time.ts';
-import { MINUTES_PER_DAY } from './daylight.ts';
 import type { RoutedEntry } from './days.ts';
-import { isOvernight, type Item } from './items.ts';
+import { getEntryMinutes } from './entries.ts';
+import type { Item } from './items.ts';
 
 /** Times are minutes since the day's midnight, and null if no earlier entry has a time. */
 export interface ScheduledEntry extends RoutedEntry {
@@ -25,9 +24,9 @@ interface TimeConstraints {
   end?: number | null;
 }
 
-function getTimeConstraints({ item, phase, startTime, endTime }: RoutedEntry): TimeConstraints {
-  const start = startTime ? minutesOfTime(startTime) : null;
-  const end = endTime ? minutesOfTime(endTime) + (isOvernight(item) ? MINUTES_PER_DAY : 0) : null;
+function getTimeConstraints(entry: RoutedEntry): TimeConstraints {
+  const { item, phase } = entry;
+  const { start, end } = getEntryMinutes(entry);
   // A check-out time is an upper bound and a note takes no time, so neither delays later entries.
   if (phase === 'check_out' || item.kind === 'note') return {};
   if (phase === 'check_in') return { earliestStart: start };

@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '../geo.ts';
 import { inLanguage, type Language } from '../language.ts';
 import type { Place } from '../places/place.ts';
-import { isMonthInSeason } from '../places/season.ts';
+import { isDateInSeason } from '../places/season.ts';
 import { shiftDate } from '../wall-time.ts';
 import { isStop, listLegs, toItemIndex, type TripDay } from './days.ts';
 import type { Item, ItemDraft } from './items.ts';
@@ -67,11 +67,10 @@ export function listSuggestions(
   tripItems: readonly Item[],
   places: readonly Place[]
 ): Suggestion[] {
-  const month = Number(day.date.slice(5, 7));
   const plannedIds = new Set(tripItems.map((item) => item.placeId));
   const candidates = places.filter(
     (place) =>
-      isRoadsideSight(place) && isMonthInSeason(month, place.season) && !plannedIds.has(place.id)
+      isRoadsideSight(place) && isDateInSeason(day.date, place.season) && !plannedIds.has(place.id)
   );
   const suggestions =
     listLegs([day]).length > 0 ? listAlongLegs(day, candidates) : listNearby(day, candidates);

@@ -26,6 +26,8 @@ export type Trip = z.infer<typeof tripSchema>;
 export const ITEM_KINDS = ['place', 'hotel', 'car_rental', 'tour', 'note', 'drive'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
+export const MAX_ITEM_LENGTHS = { title: 200, note: 2000, address: 300, bookingRef: 100 };
+
 export const planItemSchema = z
   .object({
     id: idSchema,
@@ -36,13 +38,13 @@ export const planItemSchema = z
     startTime: wallTimeSchema.nullable(),
     endTime: wallTimeSchema.nullable(),
     kind: z.enum(ITEM_KINDS),
-    title: typedText(200).min(1),
-    note: typedText(2000).nullable(),
+    title: typedText(MAX_ITEM_LENGTHS.title).min(1),
+    note: typedText(MAX_ITEM_LENGTHS.note).nullable(),
     placeId: placeIdSchema.nullable(),
     lat: latSchema.nullable(),
     lng: lngSchema.nullable(),
-    address: typedText(300).nullable(),
-    bookingRef: typedText(100).nullable(),
+    address: typedText(MAX_ITEM_LENGTHS.address).nullable(),
+    bookingRef: typedText(MAX_ITEM_LENGTHS.bookingRef).nullable(),
     driveMinutesFromPrev: z.int().min(0).max(10_000).nullable(),
     sortIndex: z.int(),
     source: z.enum(['manual', 'ai', 'import']),

@@ -6,6 +6,7 @@ import {
   type ReadMarks,
 } from '@varda/core/community/feed';
 import type { Context } from '../context.ts';
+import { splitPage } from '../http/pagination.ts';
 import type { Sweep } from '../jobs/sweeps.ts';
 import { encodeFeedCursor, FIRST_PAGE_CURSOR, type FeedCursor } from './feed-cursor.ts';
 import { findFriendsFeed, findPublicFeed } from './feed.repo.ts';
@@ -31,10 +32,8 @@ export async function getFeedPage(
 ): Promise<FeedPage> {
   const findItems = scope === 'friends' ? findFriendsFeed : findPublicFeed;
   const unreadCutoff = calculateUnreadCutoff(clock.now());
-  // The extra row indicates whether another page exists.
   const rows = await findItems(db, { viewerId, cursor, limit: PAGE_SIZE + 1, unreadCutoff });
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items, next: rows.length > PAGE_SIZE ? encodeFeedCursor(items[PAGE_SIZE - 1]) : null };
+  return splitPage(rows, PAGE_SIZE, encodeFeedCursor);
 }
 
 export function getUnreadCount({ db, clock }: Context, userId: string): Promise<number> {

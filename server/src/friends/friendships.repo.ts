@@ -1,3 +1,4 @@
+import type { PublicUser } from '@varda/core/community/friendship';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
 import type { Db } from '../db/connect.ts';
@@ -66,6 +67,20 @@ export async function lockOwnFriendship(
   return row;
 }
 
+/** Returns whether the users are friends, and keeps the friendship from ending until commit. */
+export async function lockFriendship(
+  db: Db,
+  userId: string,
+  otherUserId: string
+): Promise<boolean> {
+  const rows = await db
+    .select({ id: friendships.id })
+    .from(friendships)
+    .where(and(buildPairCondition(userId, otherUserId), eq(friendships.status, 'accepted')))
+    .for('share');
+  return rows.length > 0;
+}
+
 /** Locks the user's friendships of every status. */
 export async function lockUserFriendships(db: Db, userId: string): Promise<void> {
   await db
@@ -119,7 +134,7 @@ export async function deleteFriendship(db: Db, friendshipId: string): Promise<vo
 
 export interface FriendshipWithUser {
   friendship: FriendshipRow;
-  otherUser: { id: string; displayName: string };
+  otherUser: PublicUser;
 }
 
 /** Returns the user's friendships of every status, ordered by the other user's name. */
@@ -134,5 +149,14 @@ export function findFriendships(db: Db, userId: string): Promise<FriendshipWithU
     .from(friendships)
     .innerJoin(users, eq(users.id, otherUserId))
     .where(buildMemberCondition(userId))
+    .orderBy(users.searchName, users.id);
+}
+
+/** Returns the user's accepted friends, ordered by name. */
+export function findFriends(db: Db, userId: string): Promise<PublicUser[]> {
+  return db
+    .select({ id: users.id, displayName: users.displayName })
+    .from(users)
+    .where(sql`${users.id} in (select id from ${buildFriendsSubquery(userId)} as friend)`)
     .orderBy(users.searchName, users.id);
 }

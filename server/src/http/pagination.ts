@@ -21,13 +21,16 @@ const cursorSchema = z
 
 export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
+export function encodeKeyset(timestamp: Date, id: string): string {
+  return `${timestamp.getTime()}.${id}`;
+}
+
 /** `rows` must be queried with a limit of `pageSize + 1`; the extra row signals a next page. */
 export function splitPage<Row>(
   rows: Row[],
   pageSize: number,
-  getKeyset: (row: Row) => Keyset
+  encodeCursor: (row: Row) => string
 ): { items: Row[]; next: string | null } {
   if (rows.length <= pageSize) return { items: rows, next: null };
-  const { timestamp, id } = getKeyset(rows[pageSize - 1]);
-  return { items: rows.slice(0, pageSize), next: `${timestamp.getTime()}.${id}` };
+  return { items: rows.slice(0, pageSize), next: encodeCursor(rows[pageSize - 1]) };
 }

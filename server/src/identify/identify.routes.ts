@@ -6,6 +6,7 @@ import {
 import { languageSchema } from '@varda/core/language';
 import { z } from 'zod';
 import type { Feature } from '../feature.ts';
+import { createCloseSignal } from '../http/close-signal.ts';
 import { pageQuerySchema } from '../http/pagination.ts';
 import { Refusal } from '../http/refusal.ts';
 import { readImageUpload, sendJpeg } from '../media/image-http.ts';
@@ -29,15 +30,13 @@ export const identify: Feature = {
         },
       },
       async (request, reply) => {
-        // Cancels the model call when the client disconnects.
-        const controller = new AbortController();
-        reply.raw.once('close', () => controller.abort());
+        const signal = createCloseSignal(reply);
 
         const { bytes, fields } = await readImageUpload(request);
         const { data, error } = identifyFieldsSchema.safeParse(fields);
         if (error) throw new Refusal(400, 'invalid', z.prettifyError(error));
         const { userId } = request;
-        return identifyImage(context, { ...data, userId, bytes, signal: controller.signal });
+        return identifyImage(context, { ...data, userId, bytes, signal });
       }
     );
 

@@ -1,6 +1,6 @@
 import type { Identification, IdentificationsPage } from '@varda/core/identify/identification';
 import type { Context } from '../context.ts';
-import { splitPage, type Keyset } from '../http/pagination.ts';
+import { encodeKeyset, splitPage, type Keyset } from '../http/pagination.ts';
 import { notFound } from '../http/refusal.ts';
 import { clearMediaExpiry } from '../media/media.repo.ts';
 import { deleteMedia, readImage } from '../media/media.service.ts';
@@ -43,10 +43,9 @@ export async function listIdentifications(
   before?: Keyset
 ): Promise<IdentificationsPage> {
   const rows = await repo.listIdentifications(context.db, userId, { before, limit: PAGE_SIZE + 1 });
-  const { items, next } = splitPage(rows, PAGE_SIZE, ({ createdAt, id }) => ({
-    timestamp: createdAt,
-    id,
-  }));
+  const { items, next } = splitPage(rows, PAGE_SIZE, ({ createdAt, id }) =>
+    encodeKeyset(createdAt, id)
+  );
   return { identifications: items.map((row) => toIdentification(context, row)), next };
 }
 

@@ -1,9 +1,8 @@
 import { CONFIDENCE_LEVELS, SUBJECT_TYPES } from '@varda/core/identify/identification';
 import type { Language } from '@varda/core/language';
 import { z } from 'zod';
+import { LANGUAGE_NAMES } from '../ai/language-names.ts';
 import type { Question } from '../ai/model.ts';
-
-const LANGUAGE_NAMES = { de: 'German', en: 'English', is: 'Icelandic' } as const;
 
 const answerSchema = z.object({
   type: z.enum(SUBJECT_TYPES),

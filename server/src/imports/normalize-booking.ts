@@ -1,12 +1,8 @@
 import { pointSchema } from '@varda/core/geo';
 import { hasTime } from '@varda/core/imports/booking-draft';
 import { bookingTimeSchema, EMPTY_BOOKING, type Booking } from '@varda/core/imports/imported-email';
+import { MAX_ITEM_LENGTHS } from '@varda/core/trips/trip';
 import { cleanLine } from './clean-text.ts';
-
-// The limits of the corresponding plan item fields.
-export const MAX_TITLE_LENGTH = 200;
-const MAX_LOCATION_LENGTH = 300;
-const MAX_REFERENCE_LENGTH = 100;
 
 function isOrdered(start: string, end: string): boolean {
   if (hasTime(start) && hasTime(end)) return Date.parse(start) <= Date.parse(end);
@@ -20,12 +16,15 @@ export function normalizeBooking(fields: Partial<Booking>): Booking {
   return {
     ...EMPTY_BOOKING,
     ...fields,
-    title: cleanLine(fields.title, MAX_TITLE_LENGTH),
+    title: cleanLine(fields.title, MAX_ITEM_LENGTHS.title),
     start,
     end: start && end && isOrdered(start, end) ? end : null,
-    location: cleanLine(fields.location?.trim().replace(/,?\r?\n/g, ', '), MAX_LOCATION_LENGTH),
+    location: cleanLine(
+      fields.location?.trim().replace(/,?\r?\n/g, ', '),
+      MAX_ITEM_LENGTHS.address
+    ),
     point: pointSchema.safeParse(fields.point).data ?? null,
-    bookingRef: cleanLine(fields.bookingRef, MAX_REFERENCE_LENGTH),
+    bookingRef: cleanLine(fields.bookingRef, MAX_ITEM_LENGTHS.bookingRef),
   };
 }
 

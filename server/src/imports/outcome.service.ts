@@ -3,10 +3,11 @@ import { normalizeReference } from '@varda/core/imports/booking-match';
 import {
   EMPTY_BOOKING,
   IMPORT_KINDS,
+  isDecided,
   type Booking,
   type ImportError,
 } from '@varda/core/imports/imported-email';
-import type { PlanItem } from '@varda/core/trips/trip';
+import { MAX_ITEM_LENGTHS, type PlanItem } from '@varda/core/trips/trip';
 import type { Db } from '../db/connect.ts';
 import { cleanLine } from './clean-text.ts';
 import {
@@ -17,7 +18,7 @@ import {
   updateImport,
 } from './imports.repo.ts';
 import type { ImportRow, NewImportRow } from './imports.tables.ts';
-import { isComplete, MAX_TITLE_LENGTH } from './normalize-booking.ts';
+import { isComplete } from './normalize-booking.ts';
 import { removeForwardPrefix } from './parser/forward-headers.ts';
 import { calculateExpiry } from './retention.ts';
 
@@ -47,7 +48,7 @@ export function toOutcomes(bookings: readonly Booking[], subject: string): Outco
   return distinctBookings.map((booking) => {
     const parsed = {
       ...booking,
-      title: booking.title ?? cleanLine(removeForwardPrefix(subject), MAX_TITLE_LENGTH),
+      title: booking.title ?? cleanLine(removeForwardPrefix(subject), MAX_ITEM_LENGTHS.title),
       isReferenceShared:
         booking.bookingRef !== null && countsByReference.get(getKey(booking)) !== 1,
     };
@@ -109,11 +110,10 @@ export function storeOutcomes(db: Db, row: ImportRow, outcomes: readonly Outcome
     // The user can delete, confirm or ignore the import while it is being processed.
     const status = await lockStatus(transaction, id);
     if (!status) return;
-    const isDecided = status === 'confirmed' || status === 'ignored';
     await updateImport(transaction, userId, id, {
       ...firstOutcome,
       subject: subject || firstOutcome.subject,
-      ...(isDecided && { status, modelDueAt: null }),
+      ...(isDecided({ status }) && { status, modelDueAt: null }),
     });
     for (const outcome of otherOutcomes) {
       await insertImport(transaction, {

@@ -32,6 +32,16 @@ export async function enforceRateLimit(
   if (consumedPoints > max) throw createRateLimitError(limit);
 }
 
+/** Limits an action that notifies another user to REQUESTS_PER_MINUTE / 10 per hour, at least 10. */
+export function enforceNotificationLimit(
+  context: Context,
+  name: string,
+  userId: string
+): Promise<void> {
+  const max = Math.max(10, Math.ceil(context.settings.REQUESTS_PER_MINUTE / 10));
+  return enforceRateLimit(context, { name, max, windowSeconds: 3600 }, userId);
+}
+
 export const expiredCountersSweep: Sweep = {
   name: 'delete_expired_rate_limits',
   everyMinutes: 30,

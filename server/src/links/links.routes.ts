@@ -1,6 +1,6 @@
 import { parseInviteCode } from '@varda/core/community/invite-code';
 import { languageSchema } from '@varda/core/language';
-import { placeIdSchema } from '@varda/core/places/place';
+import { placeParamsSchema } from '@varda/core/places/place';
 import { z } from 'zod';
 import type { Feature } from '../feature.ts';
 import { notFound } from '../http/refusal.ts';
@@ -17,7 +17,7 @@ export const links: Feature = {
   routes(api, context) {
     api.get(
       '/places/:id/open',
-      { config, schema: { params: z.object({ id: placeIdSchema }), querystring } },
+      { config, schema: { params: placeParamsSchema, querystring } },
       async ({ params, query }, reply) => {
         const place = await getPlace(context, params.id);
         return reply.type(HTML_CONTENT_TYPE).send(renderPlacePage(place, query.lang));

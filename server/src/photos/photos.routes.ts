@@ -5,13 +5,12 @@ import {
   photosPageSchema,
   userPhotoSchema,
 } from '@varda/core/media/user-photo';
-import { placeIdSchema } from '@varda/core/places/place';
+import { placeIdSchema, placeParamsSchema } from '@varda/core/places/place';
 import { z } from 'zod';
 import type { Feature } from '../feature.ts';
 import { pageQuerySchema } from '../http/pagination.ts';
 import { addPhoto, deletePhoto, listFirstPages, listPlacePhotos } from './photos.service.ts';
 
-const placeParamsSchema = z.object({ id: placeIdSchema });
 const batchQuerySchema = z.object({
   placeIds: z
     .string()

@@ -1,6 +1,6 @@
 import type { PhotosPage, UserPhoto } from '@varda/core/media/user-photo';
 import type { Context } from '../context.ts';
-import { splitPage, type Keyset } from '../http/pagination.ts';
+import { encodeKeyset, splitPage, type Keyset } from '../http/pagination.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
 import { clearMediaExpiry } from '../media/media.repo.ts';
 import { deleteMedia, toUploadedMedia } from '../media/media.service.ts';
@@ -32,10 +32,9 @@ async function readPage(
     before,
     limit: PAGE_SIZE + 1,
   });
-  const { items, next } = splitPage(rows, PAGE_SIZE, ({ photo }) => ({
-    timestamp: photo.createdAt,
-    id: photo.id,
-  }));
+  const { items, next } = splitPage(rows, PAGE_SIZE, ({ photo }) =>
+    encodeKeyset(photo.createdAt, photo.id)
+  );
   return { photos: items.map((row) => toUserPhoto(context, row)), next };
 }
 

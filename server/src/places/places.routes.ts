@@ -1,6 +1,6 @@
 import { TOWNS } from '@varda/content/towns';
 import { placeChangesQuerySchema, placeChangesPageSchema } from '@varda/core/places/changes';
-import { placeIdSchema, placeSchema, townSchema } from '@varda/core/places/place';
+import { placeParamsSchema, placeSchema, townSchema } from '@varda/core/places/place';
 import { z } from 'zod';
 import type { Feature } from '../feature.ts';
 import { readPlaceChanges } from './place-changes.service.ts';
@@ -33,7 +33,7 @@ export const places: Feature = {
       '/places/:id',
       {
         config: { access: 'guest' },
-        schema: { params: z.object({ id: placeIdSchema }), response: { 200: placeSchema } },
+        schema: { params: placeParamsSchema, response: { 200: placeSchema } },
       },
       (request) => getPlace(context, request.params.id)
     );

@@ -1,10 +1,9 @@
 import type { Point } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
 import { MINUTES_PER_DAY } from '@varda/core/trips/daylight';
-import { listDayEntries, type DayEntry } from '@varda/core/trips/entries';
+import { getEntryMinutes, listDayEntries, type DayEntry } from '@varda/core/trips/entries';
 import { getEndDate, getItemPoint, isOvernight, type Item } from '@varda/core/trips/items';
 import type { ItemKind } from '@varda/core/trips/trip';
-import { minutesOfTime } from '@varda/core/wall-time';
 import { Refusal } from '../http/refusal.ts';
 import type { RoadNetwork } from './road-network.ts';
 
@@ -59,9 +58,8 @@ function getTiming(
   entry: DayEntry,
   places: readonly Place[]
 ): Pick<FixedStop, 'start' | 'earliestStart' | 'durationMinutes'> {
-  const { item, phase, startTime, endTime } = entry;
-  const start = startTime ? minutesOfTime(startTime) : null;
-  const end = endTime ? minutesOfTime(endTime) + (isOvernight(item) ? MINUTES_PER_DAY : 0) : null;
+  const { item, phase } = entry;
+  const { start, end } = getEntryMinutes(entry);
   const place = item.kind === 'place' ? places.find(({ id }) => id === item.placeId) : undefined;
   const durationMinutes = place?.visitMinutes ?? DEFAULT_MINUTES[item.kind];
 

@@ -2,6 +2,7 @@ import { inLanguage, type Language } from '@varda/core/language';
 import type { Interest } from '@varda/core/places/place';
 import type { PlanRequest } from '@varda/core/planner/plan';
 import { z } from 'zod';
+import { LANGUAGE_NAMES } from '../ai/language-names.ts';
 import type { Question } from '../ai/model.ts';
 import type { Shortlist } from './shortlists.ts';
 import { isBath, servesInterest } from './sights.ts';
@@ -31,7 +32,6 @@ const dayChoiceSchema = z.object({
 });
 export type DayChoice = z.infer<typeof dayChoiceSchema>;
 
-const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English', is: 'Icelandic' };
 const MAX_DESCRIPTION_LENGTH = 160;
 const MAX_GUIDE_TIP_LENGTH = 240;
 const MAX_OUTPUT_TOKENS = 900;

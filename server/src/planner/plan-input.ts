@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '@varda/core/geo';
 import { inLanguage } from '@varda/core/language';
-import { INTERESTS, type Place } from '@varda/core/places/place';
+import { INTERESTS, listPlaceNames, type Place } from '@varda/core/places/place';
 import { createSearch } from '@varda/core/places/search';
 import { isStartPlace, type PlanRequest } from '@varda/core/planner/plan';
 import { getAccessLevel } from '@varda/core/roads/access-level';
@@ -50,7 +50,7 @@ export function toWaypoint(place: Place, { language }: PlanRequest): Waypoint {
 function findStartPlace(places: readonly Place[], startTown: string): Place {
   const towns = places.filter((place) => place.kind === 'town' || isStartPlace(place));
   const searchTowns = createSearch(towns, {
-    getNames: ({ id, name, aliases = [] }) => [id, ...Object.values(name), ...aliases],
+    getNames: (town) => [town.id, ...listPlaceNames(town)],
   });
   const place =
     towns.find(({ id }) => id === startTown) ??

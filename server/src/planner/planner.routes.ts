@@ -1,5 +1,6 @@
 import { planRequestSchema, planSchema } from '@varda/core/planner/plan';
 import type { Feature } from '../feature.ts';
+import { createCloseSignal } from '../http/close-signal.ts';
 import { createPlan } from './planner.service.ts';
 
 export const planner: Feature = {
@@ -10,12 +11,7 @@ export const planner: Feature = {
         config: { access: 'owner' },
         schema: { body: planRequestSchema, response: { 200: planSchema } },
       },
-      (request, reply) => {
-        // Cancels pending model calls when the client disconnects or an error response is sent.
-        const controller = new AbortController();
-        reply.raw.once('close', () => controller.abort());
-        return createPlan(context, request.userId, request.body, controller.signal);
-      }
+      ({ userId, body }, reply) => createPlan(context, userId, body, createCloseSignal(reply))
     );
   },
 };

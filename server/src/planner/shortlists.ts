@@ -1,14 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
+import type { PlacePredicate } from '@varda/core/places/filter';
 import { addVisit, createEmptyDraft, type DayDraft } from './day-draft.ts';
 import type { PlanInput } from './plan-input.ts';
 import type { DayLayout } from './route-layout.ts';
-import {
-  addBestVisit,
-  hasMatchingVisit,
-  reservePlace,
-  type DayState,
-  type PlaceFilter,
-} from './sight-assignment.ts';
+import { addBestVisit, hasMatchingVisit, reservePlace, type DayState } from './sight-assignment.ts';
 import { rankOptions } from './sight-options.ts';
 import { compareByScore } from './sight-ranking.ts';
 import { isMustSee, servesInterest } from './sights.ts';
@@ -24,7 +19,7 @@ export interface Shortlist {
 
 /** A plan needs one visit that matches, and should have one in every `intervalDays`. */
 interface Goal {
-  isMatch: PlaceFilter;
+  isMatch: PlacePredicate;
   intervalDays: number;
 }
 
@@ -73,7 +68,7 @@ async function assignHighlights(
   await meetGoalsOnce(allDays, priorityGoals);
   for (const [dayIndex, { highlights }] of layout.entries()) {
     for (const highlight of [...highlights].sort(compareByScore)) {
-      const isMatch: PlaceFilter = (place) => place === highlight.place;
+      const isMatch: PlacePredicate = (place) => place === highlight.place;
       await addBestVisit(allDays, { days: [allDays[dayIndex]], isMatch, isForced: true });
     }
   }

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import type { PlacePredicate } from '@varda/core/places/filter';
 import type { Place } from '@varda/core/places/place';
 import { addVisit, type DayDraft } from './day-draft.ts';
 import { isSameSight, rankOptions, type SightOption } from './sight-options.ts';
@@ -10,12 +11,10 @@ export interface DayState {
   options: SightOption[];
 }
 
-export type PlaceFilter = (place: Place) => boolean;
-
 export interface VisitQuery {
   /** The days to choose from. Defaults to all. */
   days?: DayState[];
-  isMatch?: PlaceFilter;
+  isMatch?: PlacePredicate;
   /** Accepts a visit whose detour costs more than its score. */
   isForced?: boolean;
 }
@@ -23,7 +22,7 @@ export interface VisitQuery {
 /** The extra driving that opening hours or daylight may cause by forcing another order. */
 const MAX_BACKTRACK_MINUTES = 20;
 
-export function hasMatchingVisit(days: DayState[], isMatch: PlaceFilter): boolean {
+export function hasMatchingVisit(days: DayState[], isMatch: PlacePredicate): boolean {
   return days.some(({ draft }) => draft.visits.some(({ place }) => isMatch(place)));
 }
 
@@ -36,7 +35,7 @@ export function reservePlace(allDays: DayState[], place: Place): void {
 
 function findBestOption(
   days: DayState[],
-  isMatch: PlaceFilter
+  isMatch: PlacePredicate
 ): { day: DayState; option: SightOption } | undefined {
   return days
     .flatMap((day) => {

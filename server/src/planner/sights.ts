@@ -1,7 +1,8 @@
 import type { Interest, Place } from '@varda/core/places/place';
+import { isDateInSeason } from '@varda/core/places/season';
 import { ACCESS_LEVEL } from '@varda/core/roads/access-level';
 import type { RoadNetwork } from './road-network.ts';
-import { isDateInSeason, isWinter } from './seasons.ts';
+import { isWinter } from './seasons.ts';
 
 /** A place that a plan may propose. */
 export interface Sight {

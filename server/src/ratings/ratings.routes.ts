@@ -1,6 +1,5 @@
-import { placeIdSchema } from '@varda/core/places/place';
+import { placeParamsSchema } from '@varda/core/places/place';
 import { ratingsPageSchema } from '@varda/core/ratings/rating';
-import { z } from 'zod';
 import type { Feature } from '../feature.ts';
 import { pageQuerySchema } from '../http/pagination.ts';
 import { listPlaceRatings } from './ratings.service.ts';
@@ -13,7 +12,7 @@ export const ratings: Feature = {
       {
         config: { access: 'guest' },
         schema: {
-          params: z.object({ id: placeIdSchema }),
+          params: placeParamsSchema,
           querystring: pageQuerySchema,
           response: { 200: ratingsPageSchema },
         },

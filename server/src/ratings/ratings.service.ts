@@ -1,6 +1,6 @@
 import type { PublicRating, RatingsPage, RatingSummary } from '@varda/core/ratings/rating';
 import type { Context } from '../context.ts';
-import { splitPage, type Keyset } from '../http/pagination.ts';
+import { encodeKeyset, splitPage, type Keyset } from '../http/pagination.ts';
 import { getPlace } from '../places/places.service.ts';
 import { findTotals, listRatings, type AuthoredRating, type TotalsRow } from './ratings.repo.ts';
 
@@ -42,9 +42,8 @@ export async function listPlaceRatings(
     findTotals(context.db, placeId),
     getPlace(context, placeId),
   ]);
-  const { items, next } = splitPage(rows, PAGE_SIZE, ({ rating }) => ({
-    timestamp: rating.updatedAt,
-    id: rating.userId,
-  }));
+  const { items, next } = splitPage(rows, PAGE_SIZE, ({ rating }) =>
+    encodeKeyset(rating.updatedAt, rating.userId)
+  );
   return { summary: toSummary(totals), ratings: items.map(toPublicRating), next };
 }

@@ -1,3 +1,4 @@
+import { sumValues } from '@varda/core/math';
 import { ACCESS_LEVEL } from '@varda/core/roads/access-level';
 import type { Route } from '@varda/core/roads/route';
 import { interpolatePosition, type LngLat, type RoadClass } from '@varda/core/roads/section';
@@ -6,10 +7,6 @@ import type { Traversal } from '@varda/core/roads/traversal';
 
 function roundToDigits(value: number, digits: number): number {
   return Math.round(value * 10 ** digits) / 10 ** digits;
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function getPositionAt(line: LngLat[], fraction: number): LngLat {

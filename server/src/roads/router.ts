@@ -1,4 +1,4 @@
-import { ICELAND, isInside, type Point } from '@varda/core/geo';
+import { isInIceland, type Point } from '@varda/core/geo';
 import {
   ACCESS_LEVEL,
   ACCESS_LEVELS,
@@ -51,7 +51,7 @@ export function createRouter(sections: RoadSection[]): Router {
   const searchAll = createDijkstra(arcs);
 
   function findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[] {
-    if (!isInside(point, ICELAND)) return [];
+    if (!isInIceland(point)) return [];
     const snaps = snapPoint(point, accessLevel);
     const isDistant = snaps.length > 0 && snaps[0].gapKm > DISTANT_GAP_KM;
     if (isDistant && snapPoint(point, ACCESS_LEVEL.highland)[0].gapKm < ADJACENT_GAP_KM) return [];
@@ -59,7 +59,7 @@ export function createRouter(sections: RoadSection[]): Router {
   }
 
   function getNoRouteReason(point: Point, vehicle: Vehicle): NoRouteReason {
-    if (!isInside(point, ICELAND)) return 'outside_iceland';
+    if (!isInIceland(point)) return 'outside_iceland';
     const requiredLevel = ACCESS_LEVELS.find((level) => findUsableSnaps(point, level).length > 0);
     if (requiredLevel === undefined) return 'no_road_nearby';
     const needs4x4 = requiredLevel === ACCESS_LEVEL.highland && vehicle === '2wd';

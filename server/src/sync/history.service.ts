@@ -25,7 +25,7 @@ export async function pullChanges({ pool }: Context, userId: string, pull: Pull)
   return createPage(snapshot.changes, pull.limit, snapshot.head);
 }
 
-export const pruneSyncHistory: Sweep = {
+export const syncHistorySweep: Sweep = {
   name: 'prune_sync_history',
   everyMinutes: 30,
   run: ({ db }, now) =>

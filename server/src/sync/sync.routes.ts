@@ -7,7 +7,7 @@ import {
 } from '@varda/core/sync/protocol';
 import type { Feature } from '../feature.ts';
 import { createPushHandler } from './edits.service.ts';
-import { pruneSyncHistory, pullChanges } from './history.service.ts';
+import { syncHistorySweep, pullChanges } from './history.service.ts';
 
 export const sync: Feature = {
   routes(api, context) {
@@ -32,5 +32,5 @@ export const sync: Feature = {
       ({ userId, query }) => pullChanges(context, userId, query)
     );
   },
-  sweeps: [pruneSyncHistory],
+  sweeps: [syncHistorySweep],
 };

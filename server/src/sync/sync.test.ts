@@ -13,7 +13,7 @@ import {
 } from '../../../test/support/sync/fixtures.ts';
 import { getTripWithItems } from '../trips/trips.service.ts';
 import { createPushHandler } from './edits.service.ts';
-import { HISTORY_RETENTION_DAYS, pruneSyncHistory } from './history.service.ts';
+import { HISTORY_RETENTION_DAYS, syncHistorySweep } from './history.service.ts';
 
 let server: TestServer;
 let user: Traveller;
@@ -85,9 +85,9 @@ describe('request limits', () => {
   });
 });
 
-describe('pruneSyncHistory', () => {
+describe('syncHistorySweep', () => {
   const pruneAfterDays = (days: number) =>
-    pruneSyncHistory.run(server.context, new Date(Date.now() + days * DAY_MS));
+    syncHistorySweep.run(server.context, new Date(Date.now() + days * DAY_MS));
 
   test('keeps a replaced commit within the retention period', async () => {
     const { cursor } = await pushEdits(createPut('trip', trip));

@@ -2,19 +2,17 @@ import { calculateAlertAt } from '@varda/core/tracking/deadlines';
 import { isOpen, type SafetyTrip } from '@varda/core/tracking/safety-trip';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/connect.ts';
+import { lockFriendship } from '../friends/friendships.repo.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
-import { enforceRateLimit } from '../limits/limits.service.ts';
+import { enforceNotificationLimit } from '../limits/limits.service.ts';
 import { wakeOutbox } from '../mail/outbox.service.ts';
-import { lockAllFriendships, lockFriendship } from './contacts.repo.ts';
 import { sendTripEvents, withdrawTripPushes } from './notifications.ts';
 import { lockOpenTripsInvolving, lockTrip, updateTrip } from './tracking.repo.ts';
 import { loadTripResponse, lockOwnTrip } from './tracking.service.ts';
 import type { SafetyTripRow } from './tracking.tables.ts';
 
-/** Limits the start notices that a user sends per hour to a tenth of REQUESTS_PER_MINUTE. */
 export function enforceNoticeLimit(context: Context, userId: string): Promise<void> {
-  const max = Math.max(10, Math.ceil(context.settings.REQUESTS_PER_MINUTE / 10));
-  return enforceRateLimit(context, { name: 'safety_notices', max, windowSeconds: 3600 }, userId);
+  return enforceNotificationLimit(context, 'safety_notices', userId);
 }
 
 export async function requireFriendship(
@@ -56,10 +54,9 @@ export function handleFriendshipEnd(
   return removeContacts(db, [userId, formerFriendId], now);
 }
 
-/** Call it in the transaction that deletes an account, before deleting any row. */
-export async function handleAccountDeletion(db: Db, userId: string, now: Date): Promise<void> {
-  await lockAllFriendships(db, userId);
-  await removeContacts(db, [userId], now);
+/** Call it in the transaction that deletes an account, between `lockUserFriendships` and the delete. */
+export function handleAccountDeletion(db: Db, userId: string, now: Date): Promise<void> {
+  return removeContacts(db, [userId], now);
 }
 
 export async function changeContact(

@@ -10,7 +10,7 @@ import { queueMails } from '../mail/outbox.service.ts';
 import { expirePushes } from '../push/push.repo.ts';
 import { sendPushes, type OutgoingPush } from '../push/push.service.ts';
 import { renderPushText } from '../push/render-push.ts';
-import { findParticipants, type Participants } from './contacts.repo.ts';
+import { findParticipants, type Participants } from './participants.repo.ts';
 import { getParticipantNames } from './trip-response.ts';
 import type { SafetyTripRow } from './tracking.tables.ts';
 

@@ -2,8 +2,9 @@ import { HOUR_MS } from '@varda/core/clock';
 import type { SafetyOverview, SafetyTrip } from '@varda/core/tracking/safety-trip';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/connect.ts';
+import { findFriends } from '../friends/friendships.repo.ts';
 import { notFound } from '../http/refusal.ts';
-import { findContacts, findParticipants } from './contacts.repo.ts';
+import { findParticipants } from './participants.repo.ts';
 import { findRecentTrips, findTrip, lockTrip } from './tracking.repo.ts';
 import type { SafetyTripRow } from './tracking.tables.ts';
 import { toTripResponse } from './trip-response.ts';
@@ -41,7 +42,7 @@ export async function getOverview({ db, clock }: Context, userId: string): Promi
   const cutoff = new Date(clock.now().getTime() - ENDED_TRIP_VISIBILITY_MS);
   const [rows, contacts] = await Promise.all([
     findRecentTrips(db, userId, cutoff),
-    findContacts(db, userId),
+    findFriends(db, userId),
   ]);
   const participants = await findParticipants(db, rows);
   const trips = rows.map((row) => toTripResponse(row, participants, userId));

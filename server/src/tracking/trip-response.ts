@@ -1,5 +1,5 @@
 import type { SafetyTrip } from '@varda/core/tracking/safety-trip';
-import type { Participants } from './contacts.repo.ts';
+import type { Participants } from './participants.repo.ts';
 import type { SafetyTripRow } from './tracking.tables.ts';
 
 type LastFixFields = Pick<SafetyTrip, 'lastLat' | 'lastLng' | 'lastAccuracyM' | 'lastFixAt'>;

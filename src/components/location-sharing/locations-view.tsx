@@ -1,4 +1,4 @@
-import { ICELAND, isInside } from '@varda/core/geo';
+import { isInIceland } from '@varda/core/geo';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -26,7 +26,7 @@ function calculateFocus(markers: MapMarker[], selectedId?: string): MapFocus {
   if (selected) {
     return { center: { lat: selected.lat, lng: selected.lng }, zoom: SELECTED_FRIEND_ZOOM };
   }
-  const icelandMarkers = markers.filter((marker) => isInside(marker, ICELAND));
+  const icelandMarkers = markers.filter(isInIceland);
   if (icelandMarkers.length === 0) return ICELAND_FOCUS;
   return { bounds: calculateBounds(icelandMarkers, OVERVIEW_MARGIN_KM) };
 }

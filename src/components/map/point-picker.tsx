@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@varda/core/format-coordinates';
-import { ICELAND, isInside, type Point } from '@varda/core/geo';
+import { isInIceland, type Point } from '@varda/core/geo';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
@@ -23,7 +23,7 @@ export function PointPicker({ value, onChange }: Props): ReactNode {
   const { fix } = usePosition();
   const [initialFocus] = useState((): MapFocus => {
     const center = value ?? fix;
-    return center && isInside(center, ICELAND) ? { center, zoom: INITIAL_ZOOM } : ICELAND_FOCUS;
+    return center && isInIceland(center) ? { center, zoom: INITIAL_ZOOM } : ICELAND_FOCUS;
   });
   const markers = useMemo(
     (): MapMarker[] =>

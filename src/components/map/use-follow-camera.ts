@@ -1,4 +1,4 @@
-import { ICELAND, isInside, type Point } from '@varda/core/geo';
+import { isInIceland, type Point } from '@varda/core/geo';
 import { useState } from 'react';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
@@ -45,7 +45,7 @@ export function useFollowCamera({ initialTarget, overview }: Options): FollowCam
     if (!app.position.state.getState().permission.granted) return;
     const currentFix = fix ?? (await app.position.refreshFix());
     if (!currentFix) return showToast(t('maps.noPosition'));
-    if (!isInside(currentFix, ICELAND)) showToast(t('maps.outsideIceland'));
+    if (!isInIceland(currentFix)) showToast(t('maps.outsideIceland'));
     setTarget({ followZoom: POSITION_BUTTON_ZOOM });
   });
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@varda/core/clock';
+import { sumValues } from '@varda/core/math';
 import type { Region } from '@varda/core/places/place';
 import type { Conditions } from '@/services/device/device';
 import {
@@ -33,10 +34,6 @@ export interface OfflineRegion extends Omit<DownloadSummary, 'status'> {
 
 export function toMegabytes(sizeBytes: number): number {
   return Math.ceil(sizeBytes / BYTES_PER_MB);
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 export function hasStreetTiles(

@@ -1,4 +1,5 @@
 import { distanceKm, type Point } from '@varda/core/geo';
+import { projectOntoSegment } from '@varda/core/planar';
 import type { Route } from '@varda/core/roads/route';
 import { toPoint } from '@varda/core/roads/section';
 
@@ -18,30 +19,18 @@ interface RouteMatch {
   fraction: number;
 }
 
-/** Returns the point of the segment from `start` to `end` that is nearest to `point`. */
-function projectOntoSegment(point: Point, start: Point, end: Point): Point {
-  const lngWeight = Math.cos((point.lat * Math.PI) / 180) ** 2;
-  const [latDelta, lngDelta] = [end.lat - start.lat, end.lng - start.lng];
-  const squaredLength = latDelta ** 2 + lngDelta ** 2 * lngWeight;
-  if (squaredLength === 0) return start;
-  const dotProduct =
-    (point.lat - start.lat) * latDelta + (point.lng - start.lng) * lngDelta * lngWeight;
-  const fraction = Math.min(1, Math.max(0, dotProduct / squaredLength));
-  return { lat: start.lat + latDelta * fraction, lng: start.lng + lngDelta * fraction };
-}
-
 function matchRoute(route: Route, position: Point): RouteMatch {
   const points = route.line.map(toPoint);
   let nearest = { deviationKm: Infinity, offsetKm: 0 };
   let lengthKm = 0;
   for (let index = 1; index < points.length; index++) {
     const start = points[index - 1];
-    const projection = projectOntoSegment(position, start, points[index]);
-    const deviationKm = distanceKm(position, projection);
-    if (deviationKm < nearest.deviationKm) {
-      nearest = { deviationKm, offsetKm: lengthKm + distanceKm(start, projection) };
+    const segmentKm = distanceKm(start, points[index]);
+    const { fraction, gapKm } = projectOntoSegment(position, start, points[index]);
+    if (gapKm < nearest.deviationKm) {
+      nearest = { deviationKm: gapKm, offsetKm: lengthKm + fraction * segmentKm };
     }
-    lengthKm += distanceKm(start, points[index]);
+    lengthKm += segmentKm;
   }
   return {
     route,

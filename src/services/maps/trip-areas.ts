@@ -1,6 +1,6 @@
 import { loadBundledPlaces } from '@varda/content/catalogue';
 import { findNearest } from '@varda/content/find-nearest';
-import { ICELAND, isInside, type Point } from '@varda/core/geo';
+import { isInIceland, isInside, type Point } from '@varda/core/geo';
 import { REGIONS, type Region } from '@varda/core/places/place';
 import { toPoint, type LngLat } from '@varda/core/roads/section';
 import { calculateBounds } from './focus';
@@ -40,10 +40,6 @@ function findRegion(point: Point): Region {
   const region = regionByPointKey.get(pointKey) ?? findNearestRegion(point);
   regionByPointKey.set(pointKey, region);
   return region;
-}
-
-function isInIceland(point: Point): boolean {
-  return isInside(point, ICELAND);
 }
 
 export function calculateTripCoverage(geometry: TripGeometry): TripCoverage {

@@ -2,7 +2,7 @@ import { getKindLabel } from '@varda/content/kind-labels';
 import { distanceKm, type Point } from '@varda/core/geo';
 import { applyPlaceChanges, type PlaceChange } from '@varda/core/places/changes';
 import type { PlacePredicate } from '@varda/core/places/filter';
-import type { Place } from '@varda/core/places/place';
+import { listPlaceNames, type Place } from '@varda/core/places/place';
 import { createSearch, type Search, type SearchFields } from '@varda/core/places/search';
 
 /** An immutable snapshot of all places. */
@@ -17,7 +17,7 @@ export interface Catalogue {
 }
 
 const SEARCH_FIELDS: SearchFields<Place> = {
-  getNames: ({ name, aliases = [] }) => [...Object.values(name), ...aliases],
+  getNames: listPlaceNames,
   getKeywords: ({ near, kind }) => [near, ...Object.values(getKindLabel(kind) ?? {})].join(' '),
   getBoost: ({ notability }) => notability,
 };

@@ -1,4 +1,4 @@
-import { ICELAND, isInside } from '@varda/core/geo';
+import { isInIceland } from '@varda/core/geo';
 import { pushBatchSchema, type PushMessage } from '@varda/core/push/message';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
@@ -65,16 +65,16 @@ export function createPush(dependencies: Dependencies): PushService {
     });
   }
 
-  function isInIceland(): boolean {
+  function isDeviceInIceland(): boolean {
     const { fix } = position.state.getState();
-    if (fix) return isInside(fix, ICELAND);
+    if (fix) return isInIceland(fix);
     return new Intl.DateTimeFormat().resolvedOptions().timeZone === 'Atlantic/Reykjavik';
   }
 
   function needsKeepAlive(): boolean {
     const { user, expired } = session.state.getState();
     if (!user || expired) return false;
-    return state.getState().hasOpenTrip || (user.quakeAlerts && isInIceland());
+    return state.getState().hasOpenTrip || (user.quakeAlerts && isDeviceInIceland());
   }
 
   function needsStream(): boolean {

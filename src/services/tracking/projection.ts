@@ -1,9 +1,9 @@
+import type { PublicUser } from '@varda/core/community/friendship';
 import { calculateAlertAt, calculateExtendedArrival } from '@varda/core/tracking/deadlines';
 import {
   isOpen,
   type ActionRequest,
   type SafetyAction,
-  type SafetyContact,
   type SafetyTrip,
   type StartRequest,
 } from '@varda/core/tracking/safety-trip';
@@ -41,7 +41,7 @@ export function toCommand({ path, body }: NewRequest): TrackingCommand {
   return { action: 'start', tripId: (body as StartRequest).id, body: body as StartRequest };
 }
 
-function createUnconfirmedTrip(request: StartRequest, contacts: SafetyContact[]): LocalTrip {
+function createUnconfirmedTrip(request: StartRequest, contacts: PublicUser[]): LocalTrip {
   const { id, contactUserId, destLat, destLng, destName, expectedArrival, tappedAt } = request;
   return {
     id,
@@ -81,7 +81,7 @@ function applyCheckIn(trip: LocalTrip, action: SafetyAction, request: ActionRequ
 export function projectTrip(
   serverTrip: SafetyTrip | null,
   commands: TrackingCommand[],
-  contacts: SafetyContact[]
+  contacts: PublicUser[]
 ): LocalTrip | null {
   let trip: LocalTrip | null = serverTrip && { ...serverTrip, isConfirmed: true };
   for (const command of commands) {

@@ -1,3 +1,4 @@
+import { toLngLat } from '@varda/core/roads/section';
 import {
   getDepartureStop,
   isStop,
@@ -12,7 +13,7 @@ import type { MapLine, MapMarker, MapOverlay } from '@/services/maps/overlay';
 export function toLegLine(leg: Leg): MapLine {
   if (leg.status === 'routed') return { coordinates: leg.route.line };
   const { from, to } = leg.request;
-  return { coordinates: [from, to].map(({ lng, lat }) => [lng, lat]), dashed: true };
+  return { coordinates: [from, to].map(toLngLat), dashed: true };
 }
 
 function toStopMarker({ item, point, stopNumber }: Stop): MapMarker {

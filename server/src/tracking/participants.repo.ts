@@ -1,0 +1,18 @@
+import type { Language } from '@varda/core/language';
+import { sql } from 'drizzle-orm';
+import { users } from '../account/account.tables.ts';
+import type { Db } from '../db/connect.ts';
+import type { SafetyTripRow } from './tracking.tables.ts';
+
+/** Travellers and contacts by user id. */
+export type Participants = Map<string | null, { displayName: string; language: Language }>;
+
+export async function findParticipants(db: Db, trips: SafetyTripRow[]): Promise<Participants> {
+  const userIds = trips.flatMap((trip) => [trip.userId, trip.contactUserId]);
+  if (userIds.length === 0) return new Map();
+  const rows = await db
+    .select({ id: users.id, displayName: users.displayName, language: users.language })
+    .from(users)
+    .where(sql`${users.id} = any(${sql.param(userIds)}::uuid[])`);
+  return new Map(rows.map((row) => [row.id, row]));
+}
