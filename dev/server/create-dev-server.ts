@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 import type { Outside } from '@varda/server/context';
 import { createServer, type Server } from '@varda/server/create-server';
 import type { Logger } from '@varda/server/log';
-import { readSettings, type Environment } from '@varda/server/settings';
+import { httpUrl, readSettings, settingsSchema, type Environment } from '@varda/server/settings';
+import { z } from 'zod';
 import { addBaseMap } from './base-map.ts';
 import { addConsole } from './console.ts';
 import { devDatabaseUrl, ensureDatabase } from './databases.ts';
@@ -16,6 +17,9 @@ import { devModel } from './model/dev-model.ts';
 import { addPushLog } from './push-log.ts';
 import { addSampleMails } from './sample-mails.ts';
 import { addTestLogins } from './test-logins.ts';
+
+/** Accepts the published AUTH_SECRET below, and the plain HTTP address that a phone on the LAN uses. */
+const devSettingsSchema = settingsSchema.extend({ AUTH_SECRET: z.string(), PUBLIC_URL: httpUrl });
 
 /** Settings that need no .env. The mail and model addresses go unused, as both have stand-ins. */
 export function devEnvironment(given: Environment): Environment {
@@ -41,7 +45,7 @@ export async function createDevServer(
   replaced: Partial<Outside> = {},
   log?: Logger
 ): Promise<Server> {
-  const settings = readSettings(devEnvironment(environment));
+  const settings = readSettings(devEnvironment(environment), devSettingsSchema);
   await ensureDatabase(settings.DATABASE_URL);
 
   const clock = createDevClock();

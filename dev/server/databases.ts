@@ -3,6 +3,8 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const UNKNOWN_DATABASE = '3D000';
+/** Another instance has created the database first. */
+const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];
 
 export const devDatabaseUrl: string =
   process.env.DATABASE_URL || `postgres://${userInfo().username}@127.0.0.1:5432/varda`;
@@ -30,6 +32,7 @@ export async function ensureDatabase(url: string): Promise<void> {
       );
     })
     .catch((error: pg.DatabaseError) => {
+      if (DUPLICATE_DATABASE_CODES.includes(error.code ?? '')) return;
       throw new Error(
         `Can't use PostgreSQL at ${host} (${error.message || error.code}): start it, or set DATABASE_URL to postgres://user:password@host:5432/varda.`
       );

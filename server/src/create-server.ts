@@ -1,11 +1,12 @@
 import type { Runner } from 'graphile-worker';
 import type { Context, Outside } from './context.ts';
-import { connect, exclusively, migrateDatabase } from './db/connect.ts';
+import { connectDatabase } from './db/connect.ts';
+import { migrateDatabase } from './db/migrate.ts';
 import { FEATURES } from './features.ts';
 import { addHealthRoute } from './health/health.routes.ts';
 import { createApi, type Api } from './http/api.ts';
-import { migrateJobs, startJobRunner } from './jobs/runner.ts';
-import type { Sweep } from './jobs/sweeps.ts';
+import { startJobRunner } from './jobs/runner.ts';
+import { exhaustedJobsSweep, type Sweep } from './jobs/sweeps.ts';
 import { createLog, type Logger } from './log.ts';
 import type { Settings } from './settings.ts';
 
@@ -26,18 +27,14 @@ export async function createServer(
   outside: Outside,
   log: Logger = createLog(settings.LOG_LEVEL)
 ): Promise<Server> {
-  const { db, pool } = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
+  const { db, pool } = connectDatabase(settings, log);
   const context: Context = { ...outside, settings, log, db, pool };
-
-  await exclusively(pool, 'migrations', async () => {
-    await migrateJobs(context);
-    await migrateDatabase(db);
-  });
+  await migrateDatabase(context);
 
   const api = await createApi(context);
   for (const feature of FEATURES) await feature.routes?.(api, context);
 
-  const sweeps = FEATURES.flatMap((feature) => feature.sweeps ?? []);
+  const sweeps = [...FEATURES.flatMap((feature) => feature.sweeps ?? []), exhaustedJobsSweep];
   addHealthRoute(api, context, sweeps);
   let runner: Runner | undefined;
 

@@ -12,8 +12,13 @@ function describeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url };
 }
 
+/** The message of a DrizzleQueryError lists the query's parameters and omits the reason. */
+export function unwrapQueryError(thrown: unknown): unknown {
+  return thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+}
+
 function describeError(thrown: unknown): object {
-  const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+  const error = unwrapQueryError(thrown);
   if (!(error instanceof Error)) return { type: typeof error };
   return { type: error.name, message: error.message, stack: error.stack };
 }

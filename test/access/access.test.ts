@@ -2,9 +2,9 @@ import { subscribe } from 'node:diagnostics_channel';
 import type { Access } from '@varda/server/http/access';
 import type { Api } from '@varda/server/http/api';
 import { afterAll, expect, test } from 'vitest';
-import { createFriendship, sendFriendRequest } from '../support/community.ts';
 import { startTestServer } from '../support/server.ts';
-import { ROLES, type Fixture, type Role } from './route-case.ts';
+import { createFixture } from './fixture.ts';
+import { ROLES, type Role } from './route-case.ts';
 import { ROUTE_CASES } from './route-cases.ts';
 
 const PUBLIC_ROUTE_PATTERN =
@@ -33,15 +33,6 @@ const server = await startTestServer();
 afterAll(server.close);
 
 const routes = [...accessByRoute.keys()];
-
-async function createFixture(): Promise<Fixture> {
-  const [stranger, pending, friend, owner] = await Promise.all(
-    ['stranger', 'pending', 'friend', 'owner'].map((name) => server.signIn(name))
-  );
-  const friendshipId = await createFriendship(friend, owner);
-  const pendingRequestId = await sendFriendRequest(pending, owner);
-  return { server, stranger, pending, friend, owner, friendshipId, pendingRequestId };
-}
 
 /** An event stream never ends, so only its first event is read. */
 async function readResponseText(response: Response) {
@@ -90,7 +81,7 @@ test('a guest gets 401 before the body is parsed', async () => {
 test.for(Object.entries(ROUTE_CASES))('%s by role', async ([route, routeCase]) => {
   const { expected, prepare, visibleTo = ['owner'] } = routeCase;
   const [method, pattern] = route.split(' ');
-  const fixture = await createFixture();
+  const fixture = await createFixture(server);
   const { path = pattern, body, privateText } = (await prepare?.(fixture)) ?? {};
   const deniedRoles = DENIED_ROLES[accessByRoute.get(route) as Access];
 

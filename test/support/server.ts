@@ -20,12 +20,7 @@ export async function startTestServer({ settings, outside, log }: Options = {}) 
     environment,
     sql: async (statement: string, values?: unknown[]) =>
       (await server.context.pool.query(statement, values)).rows,
-    async close() {
-      // After an aborted request, fetch opens an unused socket that delays close() by a minute.
-      const timer = setInterval(() => server.api.server.closeAllConnections(), 100);
-      await server.close().finally(discard);
-      clearInterval(timer);
-    },
+    close: () => server.close().finally(discard),
   };
 }
 

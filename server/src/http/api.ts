@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
+import { MINUTE_MS } from '@varda/core/clock';
 import {
   fastify,
   type FastifyBaseLogger,
@@ -19,7 +20,8 @@ import {
 import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from '../context.ts';
 import { guardRoutes } from './access.ts';
-import { sendErrorResponse } from './error-handler.ts';
+import { drainOnClose } from './drain.ts';
+import { sendErrorResponse, handleClientError } from './error-handler.ts';
 import { notFound } from './refusal.ts';
 
 export type Api = FastifyInstance<
@@ -31,6 +33,8 @@ export type Api = FastifyInstance<
 >;
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** The time to receive one request. It allows for a photo upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Fastify with everything that all routes share, before any domain has added its own. */
 export async function createApi(context: Context): Promise<Api> {
@@ -38,7 +42,9 @@ export async function createApi(context: Context): Promise<Api> {
     loggerInstance: context.log as FastifyBaseLogger,
     trustProxy: context.settings.TRUSTED_PROXIES,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendErrorResponse,
+    clientErrorHandler: handleClientError,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
@@ -64,6 +70,13 @@ export async function createApi(context: Context): Promise<Api> {
     },
   });
 
+  // Many HTTP clients send a content-type without a body, which Fastify would reject.
+  api.addHook('onRequest', async ({ headers }) => {
+    const hasBody = headers['transfer-encoding'] || Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
+  });
+
+  drainOnClose(api);
   guardRoutes(api, context);
   api.get('/openapi.json', { config: { access: 'guest' } }, () => api.swagger());
   return api;

@@ -20,3 +20,9 @@ export async function addJob(db: Db, task: string, key: string, runAt: Date): Pr
     run_at => ${runAt}::timestamptz, job_key => ${key}::text, job_key_mode => 'preserve_run_at',
     max_attempts => 3)`);
 }
+
+/** The runner keeps a job that has used all its attempts. This call skips running jobs. */
+export async function deleteExhaustedJobs(db: Db): Promise<void> {
+  await db.execute(sql`select from graphile_worker.complete_jobs(
+    array(select id from graphile_worker.jobs where attempts >= max_attempts))`);
+}

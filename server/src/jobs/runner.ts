@@ -1,32 +1,40 @@
-import { Logger, parseCronItems, run, runMigrations, type Runner } from 'graphile-worker';
+import {
+  Logger as RunnerLogger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Runner,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
 import type { Context } from '../context.ts';
+import type { Logger } from '../log.ts';
 import { runSweep, wakeSweep, type Sweep } from './sweeps.ts';
 
 /** More than there are sweeps that wait on other servers, so those can't hold up an alarm. */
 const CONCURRENT_SWEEPS = 6;
 
-function runnerLog({ log }: Context): Logger {
-  return new Logger(() => (level, message) => {
+function createRunnerLogger(log: Logger): RunnerLogger {
+  return new RunnerLogger(() => (level, message) => {
     log[String(level) === 'error' ? 'warn' : 'debug']({ source: 'jobs' }, message);
   });
 }
 
-export function migrateJobs(context: Context): Promise<void> {
-  return runMigrations({ pgPool: context.pool, logger: runnerLog(context) });
+export function migrateJobs(pool: Pool, log: Logger): Promise<void> {
+  return runMigrations({ pgPool: pool, logger: createRunnerLogger(log) });
 }
 
-/** A sweep takes one worker at most: a trigger that finds it running asks for another round. */
-function taskOf(context: Context, sweep: Sweep): () => Promise<void> {
-  let running = false;
-  let wanted = false;
+/** A sweep occupies at most one worker: a trigger that finds it running requests another run. */
+function createTask(context: Context, sweep: Sweep): () => Promise<void> {
+  let isRunning = false;
+  let isRequested = false;
 
   return async () => {
-    wanted = true;
-    if (running) return;
-    running = true;
+    isRequested = true;
+    if (isRunning) return;
+    isRunning = true;
     try {
-      while (wanted) {
-        wanted = false;
+      while (isRequested) {
+        isRequested = false;
         await runSweep(context, sweep);
       }
     } catch (err) {
@@ -34,22 +42,51 @@ function taskOf(context: Context, sweep: Sweep): () => Promise<void> {
       // The runner stores and prints what a job throws, and a query's error lists its parameters.
       throw new Error(`${sweep.name} failed`);
     } finally {
-      running = false;
+      isRunning = false;
     }
   };
 }
 
+async function wakeSweeps({ db }: Context, sweeps: Sweep[]): Promise<void> {
+  for (const sweep of sweeps) await wakeSweep(db, sweep.name);
+}
+
+/** The runner caches the result of its first query, so it never recovers if that one fails. */
+function waitForFirstPoll({ events }: Runner): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) => reject(error));
+  });
+}
+
+/** A database outage can lose triggers, and cron takes up to two minutes to resume after one. */
+function wakeAfterOutages(context: Context, { events }: Runner, sweeps: Sweep[]): void {
+  let hasFailedPoll = false;
+  events.on('worker:getJob:error', () => {
+    hasFailedPoll = true;
+  });
+  events.on('worker:getJob:empty', () => {
+    if (!hasFailedPoll) return;
+    hasFailedPoll = false;
+    wakeSweeps(context, sweeps).catch((err) => {
+      hasFailedPoll = true;
+      context.log.warn({ err }, 'waking sweeps after a database outage failed');
+    });
+  });
+}
+
 /** Runs each sweep once at startup, then every `everyMinutes` and on each `wakeSweep` call. */
 export async function startJobRunner(context: Context, sweeps: Sweep[]): Promise<Runner> {
-  for (const sweep of sweeps) await wakeSweep(context.db, sweep.name);
+  await wakeSweeps(context, sweeps);
 
-  return run({
+  const runner = await run({
     pgPool: context.pool,
-    logger: runnerLog(context),
+    logger: createRunnerLogger(context.log),
     concurrency: CONCURRENT_SWEEPS,
     pollInterval: 1000,
     noHandleSignals: true,
-    taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, taskOf(context, sweep)])),
+    taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, createTask(context, sweep)])),
     parsedCronItems: parseCronItems(
       sweeps.map(({ name, everyMinutes }) => ({
         task: name,
@@ -58,4 +95,8 @@ export async function startJobRunner(context: Context, sweeps: Sweep[]): Promise
       }))
     ),
   });
+  await waitForFirstPoll(runner);
+  const urgentSweeps = sweeps.filter((sweep) => sweep.everyMinutes === 1);
+  wakeAfterOutages(context, runner, urgentSweeps);
+  return runner;
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@varda/core/clock';
 import type { Context } from '../context.ts';
 import { exclusively, type Db } from '../db/connect.ts';
-import { addJob, recordSweepRun } from './jobs.repo.ts';
+import { addJob, deleteExhaustedJobs, recordSweepRun } from './jobs.repo.ts';
 
 /**
  * Due work: it reads stored deadlines and does whatever is due at `now`. Running it twice or late
@@ -31,3 +31,9 @@ export function wakeSweep(db: Db, name: string, delayMs = 0): Promise<void> {
   const second = Math.ceil((Date.now() + delayMs) / SECOND_MS);
   return addJob(db, name, `${name}:${second}`, new Date(second * SECOND_MS));
 }
+
+export const exhaustedJobsSweep: Sweep = {
+  name: 'delete_exhausted_jobs',
+  everyMinutes: 30,
+  run: ({ db }) => deleteExhaustedJobs(db),
+};

@@ -14,7 +14,7 @@ import {
 } from './outbox.repo.ts';
 
 const CONCURRENT_THREADS = 8;
-const FIRST_RETRY_DELAY_MS = 30 * SECOND_MS;
+const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const RETENTION_MS = 7 * DAY_MS;
 
@@ -38,7 +38,8 @@ async function sendMail(context: Context, mail: QueuedMail): Promise<void> {
   } catch (err) {
     log.warn({ err, messageId, attemptCount }, 'mail delivery failed');
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** attemptCount);
-    return scheduleRetry(db, mail, new Date(clock.now().getTime() + delayMs));
+    await scheduleRetry(db, mail, new Date(clock.now().getTime() + delayMs));
+    return wakeSweep(db, outboxSweep.name, delayMs);
   }
   // An earlier mail that still fails is obsolete now, and must not arrive after this one.
   await deleteThreadUpTo(db, mail);

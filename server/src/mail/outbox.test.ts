@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createLog } from '../log.ts';
-import { queueMails } from './outbox.service.ts';
+import { outboxSweep, queueMails } from './outbox.service.ts';
 
 let server, user, attempts, acceptedSubjects, isRejected;
 
@@ -42,8 +42,9 @@ test('after an outage, every mail of a thread is sent once and in order', async 
 test('a failed mail is not retried before its backoff has elapsed', async () => {
   isRejected = () => true;
   await queueThread('alarm');
-  await server.advance(0);
-  await server.advance(0);
+  const now = server.context.clock.now();
+  await outboxSweep.run(server.context, now);
+  await outboxSweep.run(server.context, new Date(now.getTime() + 4000));
   expect(attempts).toHaveLength(1);
 });
 
