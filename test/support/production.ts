@@ -2,16 +2,14 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { fastify } from 'fastify';
 import { SMTPServer } from 'smtp-server';
 import { buildSampleQuakeReply } from '../../dev/server/met-office-replies.ts';
-import { ROOT } from '../../scripts/expo-cli.ts';
-import manifest from '../../server/package.json' with { type: 'json' };
 import { callerOf } from './client.ts';
 import { startModelServer } from './model-server.ts';
+import { buildServerBundle } from './server-bundle.ts';
 import { scratchSettings } from './storage.ts';
 
 const HEALTH_POLL_INTERVAL_MS = 20;
@@ -61,11 +59,9 @@ export async function startLoopbackServices() {
   };
 }
 
-/** Runs the command of `npm start -w server` with `environment` as its only variables. */
+/** Runs the production entry with `environment` as its only variables. */
 export function spawnProductionServer(environment: Record<string, string | undefined>) {
-  const [, ...nodeArguments] = manifest.scripts.start.split(' ');
-  const child = spawn(process.execPath, nodeArguments, {
-    cwd: join(ROOT, 'server'),
+  const child = spawn(process.execPath, [buildServerBundle('production')], {
     env: environment as NodeJS.ProcessEnv,
   });
   const chunks: Buffer[] = [];

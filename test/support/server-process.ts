@@ -4,12 +4,13 @@ import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { ROOT } from '../../scripts/expo-cli.ts';
 import { clientOf } from './client.ts';
+import { buildServerBundle } from './server-bundle.ts';
 import { scratchSettings } from './storage.ts';
 
 /** `npm run dev:api` in a process of its own, for journeys, benchmarks and tests that kill it. */
 export async function startServerProcess(settings?: Record<string, string>) {
   const { environment, discard } = await scratchSettings(settings);
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
+  const child = spawn(process.execPath, [buildServerBundle('dev')], {
     cwd: ROOT,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
