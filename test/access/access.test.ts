@@ -6,6 +6,7 @@ import { startTestServer } from '../support/server.ts';
 import { createFixture } from './fixture.ts';
 import { ROLES, type Role } from './route-case.ts';
 import { ROUTE_CASES } from './route-cases.ts';
+import { sendRequest } from './send-request.ts';
 
 const PUBLIC_ROUTE_PATTERN =
   /^\w+ \/auth\/|^GET \/(health|openapi\.json|places|towns|roads|safety-articles|quakes|warnings|media)(\/|$)/;
@@ -33,31 +34,6 @@ const server = await startTestServer();
 afterAll(server.close);
 
 const routes = [...accessByRoute.keys()];
-
-/** An event stream never ends, so only its first event is read. */
-async function readResponseText(response: Response) {
-  const isStream = response.headers.get('content-type')?.includes('text/event-stream');
-  if (!isStream || !response.body) return response.text();
-  let text = '';
-  for await (const chunk of response.body.pipeThrough(new TextDecoderStream())) {
-    text += chunk;
-    if (/^data:.*\n/m.test(text)) break;
-  }
-  return text;
-}
-
-async function sendRequest(method: string, path: string, body: unknown, token?: string) {
-  const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(server.url + path, {
-    method,
-    headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(isJson && { 'content-type': 'application/json' }),
-    },
-    body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-  });
-  return { status: response.status, text: await readResponseText(response) };
-}
 
 test('ROUTE_CASES has exactly one entry for each registered route', () => {
   expect(Object.keys(ROUTE_CASES).sort()).toEqual(routes.toSorted());
@@ -87,7 +63,7 @@ test.for(Object.entries(ROUTE_CASES))('%s by role', async ([route, routeCase]) =
 
   for (const [index, role] of ROLES.entries()) {
     const token = role === 'guest' ? undefined : fixture[role].token;
-    const { status, text } = await sendRequest(method, path, body, token);
+    const { status, text } = await sendRequest(method, server.url + path, body, token);
     const hasAccess = privateText ? text.includes(privateText) : status < 400;
 
     expect.soft(status, `status for ${role}: ${text.slice(0, 200)}`).toBe(expected[index]);

@@ -1,9 +1,13 @@
 import { createFriendship, sendFriendRequest } from '../support/community.ts';
 import type { Fixture } from './route-case.ts';
 
-export async function createFixture(server: Fixture['server']): Promise<Fixture> {
+/** `ownerLogin` is a name for a new owner, or the email address of an existing one. */
+export async function createFixture(
+  server: Fixture['server'],
+  ownerLogin = 'owner'
+): Promise<Fixture> {
   const [stranger, pending, friend, owner] = await Promise.all(
-    ['stranger', 'pending', 'friend', 'owner'].map((name) => server.signIn(name))
+    ['stranger', 'pending', 'friend', ownerLogin].map((name) => server.signIn(name))
   );
   const friendshipId = await createFriendship(friend, owner);
   const pendingRequestId = await sendFriendRequest(pending, owner);

@@ -1,4 +1,4 @@
-import type { Traveller } from '../support/client.ts';
+import type { Client, Traveller } from '../support/client.ts';
 import type { TestServer } from '../support/server.ts';
 
 /** A route is called in this order, so a destructive call by the owner comes last. */
@@ -7,7 +7,7 @@ export type Role = (typeof ROLES)[number];
 
 /** New users for each route. `pending` has sent `owner` a friend request. */
 export interface Fixture extends Record<Exclude<Role, 'guest'>, Traveller> {
-  server: TestServer;
+  server: Client & Pick<TestServer, 'environment' | 'sql'>;
   friendshipId: string;
   pendingRequestId: string;
 }

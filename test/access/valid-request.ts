@@ -1,5 +1,6 @@
 import { ROLES, type Fixture } from './route-case.ts';
 import { ROUTE_CASES } from './route-cases.ts';
+import { sendRequest } from './send-request.ts';
 
 /** Prepares the request of the access table for `route`, as the last role that succeeds with it. */
 export async function prepareValidRequest(route: string, fixture: Fixture) {
@@ -7,7 +8,17 @@ export async function prepareValidRequest(route: string, fixture: Fixture) {
   const [method, pattern] = route.split(' ');
   const { path = pattern, body } = (await prepare?.(fixture)) ?? {};
   const role = ROLES.findLast((_role, index) => expected[index] < 300) ?? 'guest';
-  return { method, path, body, token: role === 'guest' ? undefined : fixture[role].token };
+  const token = role === 'guest' ? undefined : fixture[role].token;
+  return { method, path, body, token, expectedStatus: expected[ROLES.indexOf(role)] };
 }
 
-export type ValidRequest = Awaited<ReturnType<typeof prepareValidRequest>>;
+type ValidRequest = Awaited<ReturnType<typeof prepareValidRequest>>;
+
+/** Throws unless the response has the status that the access table expects. */
+export async function sendValidRequest(serverUrl: string, request: ValidRequest) {
+  const { method, path, body, token, expectedStatus } = request;
+  const { status, text } = await sendRequest(method, serverUrl + path, body, token);
+  if (status !== expectedStatus) {
+    throw new Error(`${method} ${path} returned ${status}, expected ${expectedStatus}: ${text}`);
+  }
+}

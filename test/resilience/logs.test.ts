@@ -2,8 +2,7 @@ import { createLog } from '@varda/server/log';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createFixture } from '../access/fixture.ts';
 import { ROUTE_CASES } from '../access/route-cases.ts';
-import { prepareValidRequest } from '../access/valid-request.ts';
-import { callerOf } from '../support/client.ts';
+import { prepareValidRequest, sendValidRequest } from '../access/valid-request.ts';
 import { DESTINATION, ON_THE_WAY, startSafetyTrip } from '../support/safety.ts';
 import { startTestServer } from '../support/server.ts';
 import { createUniqueEmail, requestCode } from '../support/sign-in.ts';
@@ -19,13 +18,9 @@ const codes = [];
 
 async function callEveryRoute() {
   for (const route of Object.keys(ROUTE_CASES)) {
-    const { method, path, body, token } = await prepareValidRequest(
-      route,
-      await createFixture(server)
-    );
-    if (token) tokens.push(token);
-    if (route === 'GET /pushes/stream') continue;
-    await callerOf(server.url, token)[method.toLowerCase()](path, body);
+    const request = await prepareValidRequest(route, await createFixture(server));
+    if (request.token) tokens.push(request.token);
+    await sendValidRequest(server.url, request);
   }
 }
 

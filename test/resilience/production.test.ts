@@ -4,6 +4,7 @@ import { isBuiltin } from 'node:module';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import pg from 'pg';
 import { afterAll, describe, expect, test } from 'vitest';
 import { devEnvironment } from '../../dev/server/create-dev-server.ts';
 import { ROOT } from '../../scripts/expo-cli.ts';
@@ -60,12 +61,28 @@ describe('release', () => {
       /(?:^(?:import|export) (?!type)[^;]*?from |import\()'((?:@[\w-]+\/)?\w[^/']*)/gm;
 
     const packageNames = readdirSync(join(ROOT, workspace), { recursive: true, encoding: 'utf8' })
-      .filter((path) => /\.[jt]s$/.test(path) && !/node_modules|\.(test|config)\./.test(path))
+      .filter(
+        (path) => /\.[jt]s$/.test(path) && !/node_modules|\bdist\b|\.(test|config)\./.test(path)
+      )
       .flatMap((path) => [...readSource(path).matchAll(importPattern)].map((match) => match[1]));
 
     expect(packageNames).not.toEqual([]);
     expect(packageNames.filter((name) => !isBuiltin(name) && !dependencies[name])).toEqual([]);
   });
+});
+
+test('a failed job completion does not end the process', async ({ onTestFinished }) => {
+  const client = new pg.Client(server.environment.DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+
+  await client.query(`
+    create function fail() returns trigger language plpgsql as $$ begin raise 'injected fault'; end $$;
+    create trigger fault before delete on graphile_worker._private_jobs execute function fail();
+    select graphile_worker.add_job('raise_alarms')`);
+
+  await expect.poll(server.readOutput, { timeout: 20_000 }).toContain('injected fault');
+  expect((await server.guest.get('/health')).status).toBe(200);
 });
 
 // Runs last, because it stops the shared server.

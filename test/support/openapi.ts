@@ -22,7 +22,8 @@ interface Operation {
 
 /** Lists the production routes of /openapi.json. `route` has the form `GET /trips/:id`. */
 export async function listOperations({ guest }: Client) {
-  const paths: Record<string, Record<string, Operation>> = (await guest.get('/openapi.json')).body.paths;
+  const paths: Record<string, Record<string, Operation>> = (await guest.get('/openapi.json')).body
+    .paths;
   return Object.entries(paths)
     .filter(([path]) => !path.startsWith('/dev'))
     .flatMap(([path, operations]) =>
