@@ -10,8 +10,13 @@ import type { Context } from '../context.ts';
 import type { Logger } from '../log.ts';
 import { runSweep, wakeSweep, type Sweep } from './sweeps.ts';
 
-/** More than there are sweeps that wait on other servers, so those can't hold up an alarm. */
-const CONCURRENT_SWEEPS = 6;
+/**
+ * A frequent sweep can wait minutes for another server, so there is one worker for each and an
+ * alarm always finds a free one. The remaining sweeps are short deletions and share one more.
+ */
+function calculateWorkerCount(sweeps: Sweep[]): number {
+  return sweeps.filter((sweep) => sweep.everyMinutes < 30).length + 1;
+}
 
 function createRunnerLogger(log: Logger): RunnerLogger {
   return new RunnerLogger(() => (level, message) => {
@@ -83,7 +88,7 @@ export async function startJobRunner(context: Context, sweeps: Sweep[]): Promise
   const runner = await run({
     pgPool: context.pool,
     logger: createRunnerLogger(context.log),
-    concurrency: CONCURRENT_SWEEPS,
+    concurrency: calculateWorkerCount(sweeps),
     pollInterval: 1000,
     noHandleSignals: true,
     taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, createTask(context, sweep)])),
