@@ -4,7 +4,7 @@ import { decodeRoadTable } from '@varda/core/roads/table';
 import type { Feature, FeatureCollection, MultiLineString } from 'geojson';
 import table from './roads.json';
 
-export interface RoadProperties {
+interface RoadProperties {
   class: RoadClass;
   /** The road number, the ferry name, or an empty string. */
   number: string;

@@ -1,11 +1,10 @@
 import { SECOND_MS } from '@varda/core/clock';
 import { useStore } from 'zustand';
-import { PROFILE_TOPIC } from '@/services/account/profile.service';
 import { getAlertOrigin, type AlertOrigin } from '@/services/safety/quakes.service';
 import { useApp } from './use-app';
 import { useLocationPermission } from './use-position';
 import { useRemote } from './use-remote';
-import { useStored } from './use-stored';
+import { useUnsentProfileChange } from './use-unsent-profile-change';
 import { useUser } from './use-user';
 
 const ORIGIN_REFRESH_INTERVAL_MS = 60 * SECOND_MS;
@@ -18,16 +17,12 @@ export type QuakeAlertStatus =
   | { type: 'radius'; origin: AlertOrigin };
 
 export function useQuakeAlertStatus(): QuakeAlertStatus {
-  const { account, push, quakes, session } = useApp();
+  const { push, quakes, session } = useApp();
   const user = useUser();
   const isSessionExpired = useStore(session.state, ({ expired }) => expired);
   const notificationPermission = useStore(push.permission);
   const { granted } = useLocationPermission();
-  const { data: unsentChange = {} } = useStored(
-    ['unsent-profile-change'],
-    [PROFILE_TOPIC],
-    account.getUnsentProfileChange
-  );
+  const unsentChange = useUnsentProfileChange();
   const usesRadius = user !== null && user.quakeAlerts && user.quakeRadiusKm !== null;
   const originQuery = useRemote(['quake-alert-origin', granted], quakes.fetchAlertOrigin, {
     enabled: usesRadius && !isSessionExpired,

@@ -36,9 +36,12 @@ test('an invite link leads to a request to its sender', async ({ openApp, server
   const anna = await openApp({ as: inviter, path: '/find-friends' });
   await getButton(anna, 'Send invite link').click();
 
-  const mum = await openApp({ as: relative, path: await resolveSharedLink(anna, server.url) });
-  await getButton(mum, 'Send friend request').click();
-  await expect(mum.getByText('Your request is sent.')).toBeVisible();
+  const relativePage = await openApp({
+    as: relative,
+    path: await resolveSharedLink(anna, server.url),
+  });
+  await getButton(relativePage, 'Send friend request').click();
+  await expect(relativePage.getByText('Your request is sent.')).toBeVisible();
   expect((await inviter.get('/friends')).body.incomingRequests).toMatchObject([
     { id: relative.id },
   ]);

@@ -18,7 +18,7 @@ function closeFilter(page: Page) {
   return page.getByRole('button', { name: /^Show [\d,]+ place/ }).click();
 }
 
-test('acceptance 2: hot springs within 50 km are listed nearest first', async ({
+test('acceptance check 2: hot springs within 50 km are listed nearest first', async ({
   openApp,
   server,
 }) => {
@@ -52,7 +52,10 @@ test('acceptance 2: hot springs within 50 km are listed nearest first', async ({
   expect(names).toEqual(expectedNames);
 });
 
-test('acceptance 3: "Saved only" is empty until a place is saved', async ({ openApp, server }) => {
+test('acceptance check 3: "Saved only" is empty until a place is saved', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp({ path: '/places', as: await server.signIn() });
   await openFilter(page);
   await page.getByRole('switch', { name: 'Saved only' }).click();

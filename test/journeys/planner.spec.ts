@@ -17,7 +17,7 @@ async function fillForm(page: Page) {
   await page.getByRole('checkbox', { name: 'Hiking' }).click();
 }
 
-test('acceptance 8: a 3-day plan is previewed and accepted as a trip with source ai', async ({
+test('acceptance check 8: a 3-day plan is previewed and accepted as a trip with source ai', async ({
   server,
   openApp,
 }) => {

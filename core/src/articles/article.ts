@@ -3,7 +3,7 @@ import { instantSchema } from '../fields.ts';
 import { localTextSchema } from '../language.ts';
 import { versionedSchema } from '../versioned.ts';
 
-export const articleSchema = z.object({
+const articleSchema = z.object({
   id: z.string(),
   slug: z.string(),
   title: localTextSchema,

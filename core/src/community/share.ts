@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema, typedText } from '../fields.ts';
 import { placeIdSchema } from '../places/place.ts';
 
-export const MAX_SHARE_NOTE_LENGTH = 200;
+const MAX_SHARE_NOTE_LENGTH = 200;
 
 /** The body of `POST /shares`. The client generates `id`, which makes a retry idempotent. */
 export const shareRequestSchema = z.object({

@@ -9,7 +9,7 @@ export const QUAKE_WINDOW_MS = 48 * HOUR_MS;
 /** The area of the radius "all Iceland". It includes the offshore ridges, but not Jan Mayen. */
 export const QUAKE_ALERT_AREA: Box = [-27, 62, -12.5, 68.5];
 
-export const quakeSchema = pointSchema.extend({
+const quakeSchema = pointSchema.extend({
   id: z.string(),
   time: instantSchema,
   depthKm: z.number().nullable(),

@@ -11,7 +11,7 @@ export type WarningColor = (typeof WARNING_COLORS)[number];
 /** A ring of `[lng, lat]` positions. */
 export const polygonSchema = z.array(z.tuple([lngSchema, latSchema])).min(3);
 
-export const warningSchema = z.object({
+const warningSchema = z.object({
   id: z.string(),
   color: z.enum(WARNING_COLORS),
   headline: localTextSchema,

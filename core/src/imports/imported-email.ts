@@ -60,7 +60,7 @@ export const EMPTY_BOOKING: Booking = {
 };
 
 /** One booking of a received mail. A mail with several bookings yields several records. */
-export const importedEmailSchema = z.object({
+const importedEmailSchema = z.object({
   id: idSchema,
   userId: idSchema,
   receivedAt: instantSchema,

@@ -17,7 +17,7 @@ export const placeChangesQuerySchema = z.object({
 export type PlaceChangesQuery = z.infer<typeof placeChangesQuerySchema>;
 
 /** The full difference between one place and the client's bundle. It supersedes earlier changes. */
-export const placeChangeSchema = z.discriminatedUnion('type', [
+const placeChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('upsert'), id: placeIdSchema, place: placeSchema }),
   z.object({ type: z.literal('delete'), id: placeIdSchema }),
   z.object({

@@ -10,7 +10,7 @@ export interface SearchFields<T> {
   getBoost?(item: T): number;
 }
 
-export interface SearchOptions<T> {
+interface SearchOptions<T> {
   /** Restricts the search to the items for which it returns true. */
   isIncluded?(item: T): boolean;
   /** Orders matches with equal scores, ascending. */

@@ -4,11 +4,11 @@ import { instantSchema } from '../fields.ts';
 
 export const PUSH_HEARTBEAT_INTERVAL_MS = 45 * SECOND_MS;
 
-export const pushChannelSchema = z.enum(['alarm', 'tracking', 'quake', 'community']);
+const pushChannelSchema = z.enum(['alarm', 'tracking', 'quake', 'community']);
 export type PushChannel = z.infer<typeof pushChannelSchema>;
 
 /** A push, rendered by the server, so that an app can display kinds that it does not know. */
-export const pushMessageSchema = z.object({
+const pushMessageSchema = z.object({
   /** Derived from the cause, and unique per recipient. */
   id: z.string(),
   kind: z.string(),

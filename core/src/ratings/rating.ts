@@ -21,14 +21,14 @@ export const ratingSchema = z.object({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
-export const publicRatingSchema = ratingSchema.omit({ id: true }).extend({
+const publicRatingSchema = ratingSchema.omit({ id: true }).extend({
   userId: idSchema,
   displayName: z.string(),
   placeId: placeIdSchema,
 });
 export type PublicRating = z.infer<typeof publicRatingSchema>;
 
-export const ratingSummarySchema = z.object({
+const ratingSummarySchema = z.object({
   ratingAvg: z.number(),
   ratingCount: z.int(),
   /** The number of ratings for each of `STAR_VALUES`. */

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 import type { AccessLevel } from './access-level.ts';
 import type { Arc } from './traversal.ts';
 
-export interface SearchSource {
+interface SearchSource {
   junction: number;
   minutes: number;
   cost: number;

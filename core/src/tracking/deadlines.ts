@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '../clock.ts';
 
-export const MIN_LEAD_MS = 15 * MINUTE_MS;
+const MIN_LEAD_MS = 15 * MINUTE_MS;
 export const MAX_LEAD_MS = 48 * HOUR_MS;
-export const GRACE_PERIOD_MS = 30 * MINUTE_MS;
-export const CHECK_IN_WINDOW_MS = 15 * MINUTE_MS;
-export const EXTENSION_MS = 30 * MINUTE_MS;
+const GRACE_PERIOD_MS = 30 * MINUTE_MS;
+const CHECK_IN_WINDOW_MS = 15 * MINUTE_MS;
+const EXTENSION_MS = 30 * MINUTE_MS;
 
 export function isValidExpectedArrival(expectedArrival: Date, tappedAt: Date): boolean {
   const leadMs = expectedArrival.getTime() - tappedAt.getTime();

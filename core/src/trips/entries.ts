@@ -5,7 +5,7 @@ import { getEndDate, getItemPoint, isOvernight, type Item } from './items.ts';
 import { findInsertionIndex, listItemsOnDate } from './order.ts';
 
 /** The phase of an item on one date. A single-day item has only `single`. */
-export type Phase =
+type Phase =
   | 'single'
   | 'check_in'
   | 'night'

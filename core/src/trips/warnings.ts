@@ -6,7 +6,7 @@ import type { FuelGap } from './fuel.ts';
 import type { Item } from './items.ts';
 import type { ScheduledEntry } from './schedule.ts';
 
-export const MAX_FUEL_GAP_KM = 150;
+const MAX_FUEL_GAP_KM = 150;
 
 type AccessWarningType = 'needs_4x4' | 'out_of_season' | 'highland_out_of_season';
 

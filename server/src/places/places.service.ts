@@ -60,7 +60,7 @@ export async function serializePlaces(context: Context): Promise<Buffer> {
   return cache.responseBody;
 }
 
-export async function findPlace(context: Context, id: string): Promise<Place | undefined> {
+async function findPlace(context: Context, id: string): Promise<Place | undefined> {
   return (await getCurrentCache(context)).placesById.get(id);
 }
 

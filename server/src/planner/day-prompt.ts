@@ -8,7 +8,7 @@ import type { Shortlist } from './shortlists.ts';
 import { isBath, servesInterest } from './sights.ts';
 import type { Visit } from './visits.ts';
 
-export interface PromptCandidate {
+interface PromptCandidate {
   placeId: string;
   description: string;
   guideTip?: string;

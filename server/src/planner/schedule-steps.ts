@@ -7,7 +7,7 @@ import type { Visit } from './visits.ts';
 
 // All times in this file are minutes since midnight.
 
-export type ScheduledStop =
+type ScheduledStop =
   | { point: Point; visit: Visit; start: number; driveMinutes: number }
   | { point: Point; fixedStop: FixedStop };
 

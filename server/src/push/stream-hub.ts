@@ -13,7 +13,7 @@ export const MAX_STREAMS_PER_USER = 10;
 /** Without it, a hung query would stall deliveries while heartbeats advance the cursors. */
 const DELIVERY_TIMEOUT_MS = 20 * SECOND_MS;
 
-export interface Subscriber {
+interface Subscriber {
   userId: string;
   token: string;
   stream: EventStream;

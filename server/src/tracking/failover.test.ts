@@ -15,36 +15,38 @@ const STEPS = [
   ['the SMTP transfer', 'insert on dev.mails', 'true'],
 ];
 
-let survivor;
+let secondServer;
 
 beforeAll(async () => {
-  survivor = await startTestServer();
+  secondServer = await startTestServer();
   // The exception stands for the lost connection, which PostgreSQL notices only after the wait.
-  await survivor.sql(`create function wait_at_breakpoint() returns trigger language plpgsql as $$
+  await secondServer.sql(`create function wait_at_breakpoint() returns trigger language plpgsql as $$
     begin
       if pg_try_advisory_xact_lock_shared(${BREAKPOINT_LOCK}) then return null; end if;
       perform pg_advisory_xact_lock_shared(${BREAKPOINT_LOCK});
       raise exception 'client was killed';
     end $$`);
 });
-afterAll(() => survivor.close());
+afterAll(() => secondServer.close());
 
 async function countBlockedStatements() {
   const rows =
-    await survivor.sql(`select from pg_locks join pg_database on pg_database.oid = database
+    await secondServer.sql(`select from pg_locks join pg_database on pg_database.oid = database
     where datname = current_database() and objid = ${BREAKPOINT_LOCK} and not granted`);
   return rows.length;
 }
 
-/** Raises an alarm on a second instance, kills it at the given statement, and lets `survivor` go on. */
+/** Raises an alarm on a second instance, kills it at the given statement, and lets `secondServer` go on. */
 async function raiseAlarmWithKill(triggerEvent, triggerCondition) {
-  const { contact } = await startSafetyTrip(survivor);
-  const { phone } = await launchSignedInPhone(survivor, contact);
-  await survivor.advance(0);
-  const instance = await startServerProcess({ DATABASE_URL: survivor.environment.DATABASE_URL });
+  const { contact } = await startSafetyTrip(secondServer);
+  const { phone } = await launchSignedInPhone(secondServer, contact);
+  await secondServer.advance(0);
+  const instance = await startServerProcess({
+    DATABASE_URL: secondServer.environment.DATABASE_URL,
+  });
   onTestFinished(instance.close);
 
-  const lockClient = await survivor.context.pool.connect();
+  const lockClient = await secondServer.context.pool.connect();
   try {
     await lockClient.query(`select pg_advisory_lock(${BREAKPOINT_LOCK});
       create trigger breakpoint after ${triggerEvent}
@@ -57,15 +59,15 @@ async function raiseAlarmWithKill(triggerEvent, triggerCondition) {
     await lockClient.query(`select pg_advisory_unlock(${BREAKPOINT_LOCK})`);
     lockClient.release();
   }
-  await survivor.sql(`drop trigger breakpoint on ${triggerEvent.split(' ').at(-1)}`);
+  await secondServer.sql(`drop trigger breakpoint on ${triggerEvent.split(' ').at(-1)}`);
 
-  await survivor.advance(0);
+  await secondServer.advance(0);
   await phone.alerts.runBackgroundTask();
   const isAlarm = (text) => /safety_alert|has not checked in/.test(text);
   return {
-    pushCount: (await listPushKinds(survivor, contact)).filter(isAlarm).length,
+    pushCount: (await listPushKinds(secondServer, contact)).filter(isAlarm).length,
     notificationCount: phone.alerts.system.history.filter(({ id }) => isAlarm(id)).length,
-    mailCount: (await survivor.mailsTo(contact.email)).filter(({ subject }) => isAlarm(subject))
+    mailCount: (await secondServer.mailsTo(contact.email)).filter(({ subject }) => isAlarm(subject))
       .length,
   };
 }

@@ -7,7 +7,7 @@ import { useWording } from '@/hooks/use-wording';
 import { cn } from '@/lib/cn';
 
 export const COMMUNITY_VIEWS = ['feed', 'friends', 'locations'] as const;
-export type CommunityView = (typeof COMMUNITY_VIEWS)[number];
+type CommunityView = (typeof COMMUNITY_VIEWS)[number];
 
 interface Props {
   selectedView: CommunityView;

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { usePlace } from '@/hooks/use-places';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
+import { formatUserName } from '@/i18n/format-user-name';
 import type { TextKey } from '@/i18n/translate';
 
 function getBylineKey(item: FeedItem, isOwnItem: boolean): TextKey {
@@ -31,7 +32,7 @@ export function FeedRow({ item, now, onPressAuthor }: Props): ReactNode {
   const { t, format, language } = useWording();
   const place = usePlace(item.placeId);
   const isOwnItem = useUser()?.id === item.author.id;
-  const name = item.author.displayName || t('friends.unnamed');
+  const name = formatUserName(item.author, t);
 
   return (
     <View testID="feed-row" className="flex-row items-start border-b border-border">

@@ -1,5 +1,4 @@
 import { formatInviteCode } from '@varda/core/community/invite-code';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
@@ -9,18 +8,15 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useWording } from '@/hooks/use-wording';
-import { showToast } from '@/stores/toast-store';
 
 export function InviteSection({ inviteCode }: { inviteCode: string }): ReactNode {
   const { t } = useWording();
   const { friends } = useApp();
   const formattedCode = formatInviteCode(inviteCode);
   const shareInvite = useAction(() => friends.shareInvite(inviteCode));
-  const copyCode = useAction(async () => {
-    await setStringAsync(formattedCode);
-    showToast(t('common.copied'));
-  });
+  const copyCode = useCopyText(formattedCode);
 
   return (
     <Section title={t('friends.invite.title')}>

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/row';
 import { useFriendActions } from '@/hooks/use-friend-actions';
 import { useRelationship } from '@/hooks/use-friends';
 import { useWording } from '@/hooks/use-wording';
+import { formatUserName } from '@/i18n/format-user-name';
 import type { Relationship } from '@/services/friends/relationship';
 import { Avatar } from './avatar';
 
@@ -82,7 +83,7 @@ export function UserRow({ user, detail, onPress }: Props): ReactNode {
     <Row
       testID="user-row"
       leading={<Avatar name={user.displayName} />}
-      title={user.displayName || t('friends.unnamed')}
+      title={formatUserName(user, t)}
       detail={detail ?? (status === 'none' ? undefined : t(`friends.status.${status}`))}
       trailing={renderButtons(user, relationship)}
       onPress={() => {

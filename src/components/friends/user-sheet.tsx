@@ -15,6 +15,7 @@ import type { Action } from '@/hooks/use-action';
 import { useFriendActions } from '@/hooks/use-friend-actions';
 import { useRelationship } from '@/hooks/use-friends';
 import { useWording } from '@/hooks/use-wording';
+import { formatUserName } from '@/i18n/format-user-name';
 
 function ActionRow<Args extends unknown[]>({
   action,
@@ -116,7 +117,7 @@ export function UserSheet({ user, onClose, onShowLocation }: Props): ReactNode {
   if (user && user !== lastUser) setLastUser(user);
   if (!lastUser) return null;
 
-  const displayName = lastUser.displayName || t('friends.unnamed');
+  const displayName = formatUserName(lastUser, t);
   return (
     <Sheet open={user !== null} onClose={onClose} title={displayName}>
       <UserActions

@@ -1,19 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useWording } from '@/hooks/use-wording';
-import { showToast } from '@/stores/toast-store';
 
 export function AddressCard({ address }: { address: string }): ReactNode {
   const { t } = useWording();
-  const copyAddress = useAction(async () => {
-    await setStringAsync(address);
-    showToast(t('common.copied'));
-  });
+  const copyAddress = useCopyText(address);
 
   return (
     <View className="gap-2 rounded-lg border border-border bg-card p-3">

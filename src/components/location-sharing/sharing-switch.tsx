@@ -10,10 +10,9 @@ import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
 import { useOnline } from '@/hooks/use-online';
 import { useLocationPermission } from '@/hooks/use-position';
-import { useStored } from '@/hooks/use-stored';
+import { useUnsentProfileChange } from '@/hooks/use-unsent-profile-change';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
-import { PROFILE_TOPIC } from '@/services/account/profile.service';
 
 /** Prevents the warning from flashing during a normal request. */
 const WARNING_DELAY_MS = 1500;
@@ -21,10 +20,8 @@ const WARNING_DELAY_MS = 1500;
 /** Warns while the server has not received the change to `shareLocation: false`. */
 function UnsentStopWarning(): ReactNode {
   const { t } = useWording();
-  const { getUnsentProfileChange } = useApp().account;
   const isOnline = useOnline();
-  const unsentChange = useStored(['unsentProfile'], [PROFILE_TOPIC], getUnsentProfileChange).data;
-  const isUnsent = unsentChange?.shareLocation === false;
+  const isUnsent = useUnsentProfileChange().shareLocation === false;
   const [isDelayed] = useDebounce(isUnsent, WARNING_DELAY_MS);
   if (!isUnsent || (isOnline && !isDelayed)) return null;
 

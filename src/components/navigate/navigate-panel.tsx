@@ -1,7 +1,6 @@
 import { formatCoordinates } from '@varda/core/format-coordinates';
 import { MINUTE_MS } from '@varda/core/clock';
 import { bearingDegrees, compassPoint, distanceKm, type Point } from '@varda/core/geo';
-import { setStringAsync } from 'expo-clipboard';
 import Car from 'lucide-react-native/icons/car';
 import Copy from 'lucide-react-native/icons/copy';
 import Locate from 'lucide-react-native/icons/locate';
@@ -14,12 +13,11 @@ import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useNow } from '@/hooks/use-now';
 import { usePosition } from '@/hooks/use-position';
 import { useWording } from '@/hooks/use-wording';
 import { formatRouteNotes } from '@/i18n/trip-labels';
-import { showToast } from '@/stores/toast-store';
 import { BearingDial } from './bearing-dial';
 import type { NavigationRoute } from './use-navigation-route';
 
@@ -78,10 +76,7 @@ export function NavigatePanel({
 }): ReactNode {
   const { t } = useWording();
   const coordinates = formatCoordinates(destination);
-  const copyCoordinates = useAction(async () => {
-    await setStringAsync(coordinates);
-    showToast(t('common.copied'));
-  });
+  const copyCoordinates = useCopyText(coordinates);
 
   return (
     <View className="max-h-[55%] border-t border-border">

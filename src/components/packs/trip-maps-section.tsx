@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { useApp } from '@/hooks/use-app';
-import { useStored } from '@/hooks/use-stored';
+import { useTrips } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
 import { toMegabytes } from '@/services/maps/download-status';
 import { findDownload } from '@/services/maps/map-download';
@@ -18,7 +18,7 @@ export function TripMapsSection(): ReactNode {
   const { t, format } = useWording();
   const { deleteDownload } = useDownloadActions();
   const packsState = useStore(app.packs.state);
-  const { data: trips = [] } = useStored(['trip-maps'], ['trip'], app.trips.listTrips);
+  const { data: trips = [] } = useTrips();
   const tripMaps = trips.flatMap(({ id, title }) => {
     const installed = findDownload(packsState, id)?.installed;
     return installed ? [{ id, title, sizeMb: toMegabytes(installed.sizeBytes) }] : [];

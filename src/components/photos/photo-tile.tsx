@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { useWording } from '@/hooks/use-wording';
+import { formatUserName } from '@/i18n/format-user-name';
 import { openPhoto } from '@/lib/open-photo';
 import { RemotePhoto } from './remote-photo';
 
 /** A square thumbnail that fills the width of its parent and opens the viewer. */
 export function PhotoTile({ photo }: { photo: UserPhoto }): ReactNode {
   const { t } = useWording();
-  const label = t('photos.by', { name: photo.displayName || t('friends.unnamed') });
+  const label = t('photos.by', { name: formatUserName(photo, t) });
   return (
     <View className="aspect-square w-full p-0.5">
       <Pressable

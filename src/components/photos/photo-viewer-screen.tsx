@@ -19,6 +19,7 @@ import { useApp } from '@/hooks/use-app';
 import { useUser } from '@/hooks/use-user';
 import { useUserPhotos } from '@/hooks/use-user-photos';
 import { useWording } from '@/hooks/use-wording';
+import { formatUserName } from '@/i18n/format-user-name';
 import { goBack } from '@/lib/go-back';
 import { confirm } from '@/stores/confirm-store';
 import { showToast } from '@/stores/toast-store';
@@ -67,7 +68,7 @@ export function PhotoViewerScreen(): ReactNode {
   }
 
   const photo = photos[index];
-  const author = { id: photo.userId, displayName: photo.displayName || t('friends.unnamed') };
+  const author = { id: photo.userId, displayName: formatUserName(photo, t) };
   const selectIndex = (newIndex: number): void => setPhotoId(photos[newIndex].id);
 
   return (

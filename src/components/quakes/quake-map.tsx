@@ -1,5 +1,5 @@
 import type { Quake } from '@varda/core/hazards/quake';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { MapCanvas } from '@/components/map/map-canvas';
 import { usePalette, type Palette } from '@/hooks/use-palette';
 import { usePosition } from '@/hooks/use-position';
@@ -22,7 +22,11 @@ interface Props {
   onSelect(quakeId: string): void;
 }
 
-export const QuakeMap = memo(function QuakeMap({ quakes, selectedQuake, onSelect }: Props) {
+export const QuakeMap = memo(function QuakeMap({
+  quakes,
+  selectedQuake,
+  onSelect,
+}: Props): ReactNode {
   const { t } = useWording();
   const palette = usePalette();
   const { fix } = usePosition();

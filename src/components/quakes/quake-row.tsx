@@ -33,7 +33,12 @@ interface Props {
   onPress(quakeId: string): void;
 }
 
-export const QuakeRow = memo(function QuakeRow({ quake, now, isSelected, onPress }: Props) {
+export const QuakeRow = memo(function QuakeRow({
+  quake,
+  now,
+  isSelected,
+  onPress,
+}: Props): ReactNode {
   const { t, format, language } = useWording();
   const details = [format.age(quake.time, now)];
   if (quake.depthKm !== null)

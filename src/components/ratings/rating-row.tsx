@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
+import { formatUserName } from '@/i18n/format-user-name';
 import { RecommendLabel } from './rating-overview';
 import { StarDisplay } from './stars';
 
@@ -48,7 +49,7 @@ export function PublicRatingRow({ rating }: { rating: PublicRating }): ReactNode
   const { t } = useWording();
   const { ratings } = useApp();
   const isReportable = useUser()?.id !== rating.userId && rating.comment !== '';
-  const author = { id: rating.userId, displayName: rating.displayName || t('friends.unnamed') };
+  const author = { id: rating.userId, displayName: formatUserName(rating, t) };
 
   return (
     <RatingRow

@@ -1,14 +1,12 @@
 import { getEndDate, type Item } from '@varda/core/trips/items';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { TIME_LABELS } from '@/constants/item-fields';
-import { useAction } from '@/hooks/use-action';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useWording } from '@/hooks/use-wording';
-import { showToast } from '@/stores/toast-store';
 
 function Detail({ label, value }: { label: string; value: string }): ReactNode {
   return (
@@ -23,10 +21,7 @@ function Detail({ label, value }: { label: string; value: string }): ReactNode {
 
 function CopyableDetail({ label, value }: { label: string; value: string }): ReactNode {
   const { t } = useWording();
-  const copyValue = useAction(async () => {
-    await setStringAsync(value);
-    showToast(t('common.copied'));
-  });
+  const copyValue = useCopyText(value);
   return (
     <View className="flex-row items-center">
       <Detail label={label} value={value} />

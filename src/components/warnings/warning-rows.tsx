@@ -1,6 +1,7 @@
 import type { Point } from '@varda/core/geo';
 import type { Warning } from '@varda/core/hazards/warning';
 import { isInWarningArea } from '@varda/core/hazards/warning-area';
+import { toLngLat } from '@varda/core/roads/section';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
@@ -22,7 +23,7 @@ export function WarningRows({ warnings, now, position }: Props): ReactNode {
   const rows = warnings
     .map((warning) => ({
       warning,
-      isNearby: position ? isInWarningArea([position.lng, position.lat], warning) : false,
+      isNearby: position ? isInWarningArea(toLngLat(position), warning) : false,
     }))
     .sort((a, b) => Number(b.isNearby) - Number(a.isNearby));
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);

@@ -7,7 +7,7 @@ import type { TileArea } from './map-provider';
 // (0–5, 6–10, 11–14). A "street tile" here is a zoom 11 tile, identified by its quadkey.
 
 export const OVERVIEW_ZOOM = { minZoom: 0, maxZoom: 10 };
-export const STREET_ZOOM = { minZoom: 11, maxZoom: 14 };
+const STREET_ZOOM = { minZoom: 11, maxZoom: 14 };
 
 /** Keeps an area's edge from touching, and so downloading, the neighbouring tile. */
 const EDGE_INSET_DEGREES = 0.001;

@@ -24,9 +24,9 @@ export interface NotificationPermission {
   isBatteryOptimized: boolean;
 }
 
-export type SettingsPage = 'exact_alarms' | 'battery';
+type SettingsPage = 'exact_alarms' | 'battery';
 
-export interface StreamResponse {
+interface StreamResponse {
   status: number;
   body: ReadableStream<Uint8Array> | null;
 }

@@ -12,7 +12,7 @@ import type { UserScope } from '@/services/sync/user-scope';
 import { addToQuakeStack, EMPTY_QUAKE_STACK, type QuakeStack } from './quake-stack';
 
 /** Android shows about 50 notifications per app, so a swarm must not use one for each quake. */
-export const QUAKE_STACK_ID = 'quakes';
+const QUAKE_STACK_ID = 'quakes';
 const QUAKE_STACK_KEY = 'quake-stack';
 const CURSOR_KEY = 'push-cursor';
 /** Longer than the server replays a push. */

@@ -19,7 +19,7 @@ import { Platform } from 'react-native';
 import { report } from '@/lib/report';
 import type { AlertProvider, LocalNotification, NotificationChannel } from './alert-provider';
 
-export const CATCH_UP_TASK = 'varda-catch-up';
+const CATCH_UP_TASK = 'varda-catch-up';
 /** The minimum that both systems accept. */
 const CATCH_UP_INTERVAL_MINUTES = 15;
 

@@ -14,7 +14,7 @@ import { createInbox } from './inbox';
 import { createNotificationSetup, type NotificationSetup } from './notification-setup';
 import { openPushStream } from './push-stream';
 
-export interface PushState {
+interface PushState {
   /** The route of a tapped notification, until the navigator has opened it. */
   pendingPath: string | null;
   /** The user is the traveller or the contact of an open safety trip. */

@@ -47,7 +47,7 @@ export function isOutOfSeason({ season }: Place, date: string) {
 const rulesByValue = new Map<string, OpeningHours>();
 
 /** Skips values with a `PH` selector, for which the library has no Icelandic data. */
-export function isClosed({ openingHours }: Place, date: string, minutes: number) {
+function isClosed({ openingHours }: Place, date: string, minutes: number) {
   if (!openingHours || openingHours.includes('PH')) return false;
   const rules = rulesByValue.get(openingHours) ?? new OpeningHours(openingHours);
   rulesByValue.set(openingHours, rules);

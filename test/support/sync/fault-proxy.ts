@@ -2,7 +2,7 @@ import { MAX_BATCH_BYTES, type Push, type PushReply } from '@varda/core/sync/pro
 import { fastify } from 'fastify';
 import { callerOf } from '../client.ts';
 
-export interface ProxiedRequest {
+interface ProxiedRequest {
   path: string;
   query: Record<string, string>;
   body?: Push;

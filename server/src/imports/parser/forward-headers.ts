@@ -1,5 +1,5 @@
 /** The header of a forwarded mail, as a mail client quotes it in the body. */
-export interface ForwardHeader {
+interface ForwardHeader {
   from?: string;
   date?: string;
   subject?: string;
