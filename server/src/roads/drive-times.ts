@@ -1,5 +1,6 @@
 import type { AccessLevel } from '@varda/core/roads/access-level';
 import type { Dijkstra, ShortestPathTree } from '@varda/core/roads/dijkstra';
+import type { RoadSection } from '@varda/core/roads/section';
 import type { Snap } from '@varda/core/roads/snap';
 import {
   createDestinationConnectors,
@@ -33,6 +34,16 @@ function findCheapestMinutes(
   return Math.round(minutes);
 }
 
+function indexDestinationsBySection(destinations: Snap[][]): Map<RoadSection, number[]> {
+  const indexesBySection = new Map<RoadSection, number[]>();
+  destinations.forEach((snaps, index) => {
+    for (const { section } of snaps) {
+      indexesBySection.set(section, [...(indexesBySection.get(section) ?? []), index]);
+    }
+  });
+  return indexesBySection;
+}
+
 /** Each call runs one search. An origin or destination without snaps yields `Infinity`. */
 export function createDriveTimeCalculator(
   search: Dijkstra,
@@ -40,16 +51,20 @@ export function createDriveTimeCalculator(
   accessLevel: AccessLevel
 ): DriveTimeCalculator {
   const connectorLists = destinations.map(createDestinationConnectors);
+  const destinationIndexesBySection = indexDestinationsBySection(destinations);
 
   return (origin) => {
     const tree = search(createOriginConnectors(origin), accessLevel);
-    const originSections = origin.map(({ section }) => section);
-    const isOnOriginSection = ({ section }: Snap): boolean => originSections.includes(section);
-    return destinations.map((destination, index) => {
-      const directTraversals = destination.some(isOnOriginSection)
-        ? createDirectTraversals(origin, destination)
-        : [];
-      return findCheapestMinutes(tree, connectorLists[index], directTraversals);
-    });
+    const minutes = connectorLists.map((connectors) => findCheapestMinutes(tree, connectors, []));
+
+    // A destination on the origin's own section can also be reached without passing a junction.
+    const adjacentIndexes = origin.flatMap(
+      ({ section }) => destinationIndexesBySection.get(section) ?? []
+    );
+    for (const index of adjacentIndexes) {
+      const directTraversals = createDirectTraversals(origin, destinations[index]);
+      minutes[index] = findCheapestMinutes(tree, connectorLists[index], directTraversals);
+    }
+    return minutes;
   };
 }
