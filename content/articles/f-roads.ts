@@ -8,12 +8,12 @@ export const fRoads: ArticleContent = {
     is: 'Fjallvegir og hálendið',
   },
   summary: {
-    en: 'Summer only, and only with a 4x4',
+    en: 'Summer only, and only with a 4×4',
     de: 'Nur im Sommer und nur mit Allrad',
     is: 'Aðeins á sumrin og á fjórhjóladrifi',
   },
   body: {
-    en: `> Drive an F-road only while it is open, and only in a 4x4 with good ground clearance.
+    en: `> Drive an F-road only while it is open, and only in a 4×4 with good ground clearance.
 ## What to expect
 - A road with an F before its number is an unpaved mountain road.
 - Nearly all of them cross rivers that have no bridge.

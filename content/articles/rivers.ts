@@ -17,7 +17,7 @@ No insurance covers damage from a river crossing.
 - Where the water looks calm, it is deep.
 - Cross when a second vehicle is with you.
 ## Drive across
-- Use a 4x4 with good ground clearance.
+- Use a 4×4 with good ground clearance.
 - Choose your line before you enter the water.
 - Head slightly downstream.
 - Hold a steady 5 km/h. Driving too fast is the most common mistake.
