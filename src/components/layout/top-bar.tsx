@@ -28,7 +28,7 @@ export function TopBar({ title, tab, actions }: TopBarProps): ReactNode {
     <View className={cn('min-h-12 flex-row items-center border-b border-border', tab && 'pl-3')}>
       {!tab && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
       {/* The offline badge wraps below a long title instead of truncating it. */}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1 pr-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-0.5 pr-2">
         <Text
           variant="heading"
           numberOfLines={2}
@@ -41,7 +41,11 @@ export function TopBar({ title, tab, actions }: TopBarProps): ReactNode {
             role="status"
             className="flex-row items-center gap-1.5 rounded-md bg-warning-tint px-2 py-0.5">
             <Icon glyph={WifiOff} tone="warning" size={14} />
-            <Text variant="label" tone="warning" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="caption"
+              className="font-strong"
+              tone="warning"
+              maxFontSizeMultiplier={1.2}>
               {t('common.offline')}
             </Text>
           </View>

@@ -96,7 +96,7 @@ export function Sheet({ open, onClose, unsaved, ...content }: Props): ReactNode 
       onSettle={(index) => index === 0 && setMounted(false)}
       scrimColor="rgba(0, 0, 0, 0.5)"
       scrimAccessibilityLabel={t('common.cancel')}
-      surface={<View className="absolute inset-0 bg-card" />}
+      surface={<View style={CORNERS} className="absolute inset-0 border-t border-border bg-card" />}
       surfaceStyle={CORNERS}>
       <SheetContent {...content} onClose={close} />
     </ModalBottomSheet>

@@ -13,7 +13,7 @@ export const warnings = defineTexts({
     untranslated: 'The Met Office hasn’t published this text in English.',
     openMetOffice: 'Open vedur.is',
     credit:
-      'Data: Icelandic Meteorological Office (Veðurstofa Íslands), CC BY 4.0. Fetched %{time} Iceland time.',
+      'Data: Icelandic Meteorological Office (Veðurstofa Íslands), CC\u00a0BY\u00a04.0. Fetched %{time} Iceland time.',
     period: { until: 'Now, until %{time}', now: 'Now, until further notice', from: 'From %{time}' },
     color: {
       yellow: {
@@ -49,7 +49,7 @@ export const warnings = defineTexts({
     untranslated: 'Der Wetterdienst veröffentlicht diesen Text nicht auf Deutsch.',
     openMetOffice: 'vedur.is öffnen',
     credit:
-      'Daten: Isländischer Wetterdienst (Veðurstofa Íslands), CC BY 4.0. Abgerufen %{time} isländischer Zeit.',
+      'Daten: Isländischer Wetterdienst (Veðurstofa Íslands), CC\u00a0BY\u00a04.0. Abgerufen %{time} isländischer Zeit.',
     period: { until: 'Jetzt, bis %{time}', now: 'Jetzt, bis auf Weiteres', from: 'Ab %{time}' },
     color: {
       yellow: {
@@ -88,7 +88,7 @@ export const warnings = defineTexts({
     mapLabel: 'Kort af viðvörunarsvæðinu',
     untranslated: 'Veðurstofan hefur ekki birt þennan texta á íslensku.',
     openMetOffice: 'Opna vedur.is',
-    credit: 'Gögn: Veðurstofa Íslands, CC BY 4.0. Sótt %{time} að íslenskum tíma.',
+    credit: 'Gögn: Veðurstofa Íslands, CC\u00a0BY\u00a04.0. Sótt %{time} að íslenskum tíma.',
     period: {
       until: 'Í gildi til %{time}',
       now: 'Í gildi þar til annað er tilkynnt',

@@ -13,7 +13,7 @@ export function FactRow({ icon, label, value }: Props): ReactNode {
   return (
     <View accessible className="flex-row gap-2.5 border-b border-border py-3">
       {icon && <Icon glyph={icon} tone="muted" />}
-      <Text variant="small" tone="muted" className={value === '' ? 'flex-1' : 'max-w-[55%]'}>
+      <Text variant="small" tone="muted" className={value === '' ? 'flex-1' : 'max-w-[45%]'}>
         {label}
       </Text>
       {value !== '' && (
