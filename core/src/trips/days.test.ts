@@ -42,6 +42,17 @@ describe('hotel', () => {
     expect(listLegs(days).map((leg) => leg.request)).toMatchObject([{ from: VIK, to: GULLFOSS }]);
   });
 
+  test('after a night with two hotels, the day starts only from the later check-in', () => {
+    const days = listDays(
+      buildItem('first hotel', { kind: 'hotel', ...REYKJAVIK }),
+      buildItem('second hotel', { kind: 'hotel', ...VIK }),
+      buildItem('visit', { date: '2027-12-04', ...GULLFOSS })
+    );
+    expect(listLegs([days[1]]).map((leg) => leg.request)).toMatchObject([
+      { from: VIK, to: GULLFOSS },
+    ]);
+  });
+
   test('a stop after check-in adds the return to the hotel under its stop number', () => {
     const [day] = listDays(hotel, buildItem('dinner', GULLFOSS));
     expect(day.entries.map((entry) => entry.stopNumber)).toEqual([1, 2, 1]);

@@ -96,6 +96,20 @@ function listNightEntries(hotels: readonly Item[], dayEntries: readonly DayEntry
   ];
 }
 
+/** Of overlapping `hotels` (latest check-in first), only the previous night's is a stop. */
+function listCheckOutEntries(hotels: readonly Item[], date: string): DayEntry[] {
+  const previousNightHotel = hotels.find((hotel) => hotel.date < date);
+  return hotels
+    .filter((hotel) => getEndDate(hotel) === date)
+    .map((hotel) =>
+      createDerivedEntry(
+        hotel,
+        'check_out',
+        hotel === previousNightHotel ? getItemPoint(hotel) : null
+      )
+    );
+}
+
 function compareLatestFirst(a: Item, b: Item): number {
   if (a.date !== b.date) return a.date < b.date ? 1 : -1;
   return b.sortIndex - a.sortIndex || (a.id < b.id ? 1 : -1);
@@ -116,7 +130,7 @@ export function listDayEntries(date: string, items: readonly Item[]): DayEntry[]
     .reduce(insertRentalReturn, listItemsOnDate(date, activeItems).map(createFirstEntry));
 
   return [
-    ...hotels.filter(endsOnDate).map((hotel) => createDerivedEntry(hotel, 'check_out')),
+    ...listCheckOutEntries(hotels, date),
     ...ongoingItems.map((item) =>
       createDerivedEntry(item, endsOnDate(item) ? 'end' : 'ongoing', null)
     ),
