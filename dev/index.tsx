@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
+import { followDevLink } from './app/dev-link';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/root';
 import { createApp } from '@/services/create-app';
 import { createBrowser } from './app/browser';
-import { followDevLink } from './app/dev-link';
 
 const app = createApp(createBrowser());
 
