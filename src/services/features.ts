@@ -46,7 +46,7 @@ export function createFeatures(foundation: Foundation): Features {
   const sync = createSync(foundation);
   const synced = { ...foundation, sync };
   const account = createAccount(synced);
-  const position = createPosition(synced);
+  const position = createPosition({ ...synced, account });
   const places = createPlaces(synced);
 
   const located = { ...synced, account, position, places };

@@ -1,7 +1,9 @@
 import type { SignedIn } from '@varda/core/account/user';
+import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation } from '@/services/foundation';
 import type { Sync } from '@/services/sync/sync.service';
 import { createProfileService, type ProfileService } from './profile.service';
+import { createRevocationQueue } from './revocation-queue';
 import { createSignInService, type SignInService } from './sign-in.service';
 import { createSignOutService, type SignOutService } from './sign-out.service';
 
@@ -14,7 +16,9 @@ export interface Account extends ProfileService, SignInService, SignOutService {
 
 export function createAccount(dependencies: Foundation & { sync: Sync }): Account {
   const { session } = dependencies;
-  const signOutService = createSignOutService(dependencies);
+  const profileService = createProfileService(dependencies);
+  const revocationQueue = createRevocationQueue(dependencies);
+  const signOutService = createSignOutService(dependencies, revocationQueue);
 
   function isAccountSwitch(signedIn: SignedIn): boolean {
     const { user } = session.state.getState();
@@ -22,9 +26,10 @@ export function createAccount(dependencies: Foundation & { sync: Sync }): Accoun
   }
 
   return {
-    ...createProfileService(dependencies),
+    ...profileService,
     ...createSignInService(dependencies),
     ...signOutService,
+    run: () => combineUnsubscribes([profileService.run(), revocationQueue.run()]),
     isAccountSwitch,
     async startSession(signedIn) {
       if (isAccountSwitch(signedIn)) await signOutService.signOut();

@@ -9,7 +9,7 @@ import type { Sync } from '@/services/sync/sync.service';
 /** The request queue topic and database topic of profile changes. */
 export const PROFILE_TOPIC = 'profile';
 
-export interface ProfileService extends Startable {
+export interface ProfileService extends Required<Startable> {
   /** Queues `PATCH /me` and applies `change` to the session's user immediately. */
   updateProfile(change: ProfileChange): Promise<void>;
   /** Returns all queued profile changes, merged in queue order. */

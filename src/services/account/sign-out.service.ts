@@ -2,6 +2,7 @@ import type { TextKey } from '@/i18n/translate';
 import { report } from '@/lib/report';
 import type { Foundation } from '@/services/foundation';
 import type { Sync } from '@/services/sync/sync.service';
+import type { RevocationQueue } from './revocation-queue';
 
 type SignOutCleanup = (userId: string) => Promise<unknown> | void;
 type SignOutWarning = () => Promise<TextKey | null> | TextKey | null;
@@ -15,12 +16,15 @@ export interface SignOutService {
   addSignOutWarning(getWarning: SignOutWarning): void;
   /** Returns the translated warnings for the sign-out confirmation. */
   getSignOutWarnings(): Promise<string[]>;
-  /** Revokes the token if online, and deletes all of the user's data from the device. */
+  /** Queues the token's revocation, and deletes all of the user's data from the device. */
   signOut(): Promise<void>;
 }
 
-export function createSignOutService(dependencies: Foundation & { sync: Sync }): SignOutService {
-  const { api, session, sync, wording } = dependencies;
+export function createSignOutService(
+  dependencies: Foundation & { sync: Sync },
+  revocationQueue: RevocationQueue
+): SignOutService {
+  const { session, sync, wording } = dependencies;
   const cleanups: SignOutCleanup[] = [];
   const warningGetters: SignOutWarning[] = [];
 
@@ -46,8 +50,8 @@ export function createSignOutService(dependencies: Foundation & { sync: Sync }):
           report(error);
         }
       }
-      // Not awaited, so that sign-out is immediate on a weak connection.
-      api.call('POST', '/auth/sign-out').catch(report);
+      const token = session.token();
+      if (token) await revocationQueue.addToken(token).catch(report);
       await session.end();
     },
   };

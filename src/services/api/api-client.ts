@@ -23,6 +23,8 @@ export interface CallOptions<Reply> extends Pick<
   'params' | 'signal' | 'timeout' | 'onUploadProgress' | 'responseType'
 > {
   body?: unknown;
+  /** Replaces the session's bearer token. */
+  token?: string;
   /** Checks the reply. Without it the reply is dropped. */
   reply?: z.ZodType<Reply>;
 }
@@ -52,8 +54,7 @@ export function createApiClient(baseURL: string, credentials: Credentials): ApiC
 
   return {
     async call<Reply>(method: Method, url: string, options: CallOptions<Reply> = {}) {
-      const { body, reply, ...requestConfig } = options;
-      const token = credentials.token();
+      const { body, reply, token = credentials.token(), ...requestConfig } = options;
       const headers = {
         Authorization: token && `Bearer ${token}`,
         ...(body === undefined && { 'Content-Type': false }),

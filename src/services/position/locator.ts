@@ -30,6 +30,8 @@ export interface Locator extends Required<Startable> {
   /** Stores `fix` unless a newer one is known, and passes it to the `onFix` handlers either way. */
   acceptFix(fix: Fix): Promise<void>;
   onFix(handler: FixHandler): void;
+  /** Deletes the persisted fix. `state.fix` remains, because a guest needs it for 112. */
+  deleteStoredFix(): Promise<void>;
 }
 
 const LAST_FIX_KEY = 'last-fix';
@@ -112,6 +114,7 @@ export function createLocator({ device, db, clock, conditions }: Foundation): Lo
     enableBackgroundLocation,
     acceptFix,
     onFix: (handler) => void fixHandlers.push(handler),
+    deleteStoredFix: () => db.write([], (sql) => writeValue(sql, LAST_FIX_KEY, null)),
     async refreshFix() {
       const fix = state.getState().permission.granted ? await location.getCurrentFix() : null;
       if (fix) await acceptFix(fix);

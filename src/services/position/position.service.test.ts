@@ -30,6 +30,13 @@ describe('the current fix', () => {
     expect((await phone.launch()).position.state.getState().fix).toMatchObject(ON_THE_WAY);
   });
 
+  test('is not restored after a sign-out', async () => {
+    const { phone, app } = await launchWithProfile({ shareLocation: false });
+    await app.account.signOut();
+    phone.location.system.currentFix = null;
+    expect((await phone.launch()).position.state.getState().fix).toBeNull();
+  });
+
   test('is null after the permission was revoked in the settings', async () => {
     const { phone, app } = await launchWithProfile({ shareLocation: false });
     phone.set({ foreground: false });

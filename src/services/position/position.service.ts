@@ -1,4 +1,5 @@
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
+import type { Account } from '@/services/account/account.service';
 import type { Foundation } from '@/services/foundation';
 import type { Sync } from '@/services/sync/sync.service';
 import { createLocator, type Locator } from './locator';
@@ -6,11 +7,14 @@ import { createReporter, type Reporter } from './reporter';
 
 export type Position = Locator & Reporter;
 
-export function createPosition(dependencies: Foundation & { sync: Sync }): Position {
-  const { device, started, sync } = dependencies;
+export function createPosition(
+  dependencies: Foundation & { account: Account; sync: Sync }
+): Position {
+  const { account, device, started, sync } = dependencies;
   const locator = createLocator(dependencies);
   const reporter = createReporter(dependencies, locator);
 
+  account.addSignOutCleanup(locator.deleteStoredFix);
   device.location.onBackgroundFixes(async (fixes) => {
     await started;
     for (const fix of fixes) await locator.acceptFix(fix);
