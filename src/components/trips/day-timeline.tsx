@@ -56,7 +56,7 @@ interface Props {
 }
 
 export function DayTimeline({ plan, order, footer, onPressEntry }: Props): ReactNode {
-  const { entries, moveEntry } = order;
+  const { entries, dropEntry } = order;
   const departureStop = getDepartureStop(plan);
   const hasTimeColumn = entries.some((entry) => entry.startTime ?? entry.endTime);
   const canReorder = entries.filter((entry) => entry.isSortable).length > 1;
@@ -97,7 +97,7 @@ export function DayTimeline({ plan, order, footer, onPressEntry }: Props): React
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragBegin={tick}
       onPlaceholderIndexChange={tick}
-      onDragEnd={({ from, to }) => moveEntry(from, to)}
+      onDragEnd={({ from, to }) => dropEntry(from, to)}
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}
