@@ -15,9 +15,12 @@ import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useNow } from '@/hooks/use-now';
+import { useOnline } from '@/hooks/use-online';
 import { usePosition } from '@/hooks/use-position';
+import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { formatRouteNotes } from '@/i18n/trip-labels';
+import { openSignIn } from '@/stores/sign-in-store';
 import { BearingDial } from './bearing-dial';
 import type { NavigationRoute } from './use-navigation-route';
 
@@ -51,12 +54,33 @@ function DistanceAndBearing({ destination }: { destination: Point }): ReactNode 
   );
 }
 
+/** Explains why the map has only a straight line. */
+function MissingRouteRow(): ReactNode {
+  const { t } = useWording();
+  const { fix } = usePosition();
+  const isOnline = useOnline();
+  const user = useUser();
+  if (!fix) return null;
+  if (!isOnline) {
+    return (
+      <Row
+        icon={RouteOff}
+        title={t('navigate.noSavedRoute')}
+        detail={t('navigate.noSavedRouteDetail')}
+      />
+    );
+  }
+  return user ? null : (
+    <Row icon={Car} title={t('navigate.signInForRoute')} onPress={() => openSignIn()} />
+  );
+}
+
 function RouteRow({ progress, noRouteReason }: NavigationRoute): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   if (noRouteReason)
     return <Row icon={RouteOff} tone="warning" title={t(`trips.noRoute.${noRouteReason}`)} />;
-  if (!progress) return null;
+  if (!progress) return <MissingRouteRow />;
 
   const { route, remaining } = progress;
   const { km, minutes } = remaining ?? route;

@@ -9,6 +9,9 @@ export const navigate = defineTexts({
     bearing: '%{direction} · %{degrees}° · straight line',
     byRoad: '%{distance} by road · %{duration}',
     savedRoute: 'Saved route: %{distance} · %{duration}',
+    signInForRoute: 'Sign in to see the way by road',
+    noSavedRoute: 'No saved route to this place',
+    noSavedRouteDetail: 'The dashed line is not a road. A route needs a connection.',
     staleFix: 'Last position: %{age}',
     locationReason: 'Varða needs your position to show distance and direction.',
     compass: {
@@ -30,6 +33,10 @@ export const navigate = defineTexts({
     bearing: '%{direction} · %{degrees}° · Luftlinie',
     byRoad: '%{distance} Fahrt · %{duration}',
     savedRoute: 'Gespeicherte Route: %{distance} · %{duration}',
+    signInForRoute: 'Anmelden und die Route sehen',
+    noSavedRoute: 'Keine gespeicherte Route dorthin',
+    noSavedRouteDetail:
+      'Die gestrichelte Linie ist keine Straße. Eine Route braucht eine Verbindung.',
     staleFix: 'Letzter Standort: %{age}',
     locationReason: 'Für Entfernung und Richtung braucht Varða deinen Standort.',
     compass: {
@@ -51,6 +58,9 @@ export const navigate = defineTexts({
     bearing: '%{direction} · %{degrees}° · loftlína',
     byRoad: '%{distance} akstur · %{duration}',
     savedRoute: 'Vistuð leið: %{distance} · %{duration}',
+    signInForRoute: 'Skráðu þig inn til að sjá akstursleiðina',
+    noSavedRoute: 'Engin vistuð leið þangað',
+    noSavedRouteDetail: 'Brotalínan er ekki vegur. Nettengingu þarf til að finna leið.',
     staleFix: 'Síðasta staðsetning: %{age}',
     locationReason: 'Varða þarf staðsetningu þína til að sýna fjarlægð og stefnu.',
     compass: {
