@@ -13,11 +13,11 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Your location',
-      body: 'Your phone reports its position only while safety tracking, location sharing or an earthquake radius is on, then also in the background if you allow it. All three start switched off. Our server keeps your latest position, not a track. For a driving time, your phone sends the two ends of the drive.',
+      body: 'Your phone reports its position only while safety tracking, location sharing or an earthquake radius is on, then also in the background if you allow it. All three start switched off. Our server keeps your latest position for 14 days, not a track. For a route, your phone sends its two ends, which we don’t store; in Navigate, one of them is your position.',
     },
     visibility: {
       title: 'Who sees what',
-      body: 'Other travellers can find your display name, but not your email address. Ratings and photos of places are public. While you share your location, friends see it rounded to 1 km, for up to 24 hours. Your emergency contact sees your destination, and your exact last position only if you don’t check in. Trips and AI camera photos are private.',
+      body: 'Other travellers can find your display name, but not your email address. Ratings and photos of places are public, with that name. While you share your location, friends see it rounded to 1 km, for up to 24 hours. Your emergency contact sees your destination, and your exact last position only if you don’t check in; both also go to them by email. Trips and AI camera photos are private.',
     },
     ai: {
       title: 'AI features',
@@ -43,11 +43,11 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Dein Standort',
-      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort, keinen Verlauf. Für eine Fahrzeit sendet dein Telefon Start und Ziel der Fahrt.',
+      body: 'Dein Telefon meldet seinen Standort nur, solange Sicherheits-Tracking, Standortfreigabe oder ein Erdbeben-Umkreis aktiv ist, dann mit deiner Erlaubnis auch im Hintergrund. Alle drei sind anfangs aus. Unser Server speichert den letzten Standort 14 Tage lang, keinen Verlauf. Für eine Route sendet dein Telefon Start und Ziel, die wir nicht speichern; beim Navigieren ist der Start dein Standort.',
     },
     visibility: {
       title: 'Wer was sieht',
-      body: 'Andere Reisende finden deinen Anzeigenamen, aber nicht deine E-Mail-Adresse. Bewertungen und Fotos von Orten sind öffentlich. Solange du deinen Standort teilst, sehen Freunde ihn auf 1 km gerundet, bis zu 24 Stunden lang. Dein Notfallkontakt sieht dein Ziel und nur dann deinen genauen letzten Standort, wenn du dich nicht meldest. Reisen und Fotos der KI-Kamera sind privat.',
+      body: 'Andere Reisende finden deinen Anzeigenamen, aber nicht deine E-Mail-Adresse. Bewertungen und Fotos von Orten sind unter diesem Namen öffentlich. Solange du deinen Standort teilst, sehen Freunde ihn auf 1 km gerundet, bis zu 24 Stunden lang. Dein Notfallkontakt sieht dein Ziel und nur dann deinen genauen letzten Standort, wenn du dich nicht meldest; beides erhält er auch per E-Mail. Reisen und Fotos der KI-Kamera sind privat.',
     },
     ai: {
       title: 'KI-Funktionen',
@@ -73,11 +73,11 @@ export const privacy = defineTexts({
     },
     location: {
       title: 'Staðsetningin þín',
-      body: 'Síminn sendir staðsetningu aðeins á meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða radíus fyrir jarðskjálfta, þá líka í bakgrunni ef þú leyfir. Slökkt er á öllu þessu í upphafi. Netþjónninn geymir síðustu staðsetningu en ekki feril. Til að fá aksturstíma sendir síminn upphaf og endi leiðarinnar.',
+      body: 'Síminn sendir staðsetningu aðeins á meðan kveikt er á öryggisvöktun, deilingu staðsetningar eða radíus fyrir jarðskjálfta, þá líka í bakgrunni ef þú leyfir. Slökkt er á öllu þessu í upphafi. Netþjónninn geymir síðustu staðsetningu í 14 daga en ekki feril. Til að finna leið sendir síminn upphaf hennar og endi, sem við geymum ekki; þegar þér er vísað til vegar er upphafið staðsetningin þín.',
     },
     visibility: {
       title: 'Hver sér hvað',
-      body: 'Aðrir ferðalangar geta fundið birtingarnafnið þitt en ekki netfangið. Einkunnir og myndir af stöðum eru opinberar. Á meðan þú deilir staðsetningu sjá vinir hana með 1 km nákvæmni í allt að 24 klukkustundir. Neyðartengiliðurinn sér áfangastaðinn, en nákvæma síðustu staðsetningu aðeins ef þú lætur ekki vita af þér. Ferðir og myndir úr snjallmyndavélinni eru einkamál.',
+      body: 'Aðrir ferðalangar geta fundið birtingarnafnið þitt en ekki netfangið. Einkunnir og myndir af stöðum eru opinberar undir því nafni. Á meðan þú deilir staðsetningu sjá vinir hana með 1 km nákvæmni í allt að 24 klukkustundir. Neyðartengiliðurinn sér áfangastaðinn, en nákvæma síðustu staðsetningu aðeins ef þú lætur ekki vita af þér; hann fær hvort tveggja líka í tölvupósti. Ferðir og myndir úr snjallmyndavélinni eru einkamál.',
     },
     ai: {
       title: 'Gervigreind',
