@@ -172,6 +172,7 @@ describe('visit facts', () => {
     ['grimsey', 'boat'],
     ['hornbjarg', 'boat'],
     ['vatnajokull', 'foot'],
+    ['ingolfshofdi', 'tour'],
   ])('the access mode of %s is %s', (id, expectedMode) => {
     expect(placesById[id].access?.by).toBe(expectedMode);
   });

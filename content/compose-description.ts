@@ -41,6 +41,11 @@ const ACCESS_SENTENCES: Record<Access['by'], Translations> = {
     de: 'Keine Straße führt dorthin, die Anreise erfolgt per Boot.',
     is: 'Þangað liggur enginn vegur og farið er með báti.',
   },
+  tour: {
+    en: 'It can be visited only on a guided tour.',
+    de: 'Der Besuch ist nur mit einer geführten Tour möglich.',
+    is: 'Þangað er aðeins farið í ferð með leiðsögn.',
+  },
   foot: {
     en: 'No road leads there.',
     de: 'Keine Straße führt dorthin.',

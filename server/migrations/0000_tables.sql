@@ -280,7 +280,7 @@ CREATE TABLE "places" (
 	CONSTRAINT "places_interests_are_known" CHECK (array_position("places"."interests", null) is null and '' <> all("places"."interests") and "places"."interests" <@ array['nature', 'hot_springs', 'hiking', 'food', 'culture', 'photography', 'wildlife']),
 	CONSTRAINT "places_visit_minutes_is_positive" CHECK ("places"."visit_minutes" > 0),
 	CONSTRAINT "places_season_is_a_month_range" CHECK (num_nulls("places"."season_from", "places"."season_to") <> 1 and "places"."season_from" between 1 and 12 and "places"."season_to" between 1 and 12),
-	CONSTRAINT "places_access_is_known" CHECK ("places"."access_by" in ('car', '4x4', 'ferry', 'boat', 'foot')),
+	CONSTRAINT "places_access_is_known" CHECK ("places"."access_by" in ('car', '4x4', 'ferry', 'boat', 'foot', 'tour')),
 	CONSTRAINT "places_walk_is_0_to_200_km" CHECK ("places"."walk_km" between 0 and 200),
 	CONSTRAINT "places_bathing_is_known" CHECK ("places"."bathing" in ('managed', 'unchecked', 'no')),
 	CONSTRAINT "places_hot_spring_states_bathing" CHECK ("places"."category" <> 'hot_spring' or "places"."bathing" is not null),

@@ -49,7 +49,7 @@ export const HAZARDS = [
 export type Hazard = (typeof HAZARDS)[number];
 
 export const BATHING = ['managed', 'unchecked', 'no'] as const;
-export const ACCESS_MODES = ['car', '4x4', 'ferry', 'boat', 'foot'] as const;
+export const ACCESS_MODES = ['car', '4x4', 'ferry', 'boat', 'foot', 'tour'] as const;
 
 /** A readable slug such as `gullfoss`, kept for the life of the place. */
 export const placeIdSchema = z.string().regex(/^[\w-]{1,80}$/);

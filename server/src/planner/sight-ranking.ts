@@ -29,7 +29,8 @@ function isUnmanagedPool({ bathing, category, kind }: Place): boolean {
 
 export function isProposable(place: Place, interests: readonly Interest[]): boolean {
   const { access, category, kind, notability, visitMinutes } = place;
-  if (!visitMinutes || access?.by === 'boat' || isUnmanagedPool(place)) return false;
+  if (!visitMinutes || isUnmanagedPool(place)) return false;
+  if (access?.by === 'boat' || access?.by === 'tour') return false;
   if (category === 'accommodation' || category === 'fuel') return false;
   return notability > 0 || (kind === 'restaurant' && interests.includes('food'));
 }

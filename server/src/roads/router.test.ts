@@ -1,3 +1,4 @@
+import { loadBundledPlaces } from '@varda/content/catalogue';
 import { TOWNS } from '@varda/content/towns';
 import { distanceKm } from '@varda/core/geo';
 import { getAccessLevel } from '@varda/core/roads/access-level';
@@ -27,6 +28,17 @@ function findRoute(from, to, vehicle = '2wd', date = JULY) {
 function getClosestApproachKm(route, point) {
   return Math.min(...route.line.map((position) => distanceKm(toPoint(position), point)));
 }
+
+test.each([
+  ['reynisfjara', { lat: 63.4043, lng: -19.0445 }],
+  ['reykjadalur', { lat: 64.0224, lng: -21.2115 }],
+  ['solheimajokull', { lat: 63.5303, lng: -19.3707 }],
+  ['solheimasandur-plane-wreck', { lat: 63.4908, lng: -19.3639 }],
+])('the route to %s ends at its car park', (placeId, carPark) => {
+  const place = loadBundledPlaces().find(({ id }) => id === placeId);
+  const { line } = findRoute(REYKJAVIK, place);
+  expect(distanceKm(toPoint(line[line.length - 1]), carPark)).toBeLessThan(0.3);
+});
 
 describe('vehicle and season', () => {
   test('every mainland town is reachable by 2WD in January', () => {

@@ -71,6 +71,7 @@ export function listVisitViolations(
       isClosed(place, date, minutes)
     ),
     'reachable only by boat': place.access?.by === 'boat',
+    'reachable only on a guided tour': place.access?.by === 'tour',
     'unmanaged pool': place.category === 'hot_spring' && place.bathing === 'unchecked',
     'tip proposes bathing': !isManagedBath && tip.includes(BATHING_TIP_MARKER),
     'tip makes a safety claim': tip.includes(UNSAFE_TIP_MARKER),

@@ -102,6 +102,7 @@ export const de = {
     '4x4': 'Nur mit Allrad (4x4)',
     ferry: 'Mit der Fähre',
     boat: 'Mit dem Boot',
+    tour: 'Nur mit geführter Tour',
     foot: 'Zu Fuß',
   },
   interest: {

@@ -101,6 +101,7 @@ export const en = {
     '4x4': '4x4 only',
     ferry: 'By ferry',
     boat: 'By boat',
+    tour: 'Guided tour only',
     foot: 'On foot',
   },
   interest: {

@@ -101,6 +101,7 @@ export const is = {
     '4x4': 'Aðeins fært jeppum',
     ferry: 'Með ferju',
     boat: 'Með báti',
+    tour: 'Aðeins með leiðsögn',
     foot: 'Gangandi',
   },
   interest: {
