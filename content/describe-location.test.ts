@@ -1,6 +1,6 @@
+import { toTownDative } from '@varda/core/places/town-dative';
 import { expect, test } from 'vitest';
 import { describeLocation } from './describe-location.ts';
-import { toTownDative } from './town-dative.ts';
 import { TOWNS } from './towns.ts';
 
 test('gives the distance and direction from the nearest town in each language', () => {

@@ -1,6 +1,6 @@
 import { compassPoint, distanceKm, type CompassPoint, type Point } from '@varda/core/geo';
 import type { Language } from '@varda/core/language';
-import { toTownDative } from './town-dative.ts';
+import { toTownDative } from '@varda/core/places/town-dative';
 import { findNearestTown } from './towns.ts';
 
 const DIRECTIONS: Record<Language, Record<CompassPoint, string>> = {

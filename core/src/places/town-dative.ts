@@ -1,4 +1,4 @@
-/** Nominative and dative endings of the names in `towns.json`. The first match applies. */
+/** Nominative and dative endings of the names in content/towns.json. The first match applies. */
 const DATIVE_SUFFIXES = Object.entries({
   Djúpavík: 'Djúpuvík',
   Djúpivogur: 'Djúpavogi',
