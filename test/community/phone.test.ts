@@ -1,5 +1,5 @@
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
-import { fastify } from 'fastify';
+import { afterAll, describe, expect, test } from 'vitest';
+import { startCaptivePortal } from '../support/captive-portal.ts';
 import {
   createFriendPair,
   sendFriendRequest,
@@ -124,9 +124,7 @@ describe('account deletion', () => {
   });
 
   test('behind a captive portal fails and keeps the user signed in', async () => {
-    const portal = fastify({ forceCloseConnections: true }).all('/*', () => '<html>Wi-Fi</html>');
-    const url = await portal.listen({ host: '127.0.0.1', port: 0 });
-    onTestFinished(() => portal.close());
+    const url = await startCaptivePortal();
     const { app } = await launchSignedInPhone({ ...server, url }, await server.signIn());
     await expect(app.userData.deleteAccount()).rejects.toThrow();
     expect(app.session.state.getState().user).not.toBeNull();

@@ -1,5 +1,6 @@
 import { signInMethodsSchema, type SocialMethod } from '@varda/core/account/sign-in';
 import { signedInSchema, type SignedIn } from '@varda/core/account/user';
+import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation } from '@/services/foundation';
 
 export interface Authentication extends SignedIn {
@@ -26,8 +27,10 @@ export function createSignInService({ api, device, wording }: Foundation): SignI
       });
       return device.social.methods.filter((method) => social.includes(method));
     },
-    requestCode: (email) =>
-      api.call('POST', '/auth/code', { body: { email, language: wording().language } }),
+    async requestCode(email) {
+      const body = { email, language: wording().language };
+      await api.call('POST', '/auth/code', { body, reply: emptyBodySchema });
+    },
     authenticateWithCode: (email, code) =>
       api.call('POST', '/auth/email', {
         body: { email, code, language: wording().language },

@@ -7,6 +7,7 @@ import {
   type ImportedEmail,
 } from '@varda/core/imports/imported-email';
 import type { ItemDraft } from '@varda/core/trips/items';
+import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Startable } from '@/services/foundation';
 import { ignoreNotFound } from '@/services/sync/requests';
 import { saveBooking, type ImportDependencies } from './save-booking';
@@ -73,7 +74,9 @@ export function createImports(dependencies: ImportDependencies): Imports {
       ]);
       return { ...email, ...decisionsByPath.get(path) };
     },
-    deleteImport: (id) => api.call('DELETE', getImportPath(id)),
+    async deleteImport(id) {
+      await api.call('DELETE', getImportPath(id), { reply: emptyBodySchema });
+    },
     async confirmBooking(email, draft, destination) {
       const { tripId, itemId } = await saveBooking(dependencies, email.id, draft, destination);
       await queueDecision(email, { status: 'confirmed', itemId });

@@ -3,6 +3,7 @@ import type { ReportReason } from '@varda/core/reports/report';
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Account } from '@/services/account/account.service';
 import { ApiError } from '@/services/api/api-client';
+import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation, Startable } from '@/services/foundation';
 import { createPageSource, type PageSource } from '@/services/places/page-source';
 import { ignoreNotFound } from '@/services/sync/requests';
@@ -32,7 +33,7 @@ export function createPhotos(dependencies: Foundation & { sync: Sync; account: A
     uploads,
     async deletePhoto({ id }) {
       try {
-        await api.call('DELETE', `/photos/${id}`);
+        await api.call('DELETE', `/photos/${id}`, { reply: emptyBodySchema });
       } catch (error) {
         const isAlreadyDeleted = error instanceof ApiError && error.status === 404;
         if (!isAlreadyDeleted) throw error;
