@@ -6,7 +6,7 @@ const { withUniwindConfig } = require('uniwind/metro');
 const fromRoot = (file) => path.relative(process.cwd(), path.join(__dirname, file));
 
 /** The one Metro set-up, for the production project and for the one in dev/. */
-module.exports = function metroConfigFor(projectRoot) {
+module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm', 'geojson');

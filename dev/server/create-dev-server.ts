@@ -22,10 +22,10 @@ import { addTestLogins } from './test-logins.ts';
 const devSettingsSchema = settingsSchema.extend({ AUTH_SECRET: z.string(), PUBLIC_URL: httpUrl });
 
 /** Settings that need no .env. The mail and model addresses go unused, as both have stand-ins. */
-export function devEnvironment(given: Environment): Environment {
+export function createDevEnvironment(overrides: Environment): Environment {
   return {
     DATABASE_URL: devDatabaseUrl,
-    PUBLIC_URL: `http://127.0.0.1:${given.PORT || 4000}`,
+    PUBLIC_URL: `http://127.0.0.1:${overrides.PORT || 4000}`,
     LOG_LEVEL: 'warn',
     REQUESTS_PER_MINUTE: '10000000',
     AUTH_SECRET: 'only-for-development-0123456789-abcdef',
@@ -35,17 +35,17 @@ export function devEnvironment(given: Environment): Environment {
     MEDIA_DIR: fileURLToPath(new URL('../../.cache/media', import.meta.url)),
     MODEL_URL: 'http://127.0.0.1:8080/v1',
     MODEL_NAME: 'stand-in',
-    ...given,
+    ...overrides,
   };
 }
 
-/** The real server around stand-ins, with the dev routes. `replaced` swaps single stand-ins. */
+/** The real server around stand-ins, with the dev routes. `serviceOverrides` swaps single stand-ins. */
 export async function createDevServer(
   environment: Environment,
-  replaced: Partial<Outside> = {},
+  serviceOverrides: Partial<Outside> = {},
   log?: Logger
 ): Promise<Server> {
-  const settings = readSettings(devEnvironment(environment), devSettingsSchema);
+  const settings = readSettings(createDevEnvironment(environment), devSettingsSchema);
   await ensureDatabase(settings.DATABASE_URL);
 
   const clock = createDevClock();
@@ -58,13 +58,13 @@ export async function createDevServer(
     metOffice: metOffice.service,
     socialVerifier: socialVerifier.service,
     model: devModel,
-    ...replaced,
+    ...serviceOverrides,
   };
   const server = await createServer(settings, outside, log);
 
   await prepareDevValues(server.context);
   for (const standIn of [clock, mailbox, metOffice, socialVerifier]) await standIn.attach(server);
-  for (const add of [
+  for (const addRoutes of [
     addTestLogins,
     addPushLog,
     addDevPosition,
@@ -72,7 +72,7 @@ export async function createDevServer(
     addBaseMap,
     addConsole,
   ]) {
-    add(server);
+    addRoutes(server);
   }
   return server;
 }

@@ -1,10 +1,10 @@
 import type { Context } from '@varda/server/context';
-import { exclusively } from '@varda/server/db/connect';
+import { runWithLock } from '@varda/server/db/connect';
 
 // What stand-ins remember across a restart and share between instances, in a schema of its own.
 
 export async function prepareDevValues({ pool }: Context): Promise<void> {
-  await exclusively(pool, 'dev-schema', () =>
+  await runWithLock(pool, 'dev-schema', () =>
     pool.query(`create schema if not exists dev;
       create table if not exists dev.kept (key text primary key, json text not null);
       create table if not exists dev.mails (id serial, "to" text, subject text, text text)`)

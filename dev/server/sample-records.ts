@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@varda/core/clock';
 import type { Rating } from '@varda/core/ratings/rating';
 import type { Draft, Kind } from '@varda/core/sync/kinds';
 import type { Edit } from '@varda/core/sync/protocol';
-import { wallDateOf } from '@varda/core/wall-time';
+import { createItem } from '@varda/core/trips/items';
+import { SORT_INDEX_GAP } from '@varda/core/trips/order';
+import { shiftDate, wallDateOf } from '@varda/core/wall-time';
 import type { Context } from '@varda/server/context';
 import { getPlace } from '@varda/server/places/places.service';
 
@@ -40,7 +41,7 @@ export function createRatingEdits(ratings: SampleRating[], now: Date): Edit[] {
 /** A three-day trip that starts today. */
 export async function createTripEdits(context: Context): Promise<Edit[]> {
   const now = context.clock.now();
-  const dates = [0, 1, 2].map((index) => wallDateOf(new Date(now.getTime() + index * DAY_MS)));
+  const dates = [0, 1, 2].map((index) => shiftDate(wallDateOf(now), index));
   const trip: Draft<'trip'> = {
     id: randomUUID(),
     title: 'South Coast',
@@ -53,26 +54,9 @@ export async function createTripEdits(context: Context): Promise<Edit[]> {
 
   for (const [index, { dayIndex, startTime, placeId }] of TRIP_STOPS.entries()) {
     const { name, lat, lng } = await getPlace(context, placeId);
-    const item: Draft<'planItem'> = {
-      id: randomUUID(),
-      tripId: trip.id,
-      date: dates[dayIndex],
-      endDate: null,
-      startTime,
-      endTime: null,
-      kind: 'place',
-      title: name.en,
-      note: null,
-      placeId,
-      lat,
-      lng,
-      address: null,
-      bookingRef: null,
-      driveMinutesFromPrev: null,
-      sortIndex: (index + 1) * 1024,
-      source: 'manual',
-    };
-    edits.push(createEdit('planItem', item, now));
+    const fields = { title: name.en, date: dates[dayIndex], startTime, placeId, lat, lng };
+    const item = createItem({ ...fields, kind: 'place' }, randomUUID(), trip.id);
+    edits.push(createEdit('planItem', { ...item, sortIndex: index * SORT_INDEX_GAP }, now));
   }
   return edits;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ensureUser, updateProfile } from '@varda/server/account/account.service';
 import type { Context } from '@varda/server/context';
 import type { Server } from '@varda/server/create-server';
-import { exclusively } from '@varda/server/db/connect';
+import { runWithLock } from '@varda/server/db/connect';
 import { sharePlace } from '@varda/server/feed/shares.service';
 import { acceptRequest, requestFriendship } from '@varda/server/friends/friendships.service';
 import { updateLastFix } from '@varda/server/position/position.repo';
@@ -43,7 +43,7 @@ async function seedTravellers(context: Context): Promise<void> {
 
 /** Seeds once per database, so that a restart keeps a developer's changes to the two users. */
 export function addSampleTravellers({ context }: Server): Promise<void> {
-  return exclusively(context.pool, SEEDED_KEY, async () => {
+  return runWithLock(context.pool, SEEDED_KEY, async () => {
     if (await readDevValue(context, SEEDED_KEY)) return;
     await seedTravellers(context);
     await writeDevValue(context, SEEDED_KEY, true);

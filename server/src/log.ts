@@ -13,12 +13,12 @@ function describeRequest(request: FastifyRequest): object {
 }
 
 /** The message of a DrizzleQueryError lists the query's parameters and omits the reason. */
-export function unwrapQueryError(thrown: unknown): unknown {
-  return thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+export function unwrapQueryError(thrownValue: unknown): unknown {
+  return thrownValue instanceof DrizzleQueryError ? thrownValue.cause : thrownValue;
 }
 
-function describeError(thrown: unknown): object {
-  const error = unwrapQueryError(thrown);
+function describeError(thrownValue: unknown): object {
+  const error = unwrapQueryError(thrownValue);
   if (!(error instanceof Error)) return { type: typeof error };
   return { type: error.name, message: error.message, stack: error.stack };
 }

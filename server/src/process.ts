@@ -10,8 +10,8 @@ const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
 
 const log = createLog('warn');
 
-function exitWithError(thrown: unknown): never {
-  const error = unwrapQueryError(thrown);
+function exitWithError(thrownValue: unknown): never {
+  const error = unwrapQueryError(thrownValue);
   console.error(error instanceof Error && error.message ? error.message : error);
   process.exit(1);
 }

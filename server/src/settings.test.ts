@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { devEnvironment } from '../../dev/server/create-dev-server.ts';
+import { createDevEnvironment } from '../../dev/server/create-dev-server.ts';
 import { readSettings, settingsSchema } from './settings.ts';
 
-const VALID_ENVIRONMENT = devEnvironment({ AUTH_SECRET: 'q3Zr8LmW0vXc5TnB7yHk2JdF9sGa4PeU' });
+const VALID_ENVIRONMENT = createDevEnvironment({ AUTH_SECRET: 'q3Zr8LmW0vXc5TnB7yHk2JdF9sGa4PeU' });
 
 test('accepts a complete environment', () => {
   const environment = { ...VALID_ENVIRONMENT, TRUSTED_PROXIES: 'loopback, 192.0.2.0/24' };
@@ -15,7 +15,7 @@ test.each([
   ['AUTH_SECRET', 'q3Zr8LmW0vXc5TnB'],
   ['AUTH_SECRET', 'ab'.repeat(32)],
   ['AUTH_SECRET', 'please-change-me-before-going-live-123'],
-  ['AUTH_SECRET', devEnvironment({}).AUTH_SECRET],
+  ['AUTH_SECRET', createDevEnvironment({}).AUTH_SECRET],
   ['DATABASE_URL', 'mysql://localhost/varda'],
   ['DATABASE_TIMEOUT_SECONDS', '0'],
   ['PORT', '65536'],

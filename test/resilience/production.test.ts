@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import pg from 'pg';
 import { afterAll, describe, expect, test } from 'vitest';
-import { devEnvironment } from '../../dev/server/create-dev-server.ts';
+import { createDevEnvironment } from '../../dev/server/create-dev-server.ts';
 import { ROOT } from '../../scripts/expo-cli.ts';
 import {
   spawnProductionServer,
@@ -26,7 +26,7 @@ async function runUntilExit(overrides) {
 
 describe('startup', () => {
   test('fails with one line for each missing or weak setting', async () => {
-    const { AUTH_SECRET } = devEnvironment({});
+    const { AUTH_SECRET } = createDevEnvironment({});
 
     expect(await runUntilExit({ AUTH_SECRET, MODEL_NAME: undefined })).toEqual({
       exitCode: 1,

@@ -1,5 +1,5 @@
 import type { Context } from '../context.ts';
-import { exclusively, type Db } from '../db/connect.ts';
+import { runWithLock, type Db } from '../db/connect.ts';
 import * as repo from './curated.repo.ts';
 import {
   findChangedIds,
@@ -43,7 +43,7 @@ export function loadBundle<Row extends BundledRow>(
   { db, pool }: Context,
   bundle: Bundle<Row>
 ): Promise<void> {
-  return exclusively(pool, 'bundles', async () => {
+  return runWithLock(pool, 'bundles', async () => {
     if ((await repo.findBundleVersion(db, bundle.table)) === bundle.version) return;
     await db.transaction((transaction) => mergeBundle(transaction, bundle));
   });

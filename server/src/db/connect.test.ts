@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createScratchDatabase } from '../../../dev/server/databases.ts';
 import { startTcpProxy } from '../../../test/support/tcp-proxy.ts';
 import { createLog } from '../log.ts';
-import { connectDatabase, exclusively } from './connect.ts';
+import { connectDatabase, runWithLock } from './connect.ts';
 
 const TIMEOUT_SECONDS = 2;
 const database = await createScratchDatabase();
@@ -48,9 +48,9 @@ test.concurrent('a silent connection releases the locks of its transaction', asy
 test.concurrent('a lock passes on when its holder becomes unreachable', async (context) => {
   const [first, second] = await Promise.all([context, context].map(connectThroughProxy));
 
-  const result = await exclusively(first.pool, 'unreachable', () => {
+  const result = await runWithLock(first.pool, 'unreachable', () => {
     first.proxy.hang();
-    return exclusively(second.pool, 'unreachable', async () => 'acquired');
+    return runWithLock(second.pool, 'unreachable', async () => 'acquired');
   });
 
   expect(result).toBe('acquired');
@@ -59,7 +59,7 @@ test.concurrent('a lock passes on when its holder becomes unreachable', async (c
 test.concurrent('a reachable holder keeps its lock beyond the timeout', async (context) => {
   const { pool } = await connectThroughProxy(context);
 
-  const { rowCount } = await exclusively(pool, 'reachable', async () => {
+  const { rowCount } = await runWithLock(pool, 'reachable', async () => {
     for (let index = 0; index < 6; index++)
       await pool.query(`select pg_sleep(${TIMEOUT_SECONDS / 4})`);
     return pool.query(`select where pg_try_advisory_lock(hashtext('reachable'))`);

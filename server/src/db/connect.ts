@@ -83,7 +83,7 @@ async function acquireLock(client: pg.Client, lockName: string): Promise<void> {
  * Runs `callback` while holding the advisory lock `lockName`. The lock is a lease: PostgreSQL ends
  * it when the heartbeat stops, so an unreachable instance cannot block the others.
  */
-export async function exclusively<T>(
+export async function runWithLock<T>(
   pool: pg.Pool,
   lockName: string,
   callback: () => Promise<T>

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Context } from '../context.ts';
 import { migrateJobs } from '../jobs/runner.ts';
-import { connectDatabase, exclusively } from './connect.ts';
+import { connectDatabase, runWithLock } from './connect.ts';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -23,7 +23,7 @@ export async function migrateDatabase(context: Context): Promise<void> {
   // A migration of a large table can take longer than any query timeout.
   const { db, pool } = connectDatabase({ ...settings, DATABASE_TIMEOUT_SECONDS: 0 }, log);
   try {
-    await exclusively(context.pool, 'migrations', async () => {
+    await runWithLock(context.pool, 'migrations', async () => {
       await migrateJobs(pool, log);
       await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
     });

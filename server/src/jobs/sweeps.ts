@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@varda/core/clock';
 import type { Context } from '../context.ts';
-import { exclusively, type Db } from '../db/connect.ts';
+import { runWithLock, type Db } from '../db/connect.ts';
 import { addJob, deleteExhaustedJobs, recordSweepRun } from './jobs.repo.ts';
 
 /**
@@ -15,7 +15,7 @@ export interface Sweep {
 }
 
 export function runSweep(context: Context, sweep: Sweep): Promise<void> {
-  return exclusively(context.pool, `sweep:${sweep.name}`, async () => {
+  return runWithLock(context.pool, `sweep:${sweep.name}`, async () => {
     const now = context.clock.now();
     await sweep.run(context, now);
     await recordSweepRun(context.db, sweep.name, now);
