@@ -4,7 +4,8 @@ import { expect, expectAccessible, test } from '../support/journey.ts';
 import { sendMail } from '../support/mail.ts';
 import { tapMapAt } from '../support/map.ts';
 import type { ServerProcess } from '../support/server-process.ts';
-import { createItem, createPut, createTrip } from '../support/sync/fixtures.ts';
+import { createItem, createTrip } from '../support/sync/fixtures.ts';
+import { pushTrip } from '../support/sync/push-trip.ts';
 import { REYKJAVIK, VIK } from '../support/trips.ts';
 
 /** Covers the start of the parser process and one polling interval. */
@@ -28,7 +29,7 @@ async function seedTrip(server: ServerProcess, itemFields: object) {
     endTime: null,
     ...itemFields,
   });
-  await user.post('/sync/edits', { edits: [createPut('trip', trip), createPut('planItem', item)] });
+  await pushTrip(user, trip, [item]);
   const listItems = async () => (await user.get(`/trips/${trip.id}`)).body.items;
   return { user, year, listItems };
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../support/journey.ts';
-import { createItem, createPut, createTrip } from '../support/sync/fixtures.ts';
+import { createItem, createTrip } from '../support/sync/fixtures.ts';
+import { pushTrip } from '../support/sync/push-trip.ts';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name });
@@ -57,9 +58,7 @@ test('a plan started from a trip is added before its hotel', async ({ server, op
     lat: 63.4186,
     lng: -19.006,
   });
-  await user.post('/sync/edits', {
-    edits: [createPut('trip', trip), createPut('planItem', hotel)],
-  });
+  await pushTrip(user, trip, [hotel]);
 
   const page = await openApp({ as: user, path: `/trip/${trip.id}` });
   await getButton(page, 'More actions').click();

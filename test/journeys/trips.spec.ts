@@ -3,7 +3,8 @@ import { shiftDate, wallDateOf } from '@varda/core/wall-time';
 import type { Client } from '../support/client.ts';
 import { expect, expectAccessible, handedOver, test } from '../support/journey.ts';
 import { jumpMapTo, listRenderedFeatures } from '../support/map.ts';
-import { createItem, createPut, createTrip } from '../support/sync/fixtures.ts';
+import { createItem, createTrip } from '../support/sync/fixtures.ts';
+import { pushTrip } from '../support/sync/push-trip.ts';
 import { GULLFOSS, REYKJAVIK, VIK } from '../support/trips.ts';
 
 const STOPS = [
@@ -26,9 +27,7 @@ async function seedTrip(server: Client, firstDayItems: object[], startDate?: str
       ...fields,
     })
   );
-  await user.post('/sync/edits', {
-    edits: [createPut('trip', trip), ...items.map((item) => createPut('planItem', item))],
-  });
+  await pushTrip(user, trip, items);
   return { as: user, path: `/trip/${trip.id}` };
 }
 

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@varda/core/clock';
 import type { Client, Traveller } from '../support/client.ts';
 import { createFriendship, requireSuccess } from '../support/community.ts';
 import { createItem, createPut, createRating, createTrip } from '../support/sync/fixtures.ts';
+import { pushTrip } from '../support/sync/push-trip.ts';
 
 const STOPS = [
   { placeId: 'seljalandsfoss', startTime: '10:00', endTime: '11:00' },
@@ -40,7 +41,6 @@ export async function seedTripDay(user: Traveller, year: number) {
     const { name, lat, lng } = placesById[stop.placeId];
     return createItem(trip.id, { ...stop, title: name.en, lat, lng, date, sortIndex });
   });
-  const edits = [createPut('trip', trip), ...items.map((item) => createPut('planItem', item))];
-  await requireSuccess(user.post('/sync/edits', { edits }));
+  await pushTrip(user, trip, items);
   return `/trip/${trip.id}?date=${date}`;
 }

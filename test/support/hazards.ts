@@ -11,7 +11,8 @@ import {
 } from '../../dev/server/met-office-replies.ts';
 import type { Client, Traveller } from './client.ts';
 import { addMinutes } from './safety.ts';
-import { createItem, createPut, createTrip } from './sync/fixtures.ts';
+import { createItem, createTrip } from './sync/fixtures.ts';
+import { pushTrip } from './sync/push-trip.ts';
 
 /** 3 km NE of Grindavík. */
 export const EPICENTRE = { lat: 63.862, lng: -22.39 };
@@ -63,7 +64,6 @@ export async function seedTrip(user: Traveller, startDate: string, stops: Point[
       date: shiftDate(startDate, index),
     })
   );
-  const edits = [createPut('trip', trip), ...items.map((item) => createPut('planItem', item))];
-  await user.post('/sync/edits', { edits });
+  await pushTrip(user, trip, items);
   return trip.id;
 }

@@ -8,6 +8,7 @@ import { SORT_INDEX_GAP } from '@varda/core/trips/order';
 import { ITEM_KINDS, type Trip } from '@varda/core/trips/trip';
 import { shiftDate, timeOfMinutes } from '@varda/core/wall-time';
 import fc from 'fast-check';
+import { createPlace } from './places';
 
 export const REYKJAVIK = { lat: 64.146, lng: -21.942 };
 export const GULLFOSS = { lat: 64.3271, lng: -20.1199 };
@@ -35,21 +36,8 @@ export function numberItems(items: Item[]) {
   return items.map((item, index) => ({ ...item, sortIndex: index * SORT_INDEX_GAP }));
 }
 
-export function buildPlace(id: string, overrides: Partial<Place> & Point): Place {
-  return {
-    id,
-    name: { en: id },
-    description: { en: '' },
-    category: 'waterfall',
-    region: 'South',
-    curated: true,
-    ratingAvg: 0,
-    ratingCount: 0,
-    photoUrls: [],
-    notability: 4,
-    visitMinutes: 30,
-    ...overrides,
-  };
+export function createSight(id: string, overrides: Partial<Place> & Point): Place {
+  return createPlace(id, { notability: 4, visitMinutes: 30, ...overrides });
 }
 
 export function interpolatePoint(from: Point, to: Point, fraction: number) {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   buildItem,
-  buildPlace,
+  createSight,
   buildRoutedDays,
   buildRoutedResult,
   GULLFOSS,
@@ -13,10 +13,10 @@ import { minutesOfTime } from '../wall-time.ts';
 import { createDayPlan } from './day-plan.ts';
 
 const PLACES = [
-  buildPlace('waterfall', { ...GULLFOSS, visitMinutes: 45 }),
-  buildPlace('hike', { ...VIK, category: 'hike', visitMinutes: 360 }),
-  buildPlace('museum', { ...REYKJAVIK, category: 'museum' }),
-  buildPlace('highland', { ...VIK, access: { by: '4x4', walkKm: 0 } }),
+  createSight('waterfall', { ...GULLFOSS, visitMinutes: 45 }),
+  createSight('hike', { ...VIK, category: 'hike', visitMinutes: 360 }),
+  createSight('museum', { ...REYKJAVIK, category: 'museum' }),
+  createSight('highland', { ...VIK, access: { by: '4x4', walkKm: 0 } }),
 ];
 
 /** Every leg takes 60 minutes and is 100 km long unless `getResult` overrides it. */
@@ -162,7 +162,7 @@ describe('fuel warning', () => {
   const items = [buildVisit('museum'), buildVisit('hike')];
   const createResultGetter = (km) => (request) => buildRoutedResult(request, { km });
   const buildStation = (fraction) =>
-    buildPlace('station', interpolatePoint(REYKJAVIK, VIK, fraction));
+    createSight('station', interpolatePoint(REYKJAVIK, VIK, fraction));
 
   test.each([
     { km: 149, expectedCount: 0 },
@@ -181,7 +181,7 @@ describe('fuel warning', () => {
   test('ignores a station that is far from the road', () => {
     const options = {
       getResult: createResultGetter(200),
-      fuelStations: [buildPlace('far', GULLFOSS)],
+      fuelStations: [createSight('far', GULLFOSS)],
     };
     expect(listWarnings('fuel', items, options)).toMatchObject([{ km: 200 }]);
   });

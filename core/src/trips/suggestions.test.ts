@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   buildItem,
-  buildPlace,
+  createSight,
   buildRoutedDays,
   GULLFOSS,
   interpolatePoint,
@@ -15,7 +15,7 @@ const items = [buildItem('start', { ...REYKJAVIK, placeId: 'planned' }), buildIt
 const [day] = buildRoutedDays(items);
 
 test('a roadside sight is suggested at the index where the route passes it', () => {
-  const place = buildPlace('sight', ROADSIDE);
+  const place = createSight('sight', ROADSIDE);
   expect(listSuggestions(day, items, [place])).toEqual([{ place, itemIndex: 1 }]);
 });
 
@@ -28,14 +28,14 @@ test.each([
   ['has no visitMinutes', { visitMinutes: undefined }],
   ['has low notability', { notability: 1 }],
 ])('a place that %s is not suggested', (_description, fields) => {
-  expect(listSuggestions(day, items, [buildPlace('sight', { ...ROADSIDE, ...fields })])).toEqual(
+  expect(listSuggestions(day, items, [createSight('sight', { ...ROADSIDE, ...fields })])).toEqual(
     []
   );
 });
 
 test('a day without a leg suggests sights near the previous stop', () => {
   const emptyDay = buildRoutedDays(items)[1];
-  const places = [buildPlace('near', VIK), buildPlace('far', GULLFOSS)];
+  const places = [createSight('near', VIK), createSight('far', GULLFOSS)];
   expect(listSuggestions(emptyDay, items, places)).toEqual([{ place: places[0], itemIndex: 0 }]);
 });
 
@@ -45,7 +45,7 @@ test('findClosestDay returns the date with the nearest stop', () => {
 });
 
 test('createPlaceDraft turns an accommodation into a one-night hotel', () => {
-  const place = buildPlace('inn', { ...VIK, category: 'accommodation' });
+  const place = createSight('inn', { ...VIK, category: 'accommodation' });
   expect(createPlaceDraft(place, '2027-12-31', 'de')).toMatchObject({
     kind: 'hotel',
     endDate: '2028-01-01',

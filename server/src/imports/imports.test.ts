@@ -5,7 +5,8 @@ import { createJsonLdScript } from '../../../dev/server/sample-mails/attachments
 import { SAMPLE_LEAD_DAYS } from '../../../dev/server/sample-mails/send-sample.ts';
 import { buildHotelMail, buildLodgingReservation, sendMail } from '../../../test/support/mail.ts';
 import { startTestServer } from '../../../test/support/server.ts';
-import { createItem, createPut, createTrip } from '../../../test/support/sync/fixtures.ts';
+import { createItem, createTrip } from '../../../test/support/sync/fixtures.ts';
+import { pushTrip } from '../../../test/support/sync/push-trip.ts';
 import { ModelFailure } from '../ai/model.ts';
 
 const DAY_MINUTES = 24 * 60;
@@ -198,9 +199,7 @@ describe('known references', () => {
   test('a cancellation without dates takes them from a manual plan item', async () => {
     const trip = createTrip();
     const item = createItem(trip.id, { kind: 'hotel', bookingRef: 'dy 48213' });
-    await user.post('/sync/edits', {
-      edits: [createPut('trip', trip), createPut('planItem', item)],
-    });
+    await pushTrip(user, trip, [item]);
     expect((await importSample('hotel-cancellation')).parsed.start).toBe(item.date);
   });
 

@@ -9,6 +9,7 @@ import { sendErrorResponse } from '@varda/server/http/error-handler';
 import { notFound, Refusal } from '@varda/server/http/refusal';
 import { fastify, type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { SAMPLE_USER } from '../../phones/sample-user.ts';
 import { callerOf } from '../client.ts';
 
 interface Account extends MergeState {
@@ -18,23 +19,7 @@ interface Account extends MergeState {
 }
 
 function createAccount(email: string): Account {
-  const user: Account['user'] = {
-    id: crypto.randomUUID(),
-    email,
-    displayName: 'Anna',
-    language: 'en',
-    homeCountry: null,
-    shareLocation: false,
-    lastLat: null,
-    lastLng: null,
-    lastSeenAt: null,
-    importAddress: 'anna@import.varda.test',
-    quakeMinMag: 3,
-    quakeRadiusKm: null,
-    quakeAlerts: true,
-    communityAlerts: true,
-    createdAt: new Date().toISOString(),
-  };
+  const user = { ...SAMPLE_USER, id: crypto.randomUUID(), email };
   const placeIds = loadBundledPlaces().map(({ id }) => id);
   return { ...createMergeState(placeIds), user, commitId: null, pastCommitIds: [] };
 }
