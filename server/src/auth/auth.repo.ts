@@ -1,32 +1,30 @@
 import type { SocialMethod } from '@varda/core/account/sign-in';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import type { Pool } from 'pg';
+import { createBatchLoader } from '../db/batch-loader.ts';
 import type { Db } from '../db/connect.ts';
 import { sessions, signInCodes, socialLinks } from './auth.tables.ts';
 
 type SessionRow = Pick<typeof sessions.$inferSelect, 'userId' | 'expiresAt'>;
 
-interface SessionQuery {
-  execute(parameters: { sessionKey: string }): Promise<SessionRow[]>;
+async function selectSessions(
+  pool: Pool,
+  sessionKeys: readonly string[]
+): Promise<(SessionRow | undefined)[]> {
+  // The keys are passed as JSON, because an array parameter is re-planned on every call.
+  const { rows } = await pool.query<SessionRow & { token: string }>({
+    name: 'select_sessions',
+    text: `select token, user_id as "userId", expires_at as "expiresAt"
+      from json_array_elements_text($1),
+        lateral (select * from sessions where token = value limit 1) as session`,
+    values: [JSON.stringify(sessionKeys)],
+  });
+  const rowsByKey = new Map(rows.map((row) => [row.token, row]));
+  return sessionKeys.map((sessionKey) => rowsByKey.get(sessionKey));
 }
 
-const sessionQueries = new WeakMap<Db, SessionQuery>();
-
-function prepareSessionQuery(db: Db): SessionQuery {
-  const query = db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .where(eq(sessions.token, sql.placeholder('sessionKey')))
-    .prepare('find_session');
-  sessionQueries.set(db, query);
-  return query;
-}
-
-/** Uses a prepared statement, because it runs on every authenticated request. */
-export async function findSession(db: Db, sessionKey: string): Promise<SessionRow | undefined> {
-  const query = sessionQueries.get(db) ?? prepareSessionQuery(db);
-  const [row] = await query.execute({ sessionKey });
-  return row;
-}
+/** Prepared and batched, because it runs on every authenticated request. */
+export const findSession = createBatchLoader(selectSessions);
 
 export async function findUnexpiredSessionKeys(
   db: Db,

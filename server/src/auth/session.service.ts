@@ -50,7 +50,7 @@ export async function resolveUserId(
   const sessionKey = parseSessionKey(context, bearerToken);
   if (!sessionKey) return undefined;
 
-  const session = await findSession(context.db, sessionKey);
+  const session = await findSession(context.pool, sessionKey);
   const now = context.clock.now();
   if (!session || session.expiresAt <= now) return undefined;
 

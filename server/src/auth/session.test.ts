@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { callerOf } from '../../../test/support/client.ts';
 import { startTestServer } from '../../../test/support/server.ts';
-import { filterValidTokens } from './session.service.ts';
+import { filterValidTokens, resolveUserId } from './session.service.ts';
 
 const DAY_MINUTES = 24 * 60;
 const server = await startTestServer();
@@ -48,4 +48,15 @@ test('a request extends the session', async () => {
   await user.get('/me');
   await server.advance(300 * DAY_MINUTES);
   expect((await user.get('/me')).status).toBe(200);
+});
+
+test('tokens that are resolved in one batch each get their own user', async () => {
+  const [anna, bjorn, revoked] = await Promise.all(['anna', 'bjorn', 'carl'].map(server.signIn));
+  await revoked.post('/auth/sign-out');
+
+  const lookups = [revoked, bjorn, anna, bjorn].map(({ token }) =>
+    resolveUserId(server.context, token)
+  );
+
+  expect(await Promise.all(lookups)).toEqual([undefined, bjorn.id, anna.id, bjorn.id]);
 });

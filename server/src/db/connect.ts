@@ -38,6 +38,8 @@ function createPool(settings: DatabaseSettings, log: Logger): pg.Pool {
     query_timeout: timeoutMs,
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
+    // The planner assumes 100 rows per JSON array, and would compile millisecond queries.
+    options: '-c jit=off',
   });
 
   // An 'error' event without a listener would end the process.

@@ -19,7 +19,7 @@ interface ParsedPush {
   edits: { editId: string; validEdit: ValidEdit | null }[];
 }
 
-function createMergeQuery(pushes: ParsedPush[]): MergeQuery {
+function createMergeQuery(userId: string, pushes: ParsedPush[]): MergeQuery {
   const edits = pushes.flatMap((push) => push.edits).flatMap(({ validEdit }) => validEdit ?? []);
   const parents = edits.flatMap(({ kind, parentId }) => {
     const { parent } = KINDS[kind];
@@ -29,6 +29,7 @@ function createMergeQuery(pushes: ParsedPush[]): MergeQuery {
     [...edits, ...parents].map(({ kind, id }) => [getRecordKey(kind, id), { kind, id }])
   );
   return {
+    userId,
     commitIds: pushes.map(({ cursor }) => cursor.commitId),
     editIds: edits.map(({ editId }) => editId),
     placeIds: edits.filter(({ kind }) => KINDS[kind].ofPlace).map(({ id }) => id),
@@ -67,10 +68,10 @@ async function commitPushes(
   userId: string,
   pushes: ParsedPush[]
 ): Promise<(PushReply | null)[]> {
-  const query = createMergeQuery(pushes);
+  const query = createMergeQuery(userId, pushes);
 
   for (let attempt = 1; attempt <= MAX_COMMIT_ATTEMPTS; attempt++) {
-    const snapshot = await selectMergeSnapshot(context.pool, userId, query);
+    const snapshot = await selectMergeSnapshot(context.pool, query);
     const { head, pastCommitIds, changes } = snapshot;
     const state: MergeState = {
       ...head,

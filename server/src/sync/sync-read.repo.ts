@@ -2,6 +2,7 @@ import type { Cursor } from '@varda/core/sync/cursor';
 import type { Kind } from '@varda/core/sync/kinds';
 import type { VersionedChange } from '@varda/core/sync/merge';
 import type { Pool } from 'pg';
+import { createBatchLoader } from '../db/batch-loader.ts';
 
 // Each function is one prepared statement: one round trip, and one consistent snapshot.
 
@@ -24,6 +25,7 @@ export interface MergeSnapshot extends Snapshot {
 }
 
 export interface MergeQuery {
+  userId: string;
   commitIds: (string | null)[];
   editIds: string[];
   placeIds: string[];
@@ -32,11 +34,13 @@ export interface MergeQuery {
   parentIds: string[];
 }
 
-const HEAD_JSON = `coalesce(
-  (select json_build_object(
-     'commitId', commit_id, 'version', version, 'liveCount', live_count, 'totalCount', total_count)
-   from sync_heads where user_id = $1),
-  '{"commitId": null, "version": 0, "liveCount": 0, "totalCount": 0}')`;
+function buildHeadJson(userIdExpression: string): string {
+  return `coalesce(
+    (select json_build_object(
+       'commitId', commit_id, 'version', version, 'liveCount', live_count, 'totalCount', total_count)
+     from sync_heads where user_id = ${userIdExpression}),
+    '{"commitId": null, "version": 0, "liveCount": 0, "totalCount": 0}')`;
+}
 
 const CHANGES_JSON = `coalesce(json_agg(json_build_object(
   'kind', kind, 'id', id, 'parentId', parent_id, 'editId', edit_id, 'version', version,
@@ -52,7 +56,7 @@ export async function selectChanges(
 ): Promise<Snapshot> {
   const { rows } = await pool.query<Snapshot>({
     name: 'sync_select_changes',
-    text: `select ${HEAD_JSON} as head,
+    text: `select ${buildHeadJson('$1')} as head,
       array(
         select commit_id from sync_past_commits where user_id = $1 and commit_id = $2
       ) as "pastCommitIds",
@@ -65,39 +69,45 @@ export async function selectChanges(
 }
 
 /**
- * `query` is passed as JSON because PostgreSQL re-plans a statement with array parameters on every
+ * `queries` is passed as JSON because PostgreSQL re-plans a statement with array parameters on every
  * call. `offset 0` keeps one index lookup per key, where a join may scan all of the user's rows.
  */
-export async function selectMergeSnapshot(
+async function selectMergeSnapshots(
   pool: Pool,
-  userId: string,
-  query: MergeQuery
-): Promise<MergeSnapshot> {
+  queries: readonly MergeQuery[]
+): Promise<MergeSnapshot[]> {
   const { rows } = await pool.query<{ snapshot: MergeSnapshot }>({
-    name: 'sync_select_merge_snapshot',
+    name: 'sync_select_merge_snapshots',
     text: `select json_build_object(
-      'head', ${HEAD_JSON},
+      'head', ${buildHeadJson('owner_id')},
       'pastCommitIds', array(
-        select value from jsonb_array_elements_text($2::jsonb -> 'commitIds') where exists (
-          select from sync_past_commits where user_id = $1 and commit_id = value::uuid offset 0)),
+        select value from jsonb_array_elements_text(query -> 'commitIds') where exists (
+          select from sync_past_commits
+          where user_id = owner_id and commit_id = value::uuid offset 0)),
       'clampedEditIds', array(
-        select value from jsonb_array_elements_text($2 -> 'editIds') where exists (
-          select from sync_clamped_edits where user_id = $1 and edit_id = value::uuid offset 0)),
+        select value from jsonb_array_elements_text(query -> 'editIds') where exists (
+          select from sync_clamped_edits
+          where user_id = owner_id and edit_id = value::uuid offset 0)),
       'placeIds', array(
-        select value from jsonb_array_elements_text($2 -> 'placeIds') where exists (
+        select value from jsonb_array_elements_text(query -> 'placeIds') where exists (
           select from places where id = value offset 0)),
       'changes', (select ${CHANGES_JSON} from (
-        select stored.* from jsonb_array_elements($2 -> 'recordKeys'), lateral (
+        select stored.* from jsonb_array_elements(query -> 'recordKeys'), lateral (
           select * from sync_records
-          where user_id = $1 and kind = value ->> 'kind' and id = value ->> 'id' offset 0
+          where user_id = owner_id and kind = value ->> 'kind' and id = value ->> 'id' offset 0
         ) as stored
         union all
         select * from sync_records
-        where $2 -> 'parentIds' <> '[]' and user_id = $1
-          and parent_id = any(array(select jsonb_array_elements_text($2 -> 'parentIds')))
+        where query -> 'parentIds' <> '[]' and user_id = owner_id
+          and parent_id = any(array(select jsonb_array_elements_text(query -> 'parentIds')))
       ) as selected)
-    ) as snapshot`,
-    values: [userId, query],
+    ) as snapshot
+    from jsonb_array_elements($1) with ordinality as queries (query, query_index),
+      cast(query ->> 'userId' as uuid) as owner_id
+    order by query_index`,
+    values: [JSON.stringify(queries)],
   });
-  return rows[0].snapshot;
+  return rows.map((row) => row.snapshot);
 }
+
+export const selectMergeSnapshot = createBatchLoader(selectMergeSnapshots);

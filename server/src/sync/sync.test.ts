@@ -38,6 +38,18 @@ function waitForBlockedQueries(expectedCount: number) {
 }
 
 describe('concurrent commits', () => {
+  test('users whose snapshots are read in one batch each merge with their own records', async () => {
+    const otherUser = await server.signIn();
+    await pushEdits(createPut('trip', trip, createTimestamp(10)));
+    const handlePush = createPushHandler(server.context);
+
+    const replies = await Promise.all(
+      [user, otherUser].map(({ id }) => handlePush(id, { edits: [createPut('trip', trip)] }))
+    );
+
+    expect(replies.map(({ results }) => results[0].outcome)).toEqual(['superseded', 'applied']);
+  });
+
   test('a cursor issued during a slow commit does not skip it', async () => {
     await pushEdits(createPut('trip', trip));
     const slowEdit = createPut('trip', trip, createTimestamp(1));

@@ -1,0 +1,26 @@
+import DataLoader from 'dataloader';
+import type { Pool } from 'pg';
+
+const MAX_BATCH_SIZE = 64;
+
+/**
+ * Combines the reads of one event loop iteration into one query, because the round trip is most of
+ * a small query's cost. Nothing is cached. `selectBatch` returns one result per key, in order.
+ */
+export function createBatchLoader<Key, Result>(
+  selectBatch: (pool: Pool, keys: readonly Key[]) => Promise<Result[]>
+): (pool: Pool, key: Key) => Promise<Result> {
+  const loadersByPool = new WeakMap<Pool, DataLoader<Key, Result>>();
+
+  function createLoader(pool: Pool): DataLoader<Key, Result> {
+    const loader = new DataLoader<Key, Result>((keys) => selectBatch(pool, keys), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    });
+    loadersByPool.set(pool, loader);
+    return loader;
+  }
+
+  return (pool, key) => (loadersByPool.get(pool) ?? createLoader(pool)).load(key);
+}
