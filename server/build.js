@@ -1,4 +1,4 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { relative, resolve } from 'node:path';
 import { build } from 'esbuild';
 
@@ -9,23 +9,22 @@ import { build } from 'esbuild';
 
 const [entryPath, outputDirectory] = process.argv.slice(2).map((path) => resolve(path));
 
-const workspacesOnly = {
-  name: 'workspaces-only',
-  setup({ onResolve }) {
-    onResolve({ filter: /^[^.]/ }, ({ kind, path }) =>
-      kind === 'entry-point' || path.startsWith('@varda/') ? undefined : { external: true }
-    );
-  },
+/** An alias to a path exempts a workspace from `packages: 'external'`. */
+const workspaceAliases = {
+  '@varda/content': resolve(import.meta.dirname, '../content'),
+  '@varda/core': resolve(import.meta.dirname, '../core/src'),
+  '@varda/server': resolve(import.meta.dirname, 'src'),
 };
 
 /** Migrations and worker scripts are located relative to the source file that names them. */
 const sourceModuleUrls = {
   name: 'source-module-urls',
   setup({ onLoad }) {
-    onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+    onLoad({ filter: /\.ts$/ }, ({ path }) => {
+      const source = readFileSync(path, 'utf8');
+      if (!source.includes('import.meta.url')) return undefined;
       const relativePath = JSON.stringify(relative(outputDirectory, path));
       const sourceUrl = `new URL(${relativePath}, import.meta.url).href`;
-      const source = await readFile(path, 'utf8');
       return { contents: source.replaceAll('import.meta.url', sourceUrl), loader: 'ts' };
     });
   },
@@ -39,14 +38,16 @@ const { outputFiles } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  plugins: [workspacesOnly, sourceModuleUrls],
+  packages: 'external',
+  alias: workspaceAliases,
+  plugins: [sourceModuleUrls],
   write: false,
 });
 
 // Files are replaced atomically, because another instance may be importing them.
-await mkdir(outputDirectory, { recursive: true });
+mkdirSync(outputDirectory, { recursive: true });
 for (const { path, contents } of outputFiles) {
   const temporaryPath = `${path}.${process.pid}`;
-  await writeFile(temporaryPath, contents);
-  await rename(temporaryPath, path);
+  writeFileSync(temporaryPath, contents);
+  renameSync(temporaryPath, path);
 }
