@@ -40,17 +40,29 @@ export async function ensureDatabase(url: string): Promise<void> {
 }
 
 export interface ScratchDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-/** A new, empty database beside the dev one, for a test or a benchmark. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+/** Creates a database for a test or a benchmark: a copy of `templateName`, or else an empty one. */
+export async function createScratchDatabase(templateName?: string): Promise<ScratchDatabase> {
   const name = `varda_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(devDatabaseUrl, name);
-  await ensureDatabase(url);
-  return {
-    url,
-    drop: () => runOnce(withDatabase(url, 'postgres'), `drop database ${name} with (force)`),
-  };
+  const maintenanceUrl = withDatabase(url, 'postgres');
+  if (templateName)
+    await runOnce(maintenanceUrl, `create database ${name} template ${templateName}`);
+  else await ensureDatabase(url);
+
+  async function drop(): Promise<void> {
+    // `with (force)` fails for a non-superuser while an autovacuum worker is connected.
+    await runOnce(maintenanceUrl, `alter database ${name} allow_connections false`);
+    await runOnce(
+      maintenanceUrl,
+      `select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = '${name}' and usename = current_user`
+    );
+    await runOnce(maintenanceUrl, `drop database ${name}`);
+  }
+  return { name, url, drop };
 }

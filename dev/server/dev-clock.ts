@@ -1,5 +1,7 @@
 import { MINUTE_MS, type Clock } from '@varda/core/clock';
-import { runSweep } from '@varda/server/jobs/sweeps';
+import type { Context } from '@varda/server/context';
+import { runLockSession } from '@varda/server/db/connect';
+import { runSweepInSession, type Sweep } from '@varda/server/jobs/sweeps';
 import { z } from 'zod';
 import { readDevValue, writeDevValue } from './dev-values.ts';
 import { OPEN, type StandIn } from './stand-in.ts';
@@ -7,6 +9,17 @@ import { OPEN, type StandIn } from './stand-in.ts';
 const KEY = 'clock-offset';
 const FOLLOW_MS = 500;
 const advanceSchema = z.object({ advanceMinutes: z.number().min(0).max(2_000_000) });
+
+/** Shares one lock session, because opening a connection takes longer than most sweeps. */
+function runAllSweeps(context: Context, sweeps: Sweep[]): Promise<void> {
+  return runLockSession(context.pool, async (session) => {
+    for (const sweep of sweeps) {
+      await runSweepInSession(context, sweep, session).catch((err) =>
+        context.log.error({ err, sweep: sweep.name }, 'sweep failed')
+      );
+    }
+  });
+}
 
 /** The real time plus an offset, which all instances on one database share. */
 export function createDevClock(): StandIn<Clock> {
@@ -33,11 +46,7 @@ export function createDevClock(): StandIn<Clock> {
         await follow();
         offsetMs += Math.round(body.advanceMinutes * MINUTE_MS);
         await writeDevValue(context, KEY, offsetMs);
-        for (const sweep of sweeps) {
-          await runSweep(context, sweep).catch((err) =>
-            context.log.error({ err, sweep: sweep.name }, 'sweep failed')
-          );
-        }
+        await runAllSweeps(context, sweeps);
         return { now: now(), offsetMs };
       });
     },

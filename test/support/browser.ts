@@ -10,6 +10,22 @@ export const WEB_EXPORT = join(ROOT, 'dev/dist');
 /** No server listens here: as on a phone, the app's own files are there with the network off. */
 export const APP_ORIGIN = 'http://localhost:8099';
 
+export const VIEWPORT = { width: 360, height: 740 };
+
+/** Replaces Playwright's own list, because Chromium reads only the last --disable-features. */
+const DISABLED_FEATURES = [
+  'LocalNetworkAccessChecks',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  // Streaming would parse the bundle on each load, even if the renderer has it compiled.
+  'ScriptStreaming',
+  // Each of these starts an extra renderer process for every context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const chromiumOptions: LaunchOptions = {
   executablePath:
     process.env.CHROMIUM_PATH ??
@@ -19,7 +35,7 @@ export const chromiumOptions: LaunchOptions = {
   args: [
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
-    '--disable-features=LocalNetworkAccessChecks',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
   ],
 };
 
@@ -36,7 +52,7 @@ export async function openBrowserPhone(
 ) {
   const context = await browser.newContext({
     baseURL: APP_ORIGIN,
-    viewport: { width: 360, height: 740 },
+    viewport: VIEWPORT,
     locale: 'en-GB',
     reducedMotion: 'reduce',
     ...(at && {

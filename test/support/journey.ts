@@ -1,7 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Point } from '@varda/core/geo';
-import { APP_ORIGIN, openBrowserPhone, type PhoneOptions } from './browser.ts';
+import { APP_ORIGIN, type PhoneOptions } from './browser.ts';
+import { skipMidnight } from './midnight.ts';
+import { createPhonePool, type PhonePool } from './phone-pool.ts';
 import { startServerProcess, type ServerProcess } from './server-process.ts';
 
 interface Opening extends PhoneOptions {
@@ -12,9 +14,15 @@ interface Opening extends PhoneOptions {
 
 const handovers = new WeakMap<Page, string[]>();
 
+/** Without this, the app runs on real time until its first poll of the server's clock. */
+async function copyClockOffset(server: ServerProcess, page: Page) {
+  const { offsetMs } = (await server.guest.get('/dev/clock')).body;
+  await page.evaluate((value) => localStorage.setItem('varda.dev.clock-offset', value), offsetMs);
+}
+
 export const test = base.extend<
   { openApp(opening?: Opening): Promise<Page> },
-  { server: ServerProcess }
+  { server: ServerProcess; phonePool: PhonePool }
 >({
   /** One server and database for all the journeys of a worker. Its clock only moves forward. */
   server: [
@@ -26,14 +34,21 @@ export const test = base.extend<
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  phonePool: [
+    ({ browser, server }, provide) => provide(createPhonePool(browser, server.url)),
+    { scope: 'worker' },
+  ],
+
   /** Opens the app on a new phone. A console error or a call to another host fails the journey. */
-  async openApp({ browser, server }, provide) {
+  async openApp({ phonePool, server }, provide) {
+    await skipMidnight(server);
     const pages: Page[] = [];
     const faults: string[] = [];
 
     await provide(async ({ as = 'guest', path = '/', ...options } = {}) => {
-      const page = await openBrowserPhone(browser, server.url, options);
+      const page = await phonePool.acquirePhone(options);
       pages.push(page);
+      await copyClockOffset(server, page);
       handovers.set(page, []);
       page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
       page.on('console', (message) => {
@@ -55,7 +70,7 @@ export const test = base.extend<
       return page;
     });
 
-    await Promise.all(pages.map((page) => page.context().close()));
+    await Promise.all(pages.map(phonePool.releasePhone));
     expect(faults).toEqual([]);
   },
 });

@@ -2,20 +2,22 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createScratchDatabase } from '../../dev/server/databases.ts';
-import { freePort } from './free-port.ts';
+import { reservePort } from './ports.ts';
 
-/** Settings for a server with its own ports and media folder, and its own database unless given one. */
-export async function scratchSettings(given: Record<string, string> = {}) {
-  const database = given.DATABASE_URL ? undefined : await createScratchDatabase();
+/** Allocates ports, a media directory and, unless `overrides` has a DATABASE_URL, a database. */
+export async function scratchSettings(overrides: Record<string, string> = {}) {
+  const database = overrides.DATABASE_URL
+    ? undefined
+    : await createScratchDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const mediaDir = await mkdtemp(join(tmpdir(), 'varda-media-'));
   return {
     environment: {
       DATABASE_URL: database?.url as string,
       MEDIA_DIR: mediaDir,
       HOST: '127.0.0.1',
-      PORT: String(await freePort()),
-      SMTP_IN_PORT: String(await freePort()),
-      ...given,
+      PORT: String(await reservePort()),
+      SMTP_IN_PORT: String(await reservePort()),
+      ...overrides,
     },
     async discard() {
       await database?.drop();

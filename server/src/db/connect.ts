@@ -73,7 +73,13 @@ export function connectDatabase(
   return { db, pool };
 }
 
+export interface LockSession {
+  /** Releases the session's previous lock, then waits for the advisory lock `lockName`. */
+  acquireLock(lockName: string): Promise<void>;
+}
+
 async function acquireLock(client: pg.Client, lockName: string): Promise<void> {
+  await client.query('select pg_advisory_unlock_all()');
   // Polls, because a blocking pg_advisory_lock would exceed the query timeout.
   const statement = 'select where pg_try_advisory_lock(hashtext($1))';
   while ((await client.query(statement, [lockName])).rowCount === 0) {
@@ -82,13 +88,12 @@ async function acquireLock(client: pg.Client, lockName: string): Promise<void> {
 }
 
 /**
- * Runs `callback` while holding the advisory lock `lockName`. The lock is a lease: PostgreSQL ends
- * it when the heartbeat stops, so an unreachable instance cannot block the others.
+ * Holds the session's lock until `callback` settles. The lock is a lease: PostgreSQL ends it when
+ * the heartbeat stops, so an unreachable instance cannot block the others.
  */
-export async function runWithLock<T>(
+export async function runLockSession<T>(
   pool: pg.Pool,
-  lockName: string,
-  callback: () => Promise<T>
+  callback: (session: LockSession) => Promise<T>
 ): Promise<T> {
   // A dedicated connection, so that waiting callers do not exhaust the pool that `callback` needs.
   const client = new pg.Client(pool.options);
@@ -107,12 +112,23 @@ export async function runWithLock<T>(
   try {
     await client.query(`select set_config(
       'idle_session_timeout', current_setting('statement_timeout'), false)`);
-    await acquireLock(client, lockName);
     sendHeartbeats().catch((error) => isReleased || reportError(error));
-    return await callback();
+    return await callback({ acquireLock: (lockName) => acquireLock(client, lockName) });
   } finally {
     isReleased = true;
     // Not awaited: on a silent connection it would never resolve.
     void client.end();
   }
+}
+
+/** Runs `callback` while holding the advisory lock `lockName`. */
+export function runWithLock<T>(
+  pool: pg.Pool,
+  lockName: string,
+  callback: () => Promise<T>
+): Promise<T> {
+  return runLockSession(pool, async (session) => {
+    await session.acquireLock(lockName);
+    return callback();
+  });
 }

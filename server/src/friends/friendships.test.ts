@@ -1,15 +1,17 @@
 import { MAX_FRIENDSHIP_COUNT } from '@varda/core/community/friendship';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   createFriendPair,
   sendFriendRequest,
   sharePlace,
 } from '../../../test/support/community.ts';
 import { listPushKinds, startSafetyTrip } from '../../../test/support/safety.ts';
+import { skipMidnight } from '../../../test/support/midnight.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
+beforeEach(() => skipMidnight(server));
 
 const createUsers = () => Promise.all([server.signIn('anna'), server.signIn('bjorn')]);
 const getList = async (user) => (await user.get('/friends')).body;

@@ -6,6 +6,7 @@ import {
   createUploadForm,
   listMediaFiles,
 } from '../../../test/support/images.ts';
+import { skipMidnight } from '../../../test/support/midnight.ts';
 import { startModelServer } from '../../../test/support/model-server.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createModel } from '../ai/model.ts';
@@ -31,6 +32,7 @@ const jpeg = await createJpeg();
 function setModelAnswer(overrides = {}) {
   modelServer.reply = () => ({ content: JSON.stringify({ ...ANSWER, ...overrides }) });
 }
+beforeEach(() => skipMidnight(server));
 beforeEach(() => setModelAnswer());
 
 const identifyImage = (user, fields = {}, bytes = jpeg) =>

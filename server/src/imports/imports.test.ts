@@ -4,6 +4,7 @@ import { devModel } from '../../../dev/server/model/dev-model.ts';
 import { createJsonLdScript } from '../../../dev/server/sample-mails/attachments.ts';
 import { SAMPLE_LEAD_DAYS } from '../../../dev/server/sample-mails/send-sample.ts';
 import { buildHotelMail, buildLodgingReservation, sendMail } from '../../../test/support/mail.ts';
+import { skipMidnight } from '../../../test/support/midnight.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createItem, createTrip } from '../../../test/support/sync/fixtures.ts';
 import { pushTrip } from '../../../test/support/sync/push-trip.ts';
@@ -29,6 +30,7 @@ const server = await startTestServer({
   outside: { model: { ask: askModel } },
 });
 afterAll(server.close);
+beforeEach(() => skipMidnight(server));
 
 let user;
 beforeEach(async () => {

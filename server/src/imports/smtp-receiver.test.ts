@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { buildHotelMail, buildNestedMime, sendMail } from '../../../test/support/mail.ts';
+import { skipMidnight } from '../../../test/support/midnight.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { MAX_MAIL_BYTES, MAX_MAILS_PER_DAY } from './limits.ts';
 
@@ -7,6 +8,7 @@ const MAIL = { subject: 'Staðfesting', text: 'Takk' };
 
 const server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } });
 afterAll(server.close);
+beforeEach(() => skipMidnight(server));
 
 let user, address;
 beforeEach(async () => {

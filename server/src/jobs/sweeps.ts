@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@varda/core/clock';
 import type { Context } from '../context.ts';
-import { runWithLock, type Db } from '../db/connect.ts';
+import { runLockSession, type Db, type LockSession } from '../db/connect.ts';
 import { addJob, deleteExhaustedJobs, recordSweepRun } from './jobs.repo.ts';
 
 /**
@@ -14,12 +14,19 @@ export interface Sweep {
   run(context: Context, now: Date): Promise<void>;
 }
 
+export async function runSweepInSession(
+  context: Context,
+  sweep: Sweep,
+  session: LockSession
+): Promise<void> {
+  await session.acquireLock(`sweep:${sweep.name}`);
+  const now = context.clock.now();
+  await sweep.run(context, now);
+  await recordSweepRun(context.db, sweep.name, now);
+}
+
 export function runSweep(context: Context, sweep: Sweep): Promise<void> {
-  return runWithLock(context.pool, `sweep:${sweep.name}`, async () => {
-    const now = context.clock.now();
-    await sweep.run(context, now);
-    await recordSweepRun(context.db, sweep.name, now);
-  });
+  return runLockSession(context.pool, (session) => runSweepInSession(context, sweep, session));
 }
 
 /**

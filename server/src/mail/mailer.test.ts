@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { freePort } from '../../../test/support/free-port.ts';
+import { reservePort } from '../../../test/support/ports.ts';
 import { buildSignInMail } from '../auth/sign-in-mail.ts';
 import { createSmtpMailer } from './mailer.ts';
 
@@ -33,7 +33,7 @@ const smtpServer = new SMTPServer({
     callback();
   },
 });
-const smtpPort = await freePort();
+const smtpPort = await reservePort();
 await once(smtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
 afterAll(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
 
@@ -70,5 +70,7 @@ test('rejects if authentication fails', async () => {
 });
 
 test('rejects if the server is unreachable', async () => {
-  await expect(createMailer({ port: await freePort() }).send(MAIL)).rejects.toThrow('ECONNREFUSED');
+  await expect(createMailer({ port: await reservePort() }).send(MAIL)).rejects.toThrow(
+    'ECONNREFUSED'
+  );
 });

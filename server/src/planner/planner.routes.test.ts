@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { skipMidnight } from '../../../test/support/midnight.ts';
 import { startModelServer } from '../../../test/support/model-server.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createPut, createTrip } from '../../../test/support/sync/fixtures.ts';
@@ -22,6 +23,7 @@ const model = createModel({
 const server = await startTestServer({ outside: { model } });
 afterAll(modelServer.close);
 afterAll(server.close);
+beforeEach(() => skipMidnight(server));
 
 let user;
 beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryPhone } from '../../../test/support/device/memory-phone.ts';
-import { freePort } from '../../../test/support/free-port.ts';
+import { reservePort } from '../../../test/support/ports.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createTrip } from '../../../test/support/sync/fixtures.ts';
 
@@ -70,7 +70,7 @@ describe('profile', () => {
 
 describe('session expiry', () => {
   test('a network error does not expire the session', async () => {
-    const { app } = await launchSignedInApp({ apiUrl: `http://127.0.0.1:${await freePort()}` });
+    const { app } = await launchSignedInApp({ apiUrl: `http://127.0.0.1:${await reservePort()}` });
     expect(await app.sync.flush()).toBe(false);
     expect(app.session.state.getState().expired).toBe(false);
   });
