@@ -18,6 +18,7 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
+    silent: 'passed-only',
     setupFiles: 'test/support/vitest-setup.ts',
     projects: [
       {

@@ -1,10 +1,17 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 
+const EDITS_URL = /\/sync\/edits/;
+
 async function savePlaceOffline(page: Page) {
-  await page.context().setOffline(true);
+  // The button changes before the write commits, and the failed request comes after it.
+  await page.route(EDITS_URL, (route) => route.abort('internetdisconnected'));
+  const failure = page.waitForEvent('requestfailed', (request) => EDITS_URL.test(request.url()));
   await page.getByRole('button', { name: /^Save/ }).click();
   await expect(page.getByRole('button', { name: /^Remove from saved/ })).toBeVisible();
+  await failure;
+  await page.context().setOffline(true);
+  await page.unroute(EDITS_URL);
 }
 
 async function openSyncSheet(page: Page) {

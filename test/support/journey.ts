@@ -40,7 +40,7 @@ export const test = base.extend<
   ],
 
   /** Opens the app on a new phone. A console error or a call to another host fails the journey. */
-  async openApp({ phonePool, server }, provide) {
+  async openApp({ phonePool, server }, provide, testInfo) {
     await skipMidnight(server);
     const pages: Page[] = [];
     const faults: string[] = [];
@@ -70,7 +70,9 @@ export const test = base.extend<
       return page;
     });
 
-    await Promise.all(pages.map(phonePool.releasePhone));
+    // After a failure the report needs the pages as they are, and Playwright replaces the worker.
+    if (testInfo.status === testInfo.expectedStatus)
+      await Promise.all(pages.map(phonePool.releasePhone));
     expect(faults).toEqual([]);
   },
 });
