@@ -13,12 +13,17 @@ import {
   violatesSchema,
 } from './invalid-values.ts';
 
+/** These accept many values and involve no friend, so they skip the four-user fixture. */
+const SINGLE_USER_ROUTES = ['POST /sync/edits', 'PATCH /me'];
+
 const server = await startTestServer();
 afterAll(server.close);
 const operations = await listOperations(server);
 
 async function prepareRequest(route) {
-  const fixture = await createFixture(server);
+  const fixture = SINGLE_USER_ROUTES.includes(route)
+    ? { server, owner: await server.signIn() }
+    : await createFixture(server);
   const request = await prepareValidRequest(route, fixture);
   if (route !== 'POST /sync/edits') return request;
 

@@ -13,7 +13,7 @@ interface Options {
 /** The dev server in this process. Due work runs at `advance`, or by itself after `startJobs`. */
 export async function startTestServer({ settings, outside, log }: Options = {}) {
   const { environment, discard } = await scratchSettings(settings);
-  const server = await createDevServer(environment, outside, log);
+  const server = await createDevServer({ LOG_LEVEL: 'error', ...environment }, outside, log);
   return {
     ...server,
     ...clientOf(await server.listen()),
