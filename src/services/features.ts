@@ -44,33 +44,33 @@ export interface Features {
 /** Builds the services, each from the foundation and the ones before it. */
 export function createFeatures(foundation: Foundation): Features {
   const sync = createSync(foundation);
-  const synced = { ...foundation, sync };
-  const account = createAccount(synced);
-  const position = createPosition({ ...synced, account });
-  const places = createPlaces(synced);
+  const withSync = { ...foundation, sync };
+  const account = createAccount(withSync);
+  const position = createPosition({ ...withSync, account });
+  const places = createPlaces(withSync);
 
-  const located = { ...synced, account, position, places };
-  const packs = createPacks(located);
-  const push = createPush(located);
-  const photos = createPhotos(located);
+  const withPlaces = { ...withSync, account, position, places };
+  const packs = createPacks(withPlaces);
+  const push = createPush(withPlaces);
+  const photos = createPhotos(withPlaces);
 
-  const equipped = { ...located, packs, push, photos };
-  const trips = createTrips(equipped);
-  const friends = createFriends(equipped);
+  const withPush = { ...withPlaces, packs, push, photos };
+  const trips = createTrips(withPush);
+  const friends = createFriends(withPush);
 
-  const shared = { sync, account, position, places, packs, push, photos, trips, friends };
-  const needs = { ...foundation, ...shared };
+  const sharedServices = { sync, account, position, places, packs, push, photos, trips, friends };
+  const dependencies = { ...foundation, ...sharedServices };
   return {
-    ...shared,
-    feed: createFeed(needs),
-    userData: createUserData(needs),
-    ratings: createRatings(needs),
-    quakes: createQuakes(needs),
-    warnings: createWarnings(needs),
-    articles: createArticles(needs),
-    tracking: createTracking(needs),
-    planner: createPlanner(needs),
-    imports: createImports(needs),
-    journal: createJournal(needs),
+    ...sharedServices,
+    feed: createFeed(dependencies),
+    userData: createUserData(dependencies),
+    ratings: createRatings(dependencies),
+    quakes: createQuakes(dependencies),
+    warnings: createWarnings(dependencies),
+    articles: createArticles(dependencies),
+    tracking: createTracking(dependencies),
+    planner: createPlanner(dependencies),
+    imports: createImports(dependencies),
+    journal: createJournal(dependencies),
   };
 }

@@ -5,7 +5,7 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 export type MapElement = HTMLElement & { map: MapLibreMap };
 
 /** The topmost visible map. */
-export function getMap(page: Page): Locator {
+function getMap(page: Page): Locator {
   return page.getByTestId('map').filter({ visible: true }).last();
 }
 

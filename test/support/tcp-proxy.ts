@@ -61,5 +61,3 @@ export async function startTcpProxy(upstreamUrl: string) {
     },
   };
 }
-
-export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;

@@ -62,31 +62,31 @@ async function sendRequest(scope: UserScope, request: QueuedRequest): Promise<An
 
 export function createRequests(): Requests {
   const handlers = new Map<string, AnswerHandler>();
-  const answered = new Set<number>();
+  const answeredPositions = new Set<number>();
 
   /** The request leaves the queue last, so that a kill repeats the answer and never loses it. */
-  async function deliver(scope: UserScope, request: QueuedRequest): Promise<void> {
+  async function deliverRequest(scope: UserScope, request: QueuedRequest): Promise<void> {
     const { position, topic, label, subject } = request;
     const answer = await sendRequest(scope, request);
     if (scope.isClosed()) return;
 
-    answered.add(position);
+    answeredPositions.add(position);
     try {
-      const verdict = await Promise.resolve(answer).then(handlers.get(topic)).catch(report);
+      const handlerResult = await Promise.resolve(answer).then(handlers.get(topic)).catch(report);
       await scope.write([topic], async (sql) => {
         await dropEntries(sql, 'queued_requests', [position]);
-        if (answer.refusal && verdict !== 'handled')
+        if (answer.refusal && handlerResult !== 'handled')
           await noteRejection(sql, scope.userId, { label, subject }, answer.refusal.code);
       });
     } finally {
-      answered.delete(position);
+      answeredPositions.delete(position);
     }
   }
 
   return {
     unsent: async (scope, topic) =>
       (await readQueue(scope)).filter(
-        (each) => each.topic === topic && !answered.has(each.position)
+        (request) => request.topic === topic && !answeredPositions.has(request.position)
       ),
     onAnswer: (topic, handler) => void handlers.set(topic, handler),
     async send(scope, urgent) {
@@ -94,7 +94,7 @@ export function createRequests(): Requests {
       const failures = new Map<string, unknown>();
       for (const request of await readQueue(scope)) {
         if (Boolean(request.urgent) !== urgent || failures.has(request.topic)) continue;
-        await deliver(scope, request).catch((error) => failures.set(request.topic, error));
+        await deliverRequest(scope, request).catch((error) => failures.set(request.topic, error));
       }
       if (failures.size > 0) throw [...failures.values()][0];
     },

@@ -19,12 +19,12 @@ function untilKilled(file: Sql, life: AbortSignal): Sql {
 }
 
 /** A phone in Node. Its storage outlives the apps launched on it. */
-export async function createMemoryPhone(apiUrl: string, replaced: Partial<Device> = {}) {
+export async function createMemoryPhone(apiUrl: string, overrides: Partial<Device> = {}) {
   const file = await openMemorySql();
   const secrets = new Map<string, string>();
   const conditions: Conditions = { online: true, metered: false, foreground: true };
   const handedOver: unknown[] = [];
-  const handOver = async (what: unknown = 'settings') => void handedOver.push(what);
+  const handOver = async (payload: unknown = 'settings') => void handedOver.push(payload);
   const providers = {
     location: createMemoryLocation(),
     maps: createMemoryMaps(),
@@ -33,27 +33,27 @@ export async function createMemoryPhone(apiUrl: string, replaced: Partial<Device
     photos: createMemoryPhotos(),
   };
   let clockOffsetMs = 0;
-  let tell: ((change: Partial<Conditions>) => void) | undefined;
-  let running: { app: App; life: AbortController } | undefined;
+  let conditionsListener: ((change: Partial<Conditions>) => void) | undefined;
+  let running: { app: App; controller: AbortController } | undefined;
 
   async function kill() {
-    running?.life.abort();
+    running?.controller.abort();
     running?.app.stop();
-    running = tell = undefined;
+    running = conditionsListener = undefined;
     await Promise.allSettled([file.script('ROLLBACK')]);
   }
 
   /** Starts the app, first killing the one that runs. */
   async function launch() {
     await kill();
-    const life = new AbortController();
+    const controller = new AbortController();
     const app = createApp({
       apiUrl,
       clock: { now: () => new Date(Date.now() + clockOffsetMs) },
       newId: () => crypto.randomUUID(),
       languages: () => ['en'],
-      openDatabase: async () => untilKilled(file, life.signal),
-      watchConditions: (listener) => (tell = listener)({ ...conditions }),
+      openDatabase: async () => untilKilled(file, controller.signal),
+      watchConditions: (listener) => (conditionsListener = listener)({ ...conditions }),
       secrets: {
         read: async (key) => secrets.get(key) ?? null,
         write: async (key, secret) => void secrets.set(key, secret),
@@ -67,9 +67,9 @@ export async function createMemoryPhone(apiUrl: string, replaced: Partial<Device
         deleteSharedFiles: () => void handedOver.splice(0),
       },
       ...providers,
-      ...replaced,
+      ...overrides,
     });
-    running = { app, life };
+    running = { app, controller };
     await app.start();
     return app;
   }
@@ -83,7 +83,7 @@ export async function createMemoryPhone(apiUrl: string, replaced: Partial<Device
     kill,
     set(change: Partial<Conditions>) {
       Object.assign(conditions, change);
-      tell?.(change);
+      conditionsListener?.(change);
     },
     shiftClock(ms: number) {
       clockOffsetMs += ms;
