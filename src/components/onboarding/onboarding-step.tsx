@@ -32,7 +32,7 @@ export function OnboardingStep({
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <ScrollView contentContainerClassName="grow gap-4 p-3">
+      <ScrollView tabIndex={0} contentContainerClassName="grow gap-4 p-3">
         <View className="gap-1.5 pt-2">
           <Progress label={progressLabel} fraction={stepNumber / STEP_COUNT} />
           <Text aria-hidden variant="caption" tone="muted">

@@ -44,7 +44,7 @@ export function StatusRow({
           <Pressable
             role="button"
             onPress={() => action.onPress()}
-            className="-mb-3 min-h-11 justify-center active:opacity-60">
+            className="-mb-3 min-h-11 justify-center py-3 active:opacity-60">
             <Text variant="label" className="underline">
               {action.label}
             </Text>

@@ -16,7 +16,7 @@ export const position = defineTexts({
     allow: 'Standort erlauben',
     service: {
       title: 'Varða nutzt deinen Standort',
-      body: 'Für Sicherheits-Tracking, Standortfreigabe oder Erdbebenmeldungen in deiner Nähe.',
+      body: 'Für Sicherheits-Tracking, Standortfreigabe oder Erdbeben-Meldungen in deiner Nähe.',
     },
   },
   is: {

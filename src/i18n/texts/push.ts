@@ -4,7 +4,7 @@ export const push = defineTexts({
   en: {
     title: 'Notifications',
     alwaysOn: 'Always sent',
-    quakeDetail: 'Set strength and radius under Safety',
+    quakeDetail: 'Set magnitude and radius under Safety',
     communityDetail: 'Friend requests and shared places',
     iphoneNote:
       'An iPhone gets alerts at once only while Varða is open. Otherwise they can be hours late or never come, so emergency contacts also get each alarm by email.',
@@ -46,7 +46,7 @@ export const push = defineTexts({
     channels: {
       alarm: 'Sicherheitsalarme',
       tracking: 'Neues zum Sicherheits-Tracking',
-      quake: 'Erdbebenmeldungen',
+      quake: 'Erdbeben-Meldungen',
       quakeSwarm: 'Weitere Beben eines Schwarms',
       community: 'Community',
       connection: 'Verbindung für Meldungen',

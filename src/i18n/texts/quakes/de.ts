@@ -21,7 +21,7 @@ export const de = {
     body: 'Die Liste braucht einmal eine Verbindung. Danach kannst du sie offline lesen.',
   },
   alerts: {
-    title: 'Erdbebenmeldungen',
+    title: 'Erdbeben-Meldungen',
     enable: 'Bei Erdbeben benachrichtigen',
     minMagnitude: 'Mindeststärke',
     atLeast: 'Ab %{magnitude}',
