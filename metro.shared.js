@@ -6,10 +6,15 @@ const { withUniwindConfig } = require('uniwind/metro');
 const fromRoot = (file) => path.relative(process.cwd(), path.join(__dirname, file));
 
 /** The one Metro set-up, for the production project and for the one in dev/. */
+/** Returns the Metro config of the production project or the one in dev/. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm', 'geojson');
+  // React Native's defaults. Modules are evaluated on first use, and the bytecode is smaller.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: true },
+  });
   return withUniwindConfig(config, {
     cssEntryFile: fromRoot('src/global.css'),
     dtsFile: fromRoot('src/uniwind-types.d.ts'),
