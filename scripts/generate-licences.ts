@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { packJson } from '@varda/content/packed-json';
 import { ROOT } from './expo-cli.ts';
 
 // Writes the data of the Licences screen. It covers the app's direct dependencies and every package
@@ -56,5 +57,5 @@ const packages = licences.map((licence) => ({
   paragraphIndexes: licence.paragraphs.map((paragraph) => paragraphs.indexOf(paragraph)),
 }));
 
-writeFileSync(OUTPUT_FILE, `${JSON.stringify({ packages, paragraphs }, null, 2)}\n`);
+writeFileSync(OUTPUT_FILE, `${JSON.stringify(packJson({ packages, paragraphs }))}\n`);
 console.log(`Wrote ${packages.length} packages to ${OUTPUT_FILE}`);

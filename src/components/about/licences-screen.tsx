@@ -1,15 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
+import { unpackJson } from '@varda/content/packed-json';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import licences from '@/constants/licences.json';
+import packedLicences from '@/constants/licences.json';
 import { useWording } from '@/hooks/use-wording';
+
+/** The output of scripts/generate-licences.ts. */
+interface Licences {
+  packages: { name: string; spdxId: string; paragraphIndexes: number[] }[];
+  paragraphs: string[];
+}
 
 export function LicencesScreen(): ReactNode {
   const { t } = useWording();
+  const [licences] = useState(() => unpackJson<Licences>(packedLicences));
   // Separate from isOpen, so that the sheet keeps its content during the closing animation.
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isOpen, setIsOpen] = useState(false);
