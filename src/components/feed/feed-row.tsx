@@ -4,7 +4,7 @@ import { inLanguage } from '@varda/core/language';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { CategoryTile } from '@/components/places/category-tile';
 import { StarDisplay } from '@/components/ratings/stars';
@@ -28,7 +28,7 @@ interface Props {
   onPressAuthor(author: PublicUser): void;
 }
 
-export function FeedRow({ item, now, onPressAuthor }: Props): ReactNode {
+export const FeedRow = memo(function FeedRow({ item, now, onPressAuthor }: Props): ReactNode {
   const { t, format, language } = useWording();
   const place = usePlace(item.placeId);
   const isOwnItem = useUser()?.id === item.author.id;
@@ -80,4 +80,4 @@ export function FeedRow({ item, now, onPressAuthor }: Props): ReactNode {
       )}
     </View>
   );
-}
+});

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { useApp } from '@/hooks/use-app';
 import { useOnline } from '@/hooks/use-online';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
 import { cn } from '@/lib/cn';
 import { report } from '@/lib/report';
 import { ICELAND_FOCUS, omitUnchangedZoom, type MapFocus } from '@/services/maps/focus';
@@ -52,7 +52,7 @@ export function MapCanvas({
 }: Props): ReactNode {
   const { MapView } = useApp().device.maps;
   const online = useOnline();
-  const theme = MAP_THEMES[usePalette().isDark ? 'dark' : 'light'];
+  const theme = MAP_THEMES[useIsDark() ? 'dark' : 'light'];
   const animationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   const [isReady, setIsReady] = useState(false);
   const [initialFocus] = useState(focus ?? ICELAND_FOCUS);

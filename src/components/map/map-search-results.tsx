@@ -3,10 +3,13 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { NoPlaces } from '@/components/places/no-places';
 import { PlaceRow } from '@/components/places/place-row';
+import { Deferred } from '@/components/ui/deferred';
 import { usePlaceResults } from '@/hooks/use-filtered-places';
 import { useSortOrigin } from '@/hooks/use-places';
 
 const MAX_RESULT_COUNT = 20;
+/** The rows that fit above the keyboard. */
+const VISIBLE_ROW_COUNT = 8;
 
 interface Props {
   query: string;
@@ -17,13 +20,15 @@ export function MapSearchResults({ query, onSelect }: Props): ReactNode {
   const deferredQuery = useDeferredValue(query);
   const results = usePlaceResults(deferredQuery).slice(0, MAX_RESULT_COUNT);
   const origin = useSortOrigin();
+  const rows = results.map((place) => (
+    <PlaceRow key={place.id} place={place} origin={origin} onPress={onSelect} />
+  ));
 
   return (
     <View className="shrink overflow-hidden rounded-lg border border-border bg-card">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="-mb-px px-3">
-        {results.map((place) => (
-          <PlaceRow key={place.id} place={place} origin={origin} onPress={onSelect} />
-        ))}
+        {rows.slice(0, VISIBLE_ROW_COUNT)}
+        <Deferred key={deferredQuery}>{rows.slice(VISIBLE_ROW_COUNT)}</Deferred>
         {results.length === 0 && <NoPlaces query={deferredQuery} />}
       </ScrollView>
     </View>

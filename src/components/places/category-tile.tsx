@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/icon';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { getCategoryColor } from '@/constants/category-colors';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
 
 export function CategoryTile({ category }: { category: Category }): ReactNode {
-  const { isDark } = usePalette();
+  const isDark = useIsDark();
   return <IconTile glyph={CATEGORY_ICONS[category]} color={getCategoryColor(category, isDark)} />;
 }

@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { getCategoryColor } from '@/constants/category-colors';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { useEffectiveFilter, useFilteredPlaces } from '@/hooks/use-filtered-places';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
 import { useWording } from '@/hooks/use-wording';
 import { clearFilter, updateFilter } from '@/stores/filter-store';
 import { DistanceFilter } from './distance-filter';
@@ -39,7 +39,7 @@ function FilterFooter({ onClose }: { onClose(): void }): ReactNode {
 /** Applies every change immediately. */
 export function FilterSheet({ open, onClose }: { open: boolean; onClose(): void }): ReactNode {
   const { t } = useWording();
-  const { isDark } = usePalette();
+  const isDark = useIsDark();
   const filter = useEffectiveFilter();
 
   return (

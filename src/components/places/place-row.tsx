@@ -2,7 +2,7 @@ import { distanceKm, type Point } from '@varda/core/geo';
 import { inLanguage } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Row } from '@/components/ui/row';
 import { useWording } from '@/hooks/use-wording';
@@ -22,7 +22,11 @@ function openPlace({ id }: Place): void {
   router.push(`/place/${id}`);
 }
 
-export function PlaceRow({ place, origin, onPress = openPlace }: Props): ReactNode {
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  origin,
+  onPress = openPlace,
+}: Props): ReactNode {
   const wording = useWording();
   return (
     <Row
@@ -34,4 +38,4 @@ export function PlaceRow({ place, origin, onPress = openPlace }: Props): ReactNo
       onPress={() => onPress(place)}
     />
   );
-}
+});

@@ -14,17 +14,25 @@ export function StarDisplay({ value }: { value: number }): ReactNode {
   const label = t('ratings.outOfFive', {
     stars: format.number(value, Number.isInteger(value) ? 0 : 1),
   });
-  const renderStars = (filled: boolean): ReactNode =>
+  const renderStars = (filledCount: number): ReactNode =>
     STAR_VALUES.map((stars) => (
-      <Icon key={stars} glyph={Star} tone="star" size={DISPLAY_SIZE} filled={filled} />
+      <Icon
+        key={stars}
+        glyph={Star}
+        tone="star"
+        size={DISPLAY_SIZE}
+        filled={stars <= filledCount}
+      />
     ));
 
   return (
     <View accessible role="img" aria-label={label} className="flex-row">
-      {renderStars(false)}
-      <View className="absolute flex-row overflow-hidden" style={{ width: value * DISPLAY_SIZE }}>
-        {renderStars(true)}
-      </View>
+      {renderStars(Math.floor(value))}
+      {!Number.isInteger(value) && (
+        <View className="absolute flex-row overflow-hidden" style={{ width: value * DISPLAY_SIZE }}>
+          {renderStars(Math.ceil(value))}
+        </View>
+      )}
     </View>
   );
 }

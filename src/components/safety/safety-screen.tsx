@@ -3,6 +3,7 @@ import { ArticlesSection } from '@/components/articles/articles-section';
 import { Screen } from '@/components/layout/screen';
 import { QuakesSection } from '@/components/quakes/quakes-section';
 import { TrackingSection } from '@/components/tracking/tracking-section';
+import { Deferred } from '@/components/ui/deferred';
 import { WarningsSection } from '@/components/warnings/warnings-section';
 import { useWording } from '@/hooks/use-wording';
 import { EmergencyCallButton } from './emergency-call-button';
@@ -17,7 +18,9 @@ export function SafetyScreen(): ReactNode {
       <TrackingSection />
       <WarningsSection />
       <QuakesSection />
-      <ArticlesSection />
+      <Deferred>
+        <ArticlesSection />
+      </Deferred>
     </Screen>
   );
 }

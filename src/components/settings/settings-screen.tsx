@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/screen';
 import { LocationSharingSection } from '@/components/location-sharing/sharing-section';
 import { NotificationSection } from '@/components/push/notification-section';
 import { SyncSection } from '@/components/sync/sync-section';
+import { Deferred } from '@/components/ui/deferred';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { UserDataSection } from '@/components/user-data/user-data-section';
@@ -22,22 +23,24 @@ export function SettingsScreen(): ReactNode {
       <DisplaySection />
       <NotificationSection />
       <LocationSharingSection />
-      <SyncSection />
-      <Section title={t('settings.app')}>
-        <Row
-          icon={Download}
-          title={t('packs.title')}
-          onPress={() => router.push('/offline-maps')}
-        />
-        <Row
-          icon={Info}
-          title={t('about.title')}
-          detail={t('about.summary')}
-          onPress={() => router.push('/about')}
-        />
-      </Section>
-      <UserDataSection />
-      <SignOutButton />
+      <Deferred>
+        <SyncSection />
+        <Section title={t('settings.app')}>
+          <Row
+            icon={Download}
+            title={t('packs.title')}
+            onPress={() => router.push('/offline-maps')}
+          />
+          <Row
+            icon={Info}
+            title={t('about.title')}
+            detail={t('about.summary')}
+            onPress={() => router.push('/about')}
+          />
+        </Section>
+        <UserDataSection />
+        <SignOutButton />
+      </Deferred>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { StatusRow } from '@/components/ui/status-row';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
 import { useRemote } from '@/hooks/use-remote';
 import { useWording } from '@/hooks/use-wording';
 import type { Authentication } from '@/services/account/sign-in.service';
@@ -20,7 +20,7 @@ interface Props {
 export function SocialButtons({ onAuthenticated }: Props): ReactNode {
   const { account, device } = useApp();
   const { t } = useWording();
-  const { isDark } = usePalette();
+  const isDark = useIsDark();
   const { data: methods = [] } = useRemote(['social-methods'], account.fetchSocialMethods);
   const signIn = useAction(
     async (method: SocialMethod) => {

@@ -1,5 +1,5 @@
 import type { TripDay } from '@varda/core/trips/days';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { DayWarningBadge } from '@/components/warnings/day-weather-warnings';
@@ -18,7 +18,7 @@ interface TabProps {
   onSelect(date: string): void;
 }
 
-function DayTab({ day, isSelected, isToday, onSelect }: TabProps): ReactNode {
+const DayTab = memo(function DayTab({ day, isSelected, isToday, onSelect }: TabProps): ReactNode {
   const wording = useWording();
   return (
     <Pressable
@@ -60,7 +60,7 @@ function DayTab({ day, isSelected, isToday, onSelect }: TabProps): ReactNode {
       <DayWarningBadge day={day} />
     </Pressable>
   );
-}
+});
 
 interface Props {
   days: readonly TripDay[];

@@ -4,6 +4,7 @@ import type { PlannedEntry } from '@varda/core/trips/warnings';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { Deferred } from '@/components/ui/deferred';
 import { Text } from '@/components/ui/text';
 import { ITEM_ICONS } from '@/constants/item-icons';
 import type { EntryOrder } from '@/hooks/use-entry-order';
@@ -108,7 +109,7 @@ export function DayTimeline({ plan, order, footer, onPressEntry }: Props): React
         </View>
       }
       ListEmptyComponent={EmptyDay}
-      ListFooterComponent={footer}
+      ListFooterComponent={<Deferred>{footer}</Deferred>}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { getCategoryColor } from '@/constants/category-colors';
 import { CATEGORY_ICONS } from '@/constants/category-icons';
 import { ITEM_ICONS } from '@/constants/item-icons';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
 import { useWording } from '@/hooks/use-wording';
 import { formatKind } from '@/i18n/place-labels';
 import { formatPhase, joinLabels } from '@/i18n/trip-labels';
@@ -42,7 +42,7 @@ function EntryTimes({ entry }: { entry: PlannedEntry }): ReactNode {
 
 function EntrySubtitle({ entry, date }: { entry: PlannedEntry; date: string }): ReactNode {
   const wording = useWording();
-  const { isDark } = usePalette();
+  const isDark = useIsDark();
   const { item, visitMinutes } = entry;
   const place = item.kind === 'place' ? entry.place : undefined;
   return (

@@ -24,6 +24,10 @@ import { ItineraryLoader } from './itinerary-loader';
 import { OfflineButton } from './offline-button';
 import { TripMenu } from './trip-menu';
 
+function selectDate(date: string): void {
+  router.setParams({ date });
+}
+
 function CalendarButton({ tripId, date }: { tripId: string; date: string }): ReactNode {
   const { t } = useWording();
   return (
@@ -83,7 +87,7 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
       <DayStrip
         days={days}
         selectedDate={plan.date}
-        onSelect={(date) => router.setParams({ date })}
+        onSelect={selectDate}
         trailing={<CalendarButton tripId={trip.id} date={plan.date} />}
       />
       <DayTimeline

@@ -12,6 +12,7 @@ import { PhotosSection } from '@/components/photos/photos-section';
 import { RatingsSection } from '@/components/ratings/ratings-section';
 import { AddToTripButton } from '@/components/trips/add-to-trip-button';
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { EmptyState } from '@/components/ui/empty-state';
 import { usePlace } from '@/hooks/use-places';
 import { useWording } from '@/hooks/use-wording';
@@ -85,14 +86,16 @@ function PlaceDetail({ place }: { place: Place }): ReactNode {
           </View>
           <HoursSection place={place} />
           <ContactSection place={place} />
-          <View
-            onLayout={({ nativeEvent }) => {
-              offsetsRef.current.ratings = nativeEvent.layout.y;
-            }}>
-            <RatingsSection place={place} />
-          </View>
-          <PhotosSection placeId={place.id} />
-          <NearbySection place={place} />
+          <Deferred>
+            <View
+              onLayout={({ nativeEvent }) => {
+                offsetsRef.current.ratings = nativeEvent.layout.y;
+              }}>
+              <RatingsSection place={place} />
+            </View>
+            <PhotosSection placeId={place.id} />
+            <NearbySection place={place} />
+          </Deferred>
         </View>
       </ScrollView>
     </Screen>

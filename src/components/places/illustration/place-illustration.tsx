@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 import { CATEGORY_COLORS } from '@/constants/category-colors';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
 import * as buildings from './building-scenes';
 import * as nature from './nature-scenes';
 import { createShades, SCENE_HEIGHT, SCENE_WIDTH, type Scene } from './scene';
@@ -40,7 +40,7 @@ const SCENES_BY_KIND = new Map<Place['kind'], Scene>([
 
 /** A decorative scene in the color of `place.category`. Fills its parent. */
 export function PlaceIllustration({ place }: { place: Place }): ReactNode {
-  const shades = createShades(CATEGORY_COLORS[place.category], usePalette().isDark);
+  const shades = createShades(CATEGORY_COLORS[place.category], useIsDark());
   const scene = SCENES_BY_KIND.get(place.kind) ?? SCENES_BY_CATEGORY[place.category];
 
   return (
