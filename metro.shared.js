@@ -5,7 +5,6 @@ const { withUniwindConfig } = require('uniwind/metro');
 // Uniwind reads its paths relative to the working directory.
 const fromRoot = (file) => path.relative(process.cwd(), path.join(__dirname, file));
 
-/** The one Metro set-up, for the production project and for the one in dev/. */
 /** Returns the Metro config of the production project or the one in dev/. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
