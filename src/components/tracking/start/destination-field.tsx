@@ -19,6 +19,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePosition } from '@/hooks/use-position';
 import { useWording } from '@/hooks/use-wording';
 import { describePosition } from '@/i18n/describe-position';
+import { TodayStops } from './today-stops';
 
 interface Props {
   value: NamedPoint | undefined;
@@ -88,6 +89,12 @@ export function DestinationField({ value, onChange, error }: Props): ReactNode {
             />
           )}
         </View>
+        <TodayStops
+          onSelect={(destination) => {
+            onChange(destination);
+            switchPicker(null);
+          }}
+        />
       </Sheet>
     </>
   );
