@@ -32,6 +32,13 @@ export function formatPhase({ item, phase }: DayEntry, date: string, { t }: Word
   return t(`trips.phase.${phase}`, { night: daysBetween(item.date, date) + 1, nights });
 }
 
+/** A hotel's times are bounds, not appointments: "from" for check-in and "until" for check-out. */
+export function formatTimeBound({ phase, startTime }: DayEntry, { t }: Wording): string | null {
+  if (!startTime) return null;
+  if (phase === 'check_in') return t('trips.day.from');
+  return phase === 'check_out' ? t('trips.day.until') : null;
+}
+
 export function formatDriving(total: DrivingTotal, { t, format }: Wording): string {
   const text = joinLabels(format.duration(total.minutes), format.distance(total.km));
   if (total.isEstimated) return `≈ ${text}`;

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { ITEM_ICONS } from '@/constants/item-icons';
 import { useSelectedDay } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
-import { formatDayTitle, formatDriving, formatPhase } from '@/i18n/trip-labels';
+import { formatDayTitle, formatDriving, formatPhase, formatTimeBound } from '@/i18n/trip-labels';
 import type { RoutedItinerary } from '@/services/trips/trips.service';
 import { ItineraryLoader } from './itinerary-loader';
 
@@ -46,6 +46,9 @@ function AgendaDay({ day, onPress }: { day: TripDay; onPress(): void }): ReactNo
                 variant="small"
                 tone="muted">{` · ${formatPhase(entry, day.date, wording)}`}</Text>
             )}
+          </Text>
+          <Text variant="small" tone="muted">
+            {formatTimeBound(entry, wording)}
           </Text>
           <Text variant="label">{entry.startTime}</Text>
         </View>

@@ -19,6 +19,7 @@ import { useWording } from '@/hooks/use-wording';
 import { formatDayTitle, formatDriving } from '@/i18n/trip-labels';
 import { DayWarnings } from './day-warnings';
 import { DaylightBar } from './daylight-bar';
+import { RetimeButton } from './retime-button';
 
 function Metric({ icon, value, label }: { icon: Glyph; value: string; label?: string }): ReactNode {
   return (
@@ -110,6 +111,7 @@ export function DayHeader({ plan }: { plan: DayPlan }): ReactNode {
       </View>
       <DayWeatherWarnings day={plan} />
       <DayWarnings warnings={plan.warnings} />
+      <RetimeButton plan={plan} />
     </View>
   );
 }

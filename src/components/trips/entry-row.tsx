@@ -11,7 +11,7 @@ import { ITEM_ICONS } from '@/constants/item-icons';
 import { useIsDark } from '@/hooks/use-palette';
 import { useWording } from '@/hooks/use-wording';
 import { formatKind } from '@/i18n/place-labels';
-import { formatPhase, joinLabels } from '@/i18n/trip-labels';
+import { formatPhase, formatTimeBound, joinLabels } from '@/i18n/trip-labels';
 import { WARNING_ICONS } from './day-warnings';
 import { StopBadge, TimelineRow, type TimelineLayout } from './timeline-row';
 
@@ -19,8 +19,12 @@ const PROJECTION_STEP_MINUTES = 5;
 
 /** Shows the entry's own times, or its projected arrival in a muted tone. */
 function EntryTimes({ entry }: { entry: PlannedEntry }): ReactNode {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
+  const timeBound = formatTimeBound(entry, wording);
   const { startTime, endTime, expectedStart, leg } = entry;
+  const isAppointment = startTime !== null && timeBound === null;
+  const secondTime = timeBound ? startTime : endTime;
   const projectedTime =
     !startTime && !endTime && leg && expectedStart !== null
       ? timeOfMinutes(Math.round(expectedStart / PROJECTION_STEP_MINUTES) * PROJECTION_STEP_MINUTES)
@@ -28,13 +32,13 @@ function EntryTimes({ entry }: { entry: PlannedEntry }): ReactNode {
   return (
     <>
       <Text
-        variant={startTime ? 'label' : 'small'}
-        tone={startTime ? 'foreground' : 'muted'}
+        variant={isAppointment ? 'label' : 'small'}
+        tone={isAppointment ? 'foreground' : 'muted'}
         maxFontSizeMultiplier={1.3}>
-        {startTime ?? projectedTime ?? (endTime && t('trips.day.until'))}
+        {timeBound ?? startTime ?? projectedTime ?? (endTime && t('trips.day.until'))}
       </Text>
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
-        {projectedTime ? t('trips.day.projected') : endTime}
+        {projectedTime ? t('trips.day.projected') : secondTime}
       </Text>
     </>
   );

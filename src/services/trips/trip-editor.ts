@@ -18,6 +18,8 @@ export interface TripEditor {
   addItems(tripId: string, drafts: readonly ItemDraft[]): Promise<void>;
   addItemAtIndex(tripId: string, draft: ItemDraft, targetIndex: number): Promise<void>;
   updateItem(itemId: string, changes: Partial<ItemDraft>): Promise<void>;
+  /** Saves `items` as they are, without reordering their days. */
+  replaceItems(items: readonly Item[]): Promise<void>;
   moveItemToIndex(itemId: string, targetIndex: number): Promise<void>;
   /** Shifts `endDate` by the same number of days. */
   moveItemToDate(itemId: string, date: string): Promise<void>;
@@ -67,6 +69,7 @@ export function createTripEditor(dependencies: Foundation & { sync: Sync }): Tri
     },
     updateItem: (itemId, changes) =>
       editItem(itemId, (item, items) => reorderAfterEdit(item, { ...item, ...changes }, items)),
+    replaceItems: (items) => sync.edit(toItemEdits(items)),
     moveItemToIndex: (itemId, targetIndex) =>
       editItem(itemId, (item, items) => moveToIndex(item, targetIndex, items)),
     moveItemToDate: (itemId, date) =>
