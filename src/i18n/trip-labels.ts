@@ -9,7 +9,7 @@ import { daysBetween, timeOfMinutes } from '@varda/core/wall-time';
 import type { Wording } from './wording';
 
 /** A shorter distance between the end of the road and a stop is not displayed. */
-const MIN_DISPLAYED_GAP_KM = 0.5;
+const MIN_DISPLAYED_GAP_KM = 1;
 
 export function joinLabels(...labels: (string | false | null | undefined)[]): string {
   return labels.filter(Boolean).join(' · ');

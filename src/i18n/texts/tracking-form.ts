@@ -6,6 +6,8 @@ export const trackingForm = defineTexts({
       label: 'Destination',
       placeholder: 'Search, or choose on the map',
       required: 'Choose where you are going.',
+      driveEstimate:
+        '≈ %{duration} by car without stops. Mountain roads and fjords take much longer.',
       onMap: 'Choose on the map',
       loop: 'Back to where I am',
       loopDetail: 'Arrival counts once you have been away',
@@ -57,6 +59,8 @@ export const trackingForm = defineTexts({
       label: 'Ziel',
       placeholder: 'Suchen oder auf der Karte wählen',
       required: 'Wähle dein Ziel.',
+      driveEstimate:
+        '≈ %{duration} Fahrt ohne Stopps. Hochlandpisten und Fjorde dauern deutlich länger.',
       onMap: 'Auf der Karte wählen',
       loop: 'Zurück zu meinem Standort',
       loopDetail: 'Die Ankunft zählt, sobald du weg warst',
@@ -111,6 +115,7 @@ export const trackingForm = defineTexts({
       label: 'Áfangastaður',
       placeholder: 'Leitaðu eða veldu á kortinu',
       required: 'Veldu hvert þú ætlar.',
+      driveEstimate: '≈ %{duration} akstur án viðkomu. Fjallvegir og firðir taka mun lengri tíma.',
       onMap: 'Velja á korti',
       loop: 'Aftur hingað',
       loopDetail: 'Koma telst eftir að þú hefur farið frá',

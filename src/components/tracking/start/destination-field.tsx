@@ -2,6 +2,7 @@ import { formatCoordinates } from '@varda/core/format-coordinates';
 import type { Point } from '@varda/core/geo';
 import { inLanguage, type Language } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
+import { estimateDrive } from '@varda/core/roads/estimate';
 import { isStartFix } from '@varda/core/tracking/arrival';
 import type { NamedPoint } from '@varda/core/tracking/start-form';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -15,7 +16,9 @@ import { PickerField } from '@/components/ui/field';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/hooks/use-app';
+import { useCurrentTripDay } from '@/hooks/use-current-trip-day';
 import { useNow } from '@/hooks/use-now';
+import { useSortOrigin } from '@/hooks/use-places';
 import { usePosition } from '@/hooks/use-position';
 import { useWording } from '@/hooks/use-wording';
 import { describePosition } from '@/i18n/describe-position';
@@ -33,10 +36,13 @@ export function toNamedPoint({ lat, lng, name }: Place, language: Language): Nam
 
 export function DestinationField({ value, onChange, error }: Props): ReactNode {
   const wording = useWording();
-  const { t, language } = wording;
+  const { t, format, language } = wording;
   const { places } = useApp();
   const { fix } = usePosition();
   const now = useNow();
+  const { day } = useCurrentTripDay();
+  const origin = useSortOrigin();
+  const driveMinutes = origin && value ? estimateDrive(origin, value).minutes : 0;
   const [picker, setPicker] = useState<'search' | 'map' | null>(null);
 
   function switchPicker(nextPicker: typeof picker): void {
@@ -56,6 +62,13 @@ export function DestinationField({ value, onChange, error }: Props): ReactNode {
         label={t('trackingForm.destination.label')}
         placeholder={t('trackingForm.destination.placeholder')}
         value={value?.name}
+        hint={
+          driveMinutes > 0
+            ? t('trackingForm.destination.driveEstimate', {
+                duration: format.duration(driveMinutes),
+              })
+            : undefined
+        }
         error={error}
         onPress={() => switchPicker('search')}
       />
@@ -90,6 +103,7 @@ export function DestinationField({ value, onChange, error }: Props): ReactNode {
           )}
         </View>
         <TodayStops
+          day={day}
           onSelect={(destination) => {
             onChange(destination);
             switchPicker(null);

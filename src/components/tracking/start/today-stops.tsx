@@ -1,16 +1,20 @@
 import type { NamedPoint } from '@varda/core/tracking/start-form';
-import { isStop } from '@varda/core/trips/days';
+import { isStop, type TripDay } from '@varda/core/trips/days';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { ITEM_ICONS } from '@/constants/item-icons';
-import { useCurrentTripDay } from '@/hooks/use-current-trip-day';
 import { useWording } from '@/hooks/use-wording';
 
+interface Props {
+  day: TripDay | undefined;
+  onSelect(destination: NamedPoint): void;
+}
+
 /** Offers the stops of today's plan as destinations, each item once. */
-export function TodayStops({ onSelect }: { onSelect(destination: NamedPoint): void }): ReactNode {
+export function TodayStops({ day, onSelect }: Props): ReactNode {
   const { t } = useWording();
-  const stops = useCurrentTripDay().day?.entries.filter(isStop) ?? [];
+  const stops = day?.entries.filter(isStop) ?? [];
   const stopsByItemId = new Map(stops.map((stop) => [stop.item.id, stop]));
   if (stopsByItemId.size === 0) return null;
 

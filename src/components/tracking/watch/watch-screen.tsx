@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useEmergencyCall } from '@/hooks/use-emergency-call';
 import { useNow } from '@/hooks/use-now';
+import { useSortOrigin } from '@/hooks/use-places';
 import { useTracking } from '@/hooks/use-tracking';
 import { useWording } from '@/hooks/use-wording';
 import { goBack } from '@/lib/go-back';
@@ -39,21 +40,23 @@ const ROW_STATUS: Record<SafetyStatus, StatusRowProps['status']> = {
   cancelled: 'info',
 };
 
+/** Abroad, 112 reaches the local service, so it is the main action only with a fix in Iceland. */
 function EmergencyCallActions(): ReactNode {
   const { t } = useWording();
   const callEmergency = useEmergencyCall();
+  const isContactInIceland = useSortOrigin() !== null;
   return (
     <View className="gap-2">
       <Button
-        variant="danger"
+        variant={isContactInIceland ? 'danger' : 'outline'}
         icon={Phone}
         label={t('watch.callInIceland')}
         onPress={callEmergency}
       />
       <Button
-        variant="outline"
+        variant={isContactInIceland ? 'outline' : 'danger'}
         icon={Phone}
-        label={t('watch.callFromAbroad')}
+        label={t('watch.callFromAbroad', { number: EMERGENCY_NUMBER_FROM_ABROAD })}
         onPress={() => callEmergency(EMERGENCY_NUMBER_FROM_ABROAD)}
       />
     </View>
