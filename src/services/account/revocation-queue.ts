@@ -1,5 +1,6 @@
 import { report } from '@/lib/report';
 import { createSerialQueue } from '@/lib/serial-queue';
+import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 
@@ -31,7 +32,7 @@ export function createRevocationQueue(foundation: Foundation): RevocationQueue {
 
   async function revokeTokens(): Promise<void> {
     for (const token of await readTokens()) {
-      await api.call('POST', '/auth/sign-out', { token });
+      await api.call('POST', '/auth/sign-out', { token, reply: emptyBodySchema });
       await updateTokens((tokens) => tokens.filter((pendingToken) => pendingToken !== token));
     }
   }

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
 import { PROFILE_TOPIC } from '@/services/account/profile.service';
+import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import { reconcileState } from '@/services/reconcile';
@@ -72,7 +73,7 @@ export function createReporter(
       forSharing,
     };
     try {
-      await api.call('POST', '/me/position', { body });
+      await api.call('POST', '/me/position', { body, reply: emptyBodySchema });
     } catch (error) {
       report(error);
       setDueIn(RETRY_DELAY_MS);
