@@ -10,6 +10,15 @@ export interface RouteMatch<T> {
   offsetKm: number;
 }
 
+/** Returns the distance along the line to each of `vertices`. */
+function calculateOffsetsKm(vertices: readonly Point[]): number[] {
+  const offsetsKm = [0];
+  for (let index = 1; index < vertices.length; index++) {
+    offsetsKm.push(offsetsKm[index - 1] + distanceKm(vertices[index - 1], vertices[index]));
+  }
+  return offsetsKm;
+}
+
 /** Returns one match for each pair of a line vertex and a candidate within `radiusKm` of it. */
 export function findAlongRoute<T extends Point>(
   route: Route,
@@ -17,19 +26,27 @@ export function findAlongRoute<T extends Point>(
   radiusKm: number
 ): RouteMatch<T>[] {
   const vertices = route.line.map(toPoint);
-  const maxLatitudeDelta = radiusKm / KM_PER_DEGREE_LATITUDE;
-  const matches: RouteMatch<T>[] = [];
-  let lineKm = 0;
-
-  vertices.forEach((vertex, index) => {
-    if (index > 0) lineKm += distanceKm(vertices[index - 1], vertex);
-    for (const candidate of candidates) {
-      if (Math.abs(candidate.lat - vertex.lat) > maxLatitudeDelta) continue;
-      if (distanceKm(candidate, vertex) <= radiusKm) matches.push({ candidate, offsetKm: lineKm });
-    }
-  });
-
+  if (vertices.length === 0) return [];
+  const offsetsKm = calculateOffsetsKm(vertices);
+  const lineKm = offsetsKm[offsetsKm.length - 1];
   // The simplified line is shorter than the road.
   const scale = lineKm > 0 ? route.km / lineKm : 0;
-  return matches.map(({ candidate, offsetKm }) => ({ candidate, offsetKm: offsetKm * scale }));
+
+  // By the triangle inequality, a path through a match is at most 2 * radiusKm longer than the line.
+  const [start, end] = [vertices[0], vertices[vertices.length - 1]];
+  const nearbyCandidates = candidates.filter(
+    (candidate) =>
+      distanceKm(start, candidate) + distanceKm(candidate, end) <= lineKm + 2 * radiusKm
+  );
+
+  const maxLatitudeDelta = radiusKm / KM_PER_DEGREE_LATITUDE;
+  const matches: RouteMatch<T>[] = [];
+  vertices.forEach((vertex, index) => {
+    const offsetKm = offsetsKm[index] * scale;
+    for (const candidate of nearbyCandidates) {
+      if (Math.abs(candidate.lat - vertex.lat) > maxLatitudeDelta) continue;
+      if (distanceKm(candidate, vertex) <= radiusKm) matches.push({ candidate, offsetKm });
+    }
+  });
+  return matches;
 }

@@ -2,6 +2,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { loadBundledPlaces } from '@varda/content/catalogue';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
@@ -21,6 +22,9 @@ export function BootGate({ children }: { children: ReactNode }): ReactNode {
     'Inter-SemiBold': Inter_600SemiBold,
   });
   const waiting = stage === 'loading' || !(hasFonts || fontError);
+
+  // Unpacks the bundled places while the database opens and the fonts load.
+  useEffect(() => void loadBundledPlaces(), []);
 
   useEffect(() => {
     if (!waiting) hideSplash();

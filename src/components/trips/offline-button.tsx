@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon';
@@ -49,10 +49,7 @@ export function OfflineButton({ itinerary }: { itinerary: RoutedItinerary }): Re
   const { t, format } = useWording();
   const isOnline = useOnline();
   const [open, setOpen] = useState(false);
-  // Map coverage is recalculated for the whole trip, so the Day view renders an edit first.
-  const deferredItinerary = useDeferredValue(itinerary);
-  const { status, legCount, cachedLegCount, maps, prepare } =
-    useOfflineReadiness(deferredItinerary);
+  const { status, legCount, cachedLegCount, maps, prepare } = useOfflineReadiness(itinerary);
   const isReady = status === 'ready';
   const isDownloading = maps.status === 'downloading';
 

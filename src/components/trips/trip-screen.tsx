@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useEntryOrder } from '@/hooks/use-entry-order';
@@ -61,7 +62,12 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
       title={trip.title}
       actions={
         <>
-          {days.some((day) => day.entries.some(isStop)) && <OfflineButton itinerary={itinerary} />}
+          {/* Map coverage is calculated for the whole trip, so the day is rendered first. */}
+          <Deferred>
+            {days.some((day) => day.entries.some(isStop)) && (
+              <OfflineButton itinerary={itinerary} />
+            )}
+          </Deferred>
           <TripMenu itinerary={itinerary} />
         </>
       }
