@@ -1,3 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { runExpo } from '../../scripts/expo-cli.ts';
 
-await runExpo('dev', ['export', '--platform', 'web']);
+// On two cores, Metro's default is a single worker.
+const workerCount = String(availableParallelism());
+
+await runExpo('dev', ['export', '--platform', 'web', '--max-workers', workerCount]);

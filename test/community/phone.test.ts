@@ -6,7 +6,7 @@ import {
   shareLocation,
   sharePlace,
 } from '../support/community.ts';
-import { launchSignedInPhone, POLL } from '../support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../support/device/signed-in-phone.ts';
 import { createFix, DESTINATION, ON_THE_WAY } from '../support/safety.ts';
 import { startTestServer } from '../support/server.ts';
 
@@ -31,7 +31,7 @@ async function dumpSqlite({ file }) {
 describe('the friend list', () => {
   test('is available after an offline restart', async () => {
     const { bjorn, phone } = await launchWithFriend();
-    await expect.poll(() => dumpSqlite(phone), POLL).toContain('friend-list');
+    await expect.poll(() => dumpSqlite(phone)).toContain('friend-list');
     phone.set({ online: false });
     const app = await phone.launch();
     expect(app.friends.state.getState().list?.friends).toMatchObject([{ id: bjorn.id }]);
@@ -40,9 +40,7 @@ describe('the friend list', () => {
   test('is refreshed when a friend request is pushed', async () => {
     const { anna, app } = await launchWithFriend();
     await sendFriendRequest(await server.signIn(), anna);
-    await expect
-      .poll(() => app.friends.state.getState().list?.incomingRequests, POLL)
-      .toHaveLength(1);
+    await expect.poll(() => app.friends.state.getState().list?.incomingRequests).toHaveLength(1);
   });
 
   test('is not stored from a response that arrives after sign-out', async () => {
@@ -56,7 +54,7 @@ describe('the friend list', () => {
     const { bjorn, app } = await launchWithFriend();
     await app.tracking.refresh();
     await app.friends.blockUser(bjorn.id);
-    await expect.poll(() => app.tracking.state.getState().contacts, POLL).toEqual([]);
+    await expect.poll(() => app.tracking.state.getState().contacts).toEqual([]);
   });
 });
 
@@ -74,13 +72,13 @@ describe('sharing', () => {
     await phone.launch();
     phone.set({ online: true });
     const getItems = async () => (await bjorn.get('/feed')).body.items;
-    await expect.poll(getItems, POLL).toMatchObject([{ placeId: 'geysir', text: 'Go' }]);
+    await expect.poll(getItems).toMatchObject([{ placeId: 'geysir', text: 'Go' }]);
   });
 
   test('a pushed share increments the unread count', async () => {
     const { anna, bjorn, app } = await launchWithFriend();
     await sharePlace(bjorn, anna);
-    await expect.poll(() => app.feed.state.getState().unreadCount, POLL).toBe(1);
+    await expect.poll(() => app.feed.state.getState().unreadCount).toBe(1);
   });
 
   test('a quake fix that overtakes the queued shareLocation false is hidden', async () => {
@@ -104,7 +102,7 @@ describe('account deletion', () => {
     await app.userData.exportData();
     await app.userData.deleteAccount();
     expect(await dumpSqlite(phone)).not.toContain(anna.id);
-    expect(phone.secrets.size).toBe(0);
+    await expect.poll(() => phone.secrets.size).toBe(0);
     expect(phone.handedOver).toEqual([]);
   });
 
@@ -113,7 +111,7 @@ describe('account deletion', () => {
     await phone.kill();
     await (await server.signIn(anna.email)).delete('/me');
     await phone.launch();
-    await expect.poll(() => dumpSqlite(phone), POLL).not.toContain(anna.id);
+    await expect.poll(() => dumpSqlite(phone)).not.toContain(anna.id);
   });
 
   test('with an expired session fails and keeps the local copy', async () => {

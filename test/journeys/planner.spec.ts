@@ -49,7 +49,8 @@ test('acceptance check 8: a 3-day plan is previewed and accepted as a trip with 
 
 test('a plan started from a trip is added before its hotel', async ({ server, openApp }) => {
   const user = await server.signIn();
-  const trip = createTrip({ startDate: '2031-07-01', endDate: '2031-07-02' });
+  const year = (await server.now()).getUTCFullYear() + 1;
+  const trip = createTrip({ startDate: `${year}-07-01`, endDate: `${year}-07-02` });
   const hotel = createItem(trip.id, {
     kind: 'hotel',
     title: 'Hotel in Vík',

@@ -54,6 +54,7 @@ export async function openBrowserPhone(
     baseURL: APP_ORIGIN,
     viewport: VIEWPORT,
     locale: 'en-GB',
+    timezoneId: 'Atlantic/Reykjavik',
     reducedMotion: 'reduce',
     ...(at && {
       permissions: ['geolocation'],

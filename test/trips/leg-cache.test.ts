@@ -10,7 +10,6 @@ import { LANDMANNALAUGAR, REYKJAVIK, VIK } from '../support/trips.ts';
 
 const SUMMER_DATE = '2090-07-15';
 const WINTER_DATE = '2090-12-03';
-const POLL_OPTIONS = { timeout: 20_000 };
 
 let server, user, phone, app;
 
@@ -66,7 +65,7 @@ test('an estimate is replaced by the road time when the network returns', async 
   expect(await readLeg(tripId)).toMatchObject({ status: 'estimated' });
 
   phone.set({ online: true });
-  await expect.poll(() => readLeg(tripId), POLL_OPTIONS).toMatchObject({ status: 'routed' });
+  await expect.poll(() => readLeg(tripId)).toMatchObject({ status: 'routed' });
 });
 
 test('a cached route, including its line, is available offline after a restart', async () => {
@@ -104,7 +103,7 @@ test('a failed request is retried without a network change', async () => {
   const handleRequest = vi.fn((sendRequest) => sendRequest());
   interceptRouteRequests(handleRequest.mockRejectedValueOnce(new NoConnection()));
   const tripId = await createTripTo(VIK);
-  await expect.poll(() => readLeg(tripId), POLL_OPTIONS).toMatchObject({ status: 'routed' });
+  await expect.poll(() => readLeg(tripId)).toMatchObject({ status: 'routed' });
 });
 
 test.each([

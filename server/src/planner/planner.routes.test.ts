@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { skipMidnight } from '../../../test/support/midnight.ts';
 import { startModelServer } from '../../../test/support/model-server.ts';
 import { startTestServer } from '../../../test/support/server.ts';
@@ -120,7 +120,7 @@ describe('daily limit', () => {
       signal: controller.signal,
     });
     await expect(response).rejects.toThrow('aborted');
-    await vi.waitFor(async () => expect(await getDailyUseCount()).toBe(0), 10_000);
+    await expect.poll(getDailyUseCount).toBe(0);
   });
 });
 

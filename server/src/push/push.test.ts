@@ -7,7 +7,6 @@ import { revokeSession } from '../auth/session.service.ts';
 import { broadcastPush, sendPush } from './push.service.ts';
 import { MAX_STREAMS_PER_USER } from './stream-hub.ts';
 
-const POLL = { timeout: 10_000 };
 let server;
 beforeAll(async () => (server = await startTestServer({ settings: { LOG_LEVEL: 'error' } })));
 afterAll(() => server.close());
@@ -87,7 +86,7 @@ describe('GET /pushes/stream', () => {
     await queuePush(otherUser, createFriendRequest('Second'));
 
     await expect
-      .poll(() => streams.map(({ pushes }) => pushes.map((push) => push.data.senderName)), POLL)
+      .poll(() => streams.map(({ pushes }) => pushes.map((push) => push.data.senderName)))
       .toEqual([['First'], ['First'], ['Second']]);
   });
 
@@ -95,7 +94,7 @@ describe('GET /pushes/stream', () => {
     const user = await server.signIn();
     const stream = await openPushStream(server.url, user.token);
     await broadcastPush(server.context.db, createQuake(), eq(users.id, user.id), getNow());
-    await expect.poll(() => stream.pushes, POLL).toMatchObject([{ kind: 'quake' }]);
+    await expect.poll(() => stream.pushes).toMatchObject([{ kind: 'quake' }]);
   });
 
   test('replays pushes after the cursor and omits those well before it', async () => {
@@ -124,7 +123,7 @@ describe('GET /pushes/stream', () => {
     await revokeSession(server.context, user.token);
     await queuePush(user);
 
-    await expect.poll(() => stream.isClosed, POLL).toBe(true);
+    await expect.poll(() => stream.isClosed).toBe(true);
     expect(stream.pushes).toEqual([]);
   });
 
@@ -134,7 +133,7 @@ describe('GET /pushes/stream', () => {
     for (let index = 0; index <= MAX_STREAMS_PER_USER; index++) {
       streams.push(await openPushStream(server.url, user.token));
     }
-    await expect.poll(() => streams[0].isClosed, POLL).toBe(true);
+    await expect.poll(() => streams[0].isClosed).toBe(true);
     expect(streams[1].isClosed).toBe(false);
   });
 
@@ -143,11 +142,11 @@ describe('GET /pushes/stream', () => {
     const firstStream = await openPushStream(server.url, user.token);
     await server.sql(`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and application_name = 'varda-push-listener'`);
-    await expect.poll(() => firstStream.isClosed, POLL).toBe(true);
+    await expect.poll(() => firstStream.isClosed).toBe(true);
 
     const secondStream = await openPushStream(server.url, user.token);
     await queuePush(user);
-    await expect.poll(() => secondStream.pushes, POLL).toHaveLength(1);
+    await expect.poll(() => secondStream.pushes).toHaveLength(1);
   });
 });
 

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import { listPushKinds, startSafetyTrip } from '../../../test/support/safety.ts';
 import { startServerProcess } from '../../../test/support/server-process.ts';
 import { startTestServer } from '../../../test/support/server.ts';
@@ -52,7 +52,7 @@ async function raiseAlarmWithKill(triggerEvent, triggerCondition) {
       create trigger breakpoint after ${triggerEvent}
       for each row when (${triggerCondition}) execute function wait_at_breakpoint()`);
     const sweeps = Promise.allSettled([instance.advance(60)]);
-    await expect.poll(countBlockedStatements, POLL).toBe(1);
+    await expect.poll(countBlockedStatements).toBe(1);
     await instance.kill();
     await sweeps;
   } finally {

@@ -4,7 +4,6 @@ import { reservePort } from '../../../test/support/ports.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createTrip } from '../../../test/support/sync/fixtures.ts';
 
-const POLL_OPTIONS = { timeout: 10_000 };
 const server = await startTestServer();
 afterAll(server.close);
 
@@ -55,9 +54,7 @@ describe('profile', () => {
     const { app, phone, user } = await launchSignedInApp({ online: false });
     await user.patch('/me', { homeCountry: 'IS' });
     phone.set({ online: true });
-    await expect
-      .poll(() => app.session.state.getState().user?.homeCountry, POLL_OPTIONS)
-      .toBe('IS');
+    await expect.poll(() => app.session.state.getState().user?.homeCountry).toBe('IS');
   });
 
   test('setLanguage updates the account language', async () => {
@@ -148,19 +145,19 @@ describe('sign-out', () => {
     await app.account.signOut();
     await phone.launch();
     phone.set({ online: true });
-    await expect.poll(async () => (await user.get('/me')).status, POLL_OPTIONS).toBe(401);
+    await expect.poll(async () => (await user.get('/me')).status).toBe(401);
   });
 
   test('leaves no token in secure storage after the revocation', async () => {
     const { app, phone } = await launchSignedInApp();
     await app.account.signOut();
-    await expect.poll(() => phone.secrets.size, POLL_OPTIONS).toBe(0);
+    await expect.poll(() => phone.secrets.size).toBe(0);
   });
 
   test('revokes the token on the server', async () => {
     const { app, user } = await launchSignedInApp();
     await app.account.signOut();
-    await expect.poll(async () => (await user.get('/me')).status, POLL_OPTIONS).toBe(401);
+    await expect.poll(async () => (await user.get('/me')).status).toBe(401);
   });
 
   test('keeps the device preferences', async () => {

@@ -1,6 +1,6 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { toDataUri } from '../../../test/support/device/photos.ts';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import { createJpeg } from '../../../test/support/images.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 
@@ -40,7 +40,7 @@ test('an offline save reaches the server on reconnecting', async () => {
   await app.journal.saveIdentification(identification);
   phone.set({ online: true });
   await expect
-    .poll(async () => (await user.get('/identifications')).body.identifications, POLL)
+    .poll(async () => (await user.get('/identifications')).body.identifications)
     .toMatchObject([{ isSaved: true }]);
 });
 

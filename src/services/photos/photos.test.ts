@@ -1,6 +1,6 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { toDataUri } from '../../../test/support/device/photos.ts';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import { addPhoto, createJpeg } from '../../../test/support/images.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createItem, createTrip } from '../../../test/support/sync/fixtures.ts';
@@ -37,26 +37,26 @@ test('a queued photo is published after a restart', async () => {
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
   await phone.launch();
   phone.set({ online: true });
-  await expect.poll(countPublished, POLL).toBe(1);
+  await expect.poll(countPublished).toBe(1);
 });
 
 test('progress reaches 1', async () => {
   const { app } = await launchPhone();
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
-  await expect.poll(() => app.photos.uploads.state.getState().progress, POLL).toBe(1);
+  await expect.poll(() => app.photos.uploads.state.getState().progress).toBe(1);
 });
 
 test('a published photo leaves no file on the phone', async () => {
   const { phone, app } = await launchPhone();
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
-  await expect.poll(phone.photos.uploadStore.listIds, POLL).toEqual([]);
+  await expect.poll(phone.photos.uploadStore.listIds).toEqual([]);
 });
 
 test('an upload is retried automatically after storage_full', async () => {
   const { app, countPublished } = await launchPhone();
   interceptOnce(app, '/media', () => Promise.reject(new ApiError(507, 'storage_full', 'injected')));
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
-  await expect.poll(countPublished, POLL).toBe(1);
+  await expect.poll(countPublished).toBe(1);
 });
 
 test('a lost response does not duplicate the photo', async () => {
@@ -66,7 +66,7 @@ test('a lost response does not duplicate the photo', async () => {
     throw new NoConnection();
   });
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
-  await expect.poll(app.photos.uploads.listUploads, POLL).toEqual([]);
+  await expect.poll(app.photos.uploads.listUploads).toEqual([]);
   expect(await countPublished()).toBe(1);
 });
 
@@ -77,7 +77,7 @@ test('an image that expired on the server is uploaded again', async () => {
     throw new NoConnection();
   });
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
-  await expect.poll(countPublished, POLL).toBe(1);
+  await expect.poll(countPublished).toBe(1);
 });
 
 test('a rejected upload stays listed and does not block the next', async () => {
@@ -85,7 +85,7 @@ test('a rejected upload stays listed and does not block the next', async () => {
   await app.photos.uploads.enqueueUpload('gullfoss', toDataUri(Buffer.from('not an image')));
   await app.photos.uploads.enqueueUpload('gullfoss', imageUri);
   await expect
-    .poll(app.photos.uploads.listUploads, POLL)
+    .poll(app.photos.uploads.listUploads)
     .toMatchObject([{ rejectionCode: 'unsupported_type' }]);
 });
 
@@ -98,8 +98,8 @@ test('an upload that is cancelled in flight is not published', async () => {
     return response;
   });
   await uploads.enqueueUpload('gullfoss', imageUri);
-  await expect.poll(phone.photos.uploadStore.listIds, POLL).toEqual([]);
-  await expect.poll(() => uploads.state.getState().activeId, POLL).toBeNull();
+  await expect.poll(phone.photos.uploadStore.listIds).toEqual([]);
+  await expect.poll(() => uploads.state.getState().activeId).toBeNull();
   expect(await countPublished()).toBe(0);
 });
 
@@ -115,7 +115,7 @@ test('a file without a row is deleted at launch', async () => {
   const { phone } = await launchPhone();
   await phone.photos.uploadStore.importImage('orphan', imageUri, 1600);
   await phone.launch();
-  await expect.poll(phone.photos.uploadStore.listIds, POLL).toEqual([]);
+  await expect.poll(phone.photos.uploadStore.listIds).toEqual([]);
 });
 
 test('the photos of a saved place are cached with their list', async () => {
@@ -123,7 +123,7 @@ test('the photos of a saved place are cached with their list', async () => {
   const photo = await addPhoto(user, 'geysir');
   await app.places.setSaved('geysir', true);
   await expect
-    .poll(() => [...phone.photos.prefetchedUrls], POLL)
+    .poll(() => [...phone.photos.prefetchedUrls])
     .toEqual([photo.thumbnailUrl, photo.url]);
   expect(await app.photos.readCachedPage('geysir')).toMatchObject({ photos: [photo] });
 });
@@ -135,5 +135,5 @@ test('a planned place gets only thumbnails on a metered network', async () => {
   phone.set({ metered: true });
   await app.sync.put('trip', trip);
   await app.sync.put('planItem', createItem(trip.id, { placeId: 'godafoss' }));
-  await expect.poll(() => [...phone.photos.prefetchedUrls], POLL).toEqual([photo.thumbnailUrl]);
+  await expect.poll(() => [...phone.photos.prefetchedUrls]).toEqual([photo.thumbnailUrl]);
 });

@@ -54,14 +54,14 @@ test('a delete is pulled when the network returns', async () => {
   const { places } = await launchOffline();
   await server.sql(`DELETE FROM places WHERE id = 'geysir'`);
   phone.set({ online: true });
-  await expect.poll(() => places.findPlace('geysir'), { timeout: 10_000 }).toBeUndefined();
+  await expect.poll(() => places.findPlace('geysir')).toBeUndefined();
 });
 
 test('an update is pulled after a sync', async () => {
   const { places, sync } = await launchSignedIn();
   await server.sql(`UPDATE places SET visit_minutes = 7 WHERE id = 'vik'`);
   await sync.flush();
-  await expect.poll(() => places.findPlace('vik').visitMinutes, { timeout: 10_000 }).toBe(7);
+  await expect.poll(() => places.findPlace('vik').visitMinutes).toBe(7);
 });
 
 test('a place saved offline is still saved after a restart', async () => {

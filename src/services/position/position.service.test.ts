@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import { createFix, DESTINATION, ON_THE_WAY } from '../../../test/support/safety.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { NO_LOCATION_PERMISSION } from './location-provider';
@@ -42,14 +42,14 @@ describe('the current fix', () => {
     phone.set({ foreground: false });
     phone.location.system.permission = NO_LOCATION_PERMISSION;
     phone.set({ foreground: true });
-    await expect.poll(() => app.position.state.getState().fix, POLL).toBeNull();
+    await expect.poll(() => app.position.state.getState().fix).toBeNull();
   });
 });
 
 describe('reporting', () => {
   test.each([{ shareLocation: true }, { quakeRadiusKm: 100 }])('starts with %j', async (change) => {
     const { getServerLat } = await launchWithProfile(change);
-    await expect.poll(getServerLat, POLL).toBe(ON_THE_WAY.lat);
+    await expect.poll(getServerLat).toBe(ON_THE_WAY.lat);
   });
 
   test.each([{ shareLocation: false }, { quakeRadiusKm: 100, quakeAlerts: false }])(
@@ -67,12 +67,12 @@ describe('reporting', () => {
     phone.set({ [condition]: false });
     phone.location.emitFix(createFix(DESTINATION));
     phone.set({ [condition]: true });
-    await expect.poll(getServerLat, POLL).toBe(DESTINATION.lat);
+    await expect.poll(getServerLat).toBe(DESTINATION.lat);
   });
 
   test('sends 3 of 30 background fixes that are a minute apart', async () => {
     const { phone, app, getServerLat } = await launchWithProfile({ shareLocation: true });
-    await expect.poll(getServerLat, POLL).not.toBeNull();
+    await expect.poll(getServerLat).not.toBeNull();
     phone.set({ foreground: false });
     await app.position.reportNow();
     const apiCall = vi.spyOn(app.api, 'call');
@@ -88,6 +88,6 @@ describe('reporting', () => {
     expect(phone.location.system.backgroundUpdates).not.toBeNull();
     phone.set({ online: false });
     await app.account.updateProfile({ shareLocation: false });
-    await expect.poll(() => phone.location.system.backgroundUpdates, POLL).toBeNull();
+    await expect.poll(() => phone.location.system.backgroundUpdates).toBeNull();
   });
 });

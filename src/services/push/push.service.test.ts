@@ -2,7 +2,7 @@ import notifee, { EventType } from '@notifee/react-native';
 import { sendPushes } from '@varda/server/push/push.service';
 import { defineTask } from 'expo-task-manager';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import { ON_THE_WAY, prepareSafetyTrip } from '../../../test/support/safety.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { createPhoneAlerts } from './phone-alerts';
@@ -85,9 +85,9 @@ async function raiseAlarm() {
   const { app } = await launchPhone(fixture.contact);
   await fixture.start();
   await fixture.reportFix(ON_THE_WAY);
-  await expect.poll(listDisplayCalls, POLL).toHaveLength(1);
+  await expect.poll(listDisplayCalls).toHaveLength(1);
   await server.advance(60);
-  await expect.poll(listDisplayCalls, POLL).toHaveLength(2);
+  await expect.poll(listDisplayCalls).toHaveLength(2);
   return { ...fixture, app, notification: listDisplayCalls()[1] };
 }
 
@@ -113,7 +113,7 @@ describe('an alarm', () => {
   test('is replaced by its all-clear', async () => {
     await (await raiseAlarm()).checkIn('arrive');
     await expect
-      .poll(() => [...displayed.values()], POLL)
+      .poll(() => [...displayed.values()])
       .toMatchObject([{ title: 'All clear: Anna has checked in' }]);
   });
 });
@@ -128,18 +128,18 @@ describe('each push is displayed once', () => {
     displayed.clear();
     await queueFriendRequests(user, 'During');
     await phone.launch();
-    await expect.poll(listSenders, POLL).toEqual(['Before', 'During']);
+    await expect.poll(listSenders).toEqual(['Before', 'During']);
   });
 
   test('across a dropped stream', async () => {
     const user = await server.signIn();
     await launchPhone(user);
     await queueFriendRequests(user, 'Before');
-    await expect.poll(listSenders, POLL).toHaveLength(1);
+    await expect.poll(listSenders).toHaveLength(1);
     await server.sql(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
       where datname = current_database() and application_name = 'varda-push-listener'`);
     await queueFriendRequests(user, 'During');
-    await expect.poll(listSenders, POLL).toEqual(['Before', 'During']);
+    await expect.poll(listSenders).toEqual(['Before', 'During']);
   });
 
   test('by the background task while the stream is closed', async () => {
@@ -155,7 +155,7 @@ describe('each push is displayed once', () => {
     const user = await server.signIn();
     await queueFriendRequests(user, 'Polled');
     await launchPhone(user, { fetchStream: async () => ({ status: 502, body: null }) });
-    await expect.poll(listSenders, POLL).toEqual(['Polled']);
+    await expect.poll(listSenders).toEqual(['Polled']);
   });
 
   test('after a failed display call, which does not hold back the next push', async () => {
@@ -164,7 +164,7 @@ describe('each push is displayed once', () => {
     await queueFriendRequests(user, 'Failing', 'Next');
     notifee.displayNotification.mockRejectedValueOnce(new Error('native failure'));
     await launchPhone(user);
-    await expect.poll(listSenders, POLL).toEqual(['Failing', 'Next', 'Failing']);
+    await expect.poll(listSenders).toEqual(['Failing', 'Next', 'Failing']);
   });
 });
 
@@ -179,7 +179,7 @@ test('a swarm shares one notification and sounds for the first and a stronger qu
   await queuePayloads(user, quakes);
 
   await expect
-    .poll(() => listDisplayCalls().map(({ android }) => android.channelId), POLL)
+    .poll(() => listDisplayCalls().map(({ android }) => android.channelId))
     .toEqual(['quake', 'quake_swarm', 'quake', 'quake_swarm']);
   expect([...displayed.values()]).toMatchObject([{ title: '4 earthquakes, strongest M4.1' }]);
 });
@@ -191,15 +191,15 @@ describe('the foreground service', () => {
     const { contact, start, checkIn } = await prepareSafetyTrip(server);
     await launchPhone(contact);
     await start();
-    await expect.poll(isServiceRunning, POLL).toBe(true);
+    await expect.poll(isServiceRunning).toBe(true);
     await checkIn('arrive');
-    await expect.poll(isServiceRunning, POLL).toBe(false);
+    await expect.poll(isServiceRunning).toBe(false);
   });
 
   test('runs in Iceland while quake alerts are on', async () => {
     const { app } = await launchPhone(await server.signIn(), { position: ON_THE_WAY });
-    await expect.poll(isServiceRunning, POLL).toBe(true);
+    await expect.poll(isServiceRunning).toBe(true);
     await app.account.updateProfile({ quakeAlerts: false });
-    await expect.poll(isServiceRunning, POLL).toBe(false);
+    await expect.poll(isServiceRunning).toBe(false);
   });
 });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@varda/core/clock';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import { EPICENTRE, publishQuakes, publishWarnings } from '../../../test/support/hazards.ts';
 import { addMinutes } from '../../../test/support/safety.ts';
 import { startTestServer } from '../../../test/support/server.ts';
@@ -54,7 +54,7 @@ describe('cache', () => {
     const { app } = await launchPhone();
     await app.quakes.refreshCache();
     await addQuakes(3.4);
-    await expect.poll(() => countCachedQuakes(app), POLL).toBe(1);
+    await expect.poll(() => countCachedQuakes(app)).toBe(1);
   });
 
   test('downloads no quake list in the background', async () => {
@@ -90,7 +90,7 @@ describe('alert origin', () => {
 describe('swarm', () => {
   async function receiveQuakes(phone, ...magnitudes) {
     await addQuakes(...magnitudes);
-    await expect.poll(() => phone.alerts.system.history.length, POLL).toBe(publishedQuakes.length);
+    await expect.poll(() => phone.alerts.system.history.length).toBe(publishedQuakes.length);
   }
   const listChannels = (phone) => phone.alerts.system.history.map(({ channel }) => channel);
 

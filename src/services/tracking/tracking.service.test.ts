@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { launchSignedInPhone, POLL } from '../../../test/support/device/signed-in-phone.ts';
+import { launchSignedInPhone } from '../../../test/support/device/signed-in-phone.ts';
 import {
   addMinutes,
   createFix,
@@ -48,7 +48,7 @@ describe('the offline queue', () => {
     expect(getPhase(restartedApp)).toBe('unconfirmed');
 
     phone.set({ online: true });
-    await expect.poll(() => getPhase(restartedApp), POLL).toBe('protected');
+    await expect.poll(() => getPhase(restartedApp)).toBe('protected');
     expect((await getServerTrip()).expectedArrival).toBe(addMinutes(tappedAt, 90));
   });
 
@@ -59,7 +59,7 @@ describe('the offline queue', () => {
     expect(getPhase(app)).toBe('unsent');
 
     phone.set({ online: true });
-    await expect.poll(() => getPhase(app), POLL).toBeNull();
+    await expect.poll(() => getPhase(app)).toBeNull();
     expect((await getServerTrip()).status).toBe('arrived');
   });
 
@@ -67,7 +67,7 @@ describe('the offline queue', () => {
     const { phone, app, contact } = await startOnPhone({ online: false });
     await server.sql('delete from friendships where addressee_id = $1', [contact.id]);
     phone.set({ online: true });
-    await expect.poll(() => listTitles(phone), POLL).toEqual(['Tracking didn’t start']);
+    await expect.poll(() => listTitles(phone)).toEqual(['Tracking didn’t start']);
     expect(getPhase(app)).toBe('failed');
   });
 
@@ -87,18 +87,18 @@ describe('the local reminder', () => {
     const { phone, app, tappedAt } = await startOnPhone();
     await app.tracking.checkIn('extend');
     await expect
-      .poll(() => listReminders(phone), POLL)
+      .poll(() => listReminders(phone))
       .toMatchObject([{ fireAt: new Date(addMinutes(tappedAt, 120)) }]);
   });
 
   test('of an unconfirmed trip is dismissed once the start is confirmed', async () => {
     const { phone, tappedAt } = await startOnPhone({ online: false });
-    await expect.poll(() => listReminders(phone), POLL).toHaveLength(1);
+    await expect.poll(() => listReminders(phone)).toHaveLength(1);
     phone.alerts.fireDueNotifications(new Date(addMinutes(tappedAt, 90)));
     expect(listTitles(phone)).toEqual(['Not protected yet']);
 
     phone.set({ online: true });
-    await expect.poll(phone.alerts.listDisplayedIds, POLL).toEqual([]);
+    await expect.poll(phone.alerts.listDisplayedIds).toEqual([]);
   });
 
   test('stays at the server’s deadline while an arrival is unsent', async () => {
@@ -106,7 +106,7 @@ describe('the local reminder', () => {
     phone.set({ online: false });
     await app.tracking.checkIn('arrive');
     await expect
-      .poll(() => listReminders(phone), POLL)
+      .poll(() => listReminders(phone))
       .toMatchObject([
         {
           fireAt: new Date(addMinutes(tappedAt, 90)),
@@ -189,18 +189,18 @@ describe('system resources', () => {
     Object.assign(phone.location.system, { geofence: null, backgroundUpdates: null });
     phone.alerts.system.scheduled.clear();
     await phone.launch();
-    await expect.poll(() => getResources(phone), POLL).toEqual([true, true, true]);
+    await expect.poll(() => getResources(phone)).toEqual([true, true, true]);
   });
 
   test('the location task keeps a locked phone running until its arrival is sent', async () => {
     const { phone, app } = await startOnPhone();
     phone.set({ online: false, foreground: false });
     await app.tracking.checkIn('arrive');
-    await expect.poll(() => phone.location.system.geofence, POLL).toBeNull();
+    await expect.poll(() => phone.location.system.geofence).toBeNull();
     expect(phone.location.system.backgroundUpdates).not.toBeNull();
 
     phone.set({ online: true });
-    await expect.poll(() => phone.location.system.backgroundUpdates, POLL).toBeNull();
+    await expect.poll(() => phone.location.system.backgroundUpdates).toBeNull();
   });
 
   test.each([
@@ -209,7 +209,7 @@ describe('system resources', () => {
   ])('%s releases them', async (_title, endTracking) => {
     const { phone, app } = await startOnPhone();
     await endTracking(app);
-    await expect.poll(() => getResources(phone), POLL).toEqual([false, false, false]);
+    await expect.poll(() => getResources(phone)).toEqual([false, false, false]);
   });
 });
 

@@ -5,9 +5,6 @@ import type { Client, Traveller } from '../client.ts';
 import { createFix } from '../safety.ts';
 import { createMemoryPhone } from './memory-phone.ts';
 
-/** Options for `expect.poll`. */
-export const POLL = { timeout: 20_000, interval: 20 };
-
 interface Options {
   position?: Point | null;
   device?: Partial<Device>;
