@@ -3,6 +3,7 @@ import {
   buildItem,
   createSight,
   buildRoutedDays,
+  buildRoutedResult,
   GULLFOSS,
   interpolatePoint,
   REYKJAVIK,
@@ -31,6 +32,14 @@ test.each([
   expect(listSuggestions(day, items, [createSight('sight', { ...ROADSIDE, ...fields })])).toEqual(
     []
   );
+});
+
+test('a sight that needs a 4x4 is suggested on a day that already needs one', () => {
+  const [highlandDay] = buildRoutedDays(items, (request) =>
+    buildRoutedResult(request, { needs4x4: true })
+  );
+  const place = createSight('sight', { ...ROADSIDE, access: { by: '4x4', walkKm: 0 } });
+  expect(listSuggestions(highlandDay, items, [place])).toEqual([{ place, itemIndex: 1 }]);
 });
 
 test('a day without a leg suggests sights near the previous stop', () => {

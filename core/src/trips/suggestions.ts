@@ -22,12 +22,16 @@ export interface Suggestion {
 }
 
 /** A place without `visitMinutes` is not known to be visitable. */
-function isRoadsideSight({ notability, kind, access, visitMinutes = Infinity }: Place): boolean {
-  const isReachableByCar = (access?.by ?? 'car') === 'car';
+function isRoadsideSight(
+  { notability, kind, access, visitMinutes = Infinity }: Place,
+  isHighlandDay: boolean
+): boolean {
+  const accessMode = access?.by ?? 'car';
+  const isReachable = accessMode === 'car' || (accessMode === '4x4' && isHighlandDay);
   return (
     notability >= MIN_NOTABILITY &&
     kind !== 'town' &&
-    isReachableByCar &&
+    isReachable &&
     visitMinutes <= MAX_VISIT_MINUTES
   );
 }
@@ -68,12 +72,16 @@ export function listSuggestions(
   places: readonly Place[]
 ): Suggestion[] {
   const plannedIds = new Set(tripItems.map((item) => item.placeId));
+  const legs = listLegs([day]);
+  const isHighlandDay = legs.some((leg) => leg.status === 'routed' && leg.route.needs4x4);
   const candidates = places.filter(
     (place) =>
-      isRoadsideSight(place) && isDateInSeason(day.date, place.season) && !plannedIds.has(place.id)
+      isRoadsideSight(place, isHighlandDay) &&
+      isDateInSeason(day.date, place.season) &&
+      !plannedIds.has(place.id)
   );
   const suggestions =
-    listLegs([day]).length > 0 ? listAlongLegs(day, candidates) : listNearby(day, candidates);
+    legs.length > 0 ? listAlongLegs(day, candidates) : listNearby(day, candidates);
   return suggestions
     .sort((a, b) => b.place.notability - a.place.notability)
     .slice(0, MAX_SUGGESTION_COUNT);

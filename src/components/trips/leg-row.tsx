@@ -1,5 +1,5 @@
 import type { Leg } from '@varda/core/trips/legs';
-import type { ScheduledEntry } from '@varda/core/trips/schedule';
+import type { PlannedEntry } from '@varda/core/trips/warnings';
 import { timeOfMinutes } from '@varda/core/wall-time';
 import Car from 'lucide-react-native/icons/car';
 import RouteOff from 'lucide-react-native/icons/route-off';
@@ -14,7 +14,7 @@ import { TimelineRow } from './timeline-row';
 interface Props {
   leg: Leg;
   /** The entry at which `leg` ends. */
-  entry: ScheduledEntry;
+  entry: PlannedEntry;
   hasTimeColumn: boolean;
 }
 
@@ -23,10 +23,13 @@ export function LegRow({ leg, entry, hasTimeColumn }: Props): ReactNode {
   const { t } = wording;
   const { latestDeparture, lateMinutes } = entry;
   const hasNoRoute = leg.status === 'no_route';
+  // The offline estimate assumes 70 km/h, about three times the speed on an F-road.
+  const isUnderestimated = leg.status === 'estimated' && entry.place?.access?.by === '4x4';
   const tone = hasNoRoute || lateMinutes > 0 ? 'warning' : 'muted';
   const notes = joinLabels(
     latestDeparture !== null && t('trips.leg.leaveBy', { time: timeOfMinutes(latestDeparture) }),
-    formatLegNotes(leg, wording)
+    formatLegNotes(leg, wording),
+    isUnderestimated && t('trips.leg.slowRoad')
   );
 
   return (

@@ -99,6 +99,7 @@ export const de = {
     ferry: 'Fähre: %{names}',
     fords: { one: '%{count} Furt', other: '%{count} Furten' },
     gap: 'Straße endet %{distance} entfernt',
+    slowRoad: 'Hochlandpiste: Plane viel mehr Zeit ein',
     leaveBy: 'Abfahrt bis %{time}',
   },
   noRoute: {

@@ -98,6 +98,7 @@ export const en = {
     ferry: 'Ferry: %{names}',
     fords: { one: '%{count} ford', other: '%{count} fords' },
     gap: 'Road ends %{distance} away',
+    slowRoad: 'Mountain road: allow much longer',
     leaveBy: 'Leave by %{time}',
   },
   noRoute: {

@@ -98,6 +98,7 @@ export const is = {
     ferry: 'Ferja: %{names}',
     fords: { one: '%{count} vað', other: '%{count} vöð' },
     gap: 'Vegurinn endar í %{distance} fjarlægð',
+    slowRoad: 'Fjallvegur: gerðu ráð fyrir mun lengri tíma',
     leaveBy: 'Brottför fyrir %{time}',
   },
   noRoute: {
