@@ -110,6 +110,7 @@ test('Navigate shows the cached road, distance and bearing offline', async ({
   server,
 }) => {
   const page = await openApp({ as: await server.signIn(), at: AKUREYRI, path: NAVIGATE_PATH });
+  await page.getByRole('button', { name: 'Show the road from here' }).click();
   await expect(page.getByText('by road')).toBeVisible();
   await page.context().setOffline(true);
   await page.reload();

@@ -5,6 +5,7 @@ import Car from 'lucide-react-native/icons/car';
 import Copy from 'lucide-react-native/icons/copy';
 import Locate from 'lucide-react-native/icons/locate';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -17,10 +18,9 @@ import { useCopyText } from '@/hooks/use-copy-text';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { usePosition } from '@/hooks/use-position';
-import { useUser } from '@/hooks/use-user';
+import { useSignInGate } from '@/hooks/use-sign-in-gate';
 import { useWording } from '@/hooks/use-wording';
 import { formatRouteNotes } from '@/i18n/trip-labels';
-import { openSignIn } from '@/stores/sign-in-store';
 import { BearingDial } from './bearing-dial';
 import type { NavigationRoute } from './use-navigation-route';
 
@@ -59,19 +59,26 @@ function MissingRouteRow(): ReactNode {
   const { t } = useWording();
   const { fix } = usePosition();
   const isOnline = useOnline();
-  const user = useUser();
-  if (!fix) return null;
-  if (!isOnline) {
-    return (
-      <Row
-        icon={RouteOff}
-        title={t('navigate.noSavedRoute')}
-        detail={t('navigate.noSavedRouteDetail')}
-      />
-    );
-  }
-  return user ? null : (
-    <Row icon={Car} title={t('navigate.signInForRoute')} onPress={() => openSignIn()} />
+  if (!fix || isOnline) return null;
+  return (
+    <Row
+      icon={RouteOff}
+      title={t('navigate.noSavedRoute')}
+      detail={t('navigate.noSavedRouteDetail')}
+    />
+  );
+}
+
+function RequestRouteRow({ onRequest }: { onRequest(): void }): ReactNode {
+  const { t } = useWording();
+  const runAfterSignIn = useSignInGate();
+  return (
+    <Row
+      icon={Route}
+      title={t('navigate.requestRoute')}
+      detail={t('navigate.requestRouteDetail')}
+      onPress={() => runAfterSignIn(onRequest)}
+    />
   );
 }
 
@@ -109,6 +116,7 @@ export function NavigatePanel({
           <DistanceAndBearing destination={destination} />
         </View>
         <RouteRow {...route} />
+        {route.canRequestRoute && <RequestRouteRow onRequest={route.requestRoute} />}
         <Row
           icon={MapPin}
           title={coordinates}

@@ -2,7 +2,7 @@ import type { Point } from '@varda/core/geo';
 import type { NoRouteReason } from '@varda/core/roads/route';
 import { includesDate } from '@varda/core/trips/date-range';
 import type { LegResult } from '@varda/core/trips/legs';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useApp } from '@/hooks/use-app';
 import { useOnline } from '@/hooks/use-online';
 import { useRemote } from '@/hooks/use-remote';
@@ -14,13 +14,20 @@ import { LEGS_TOPIC } from '@/services/trips/leg-cache';
 export interface NavigationRoute {
   progress: RouteProgress | null;
   noRouteReason: NoRouteReason | null;
+  /** True while a route is needed and can be fetched, but the user has not requested it. */
+  canRequestRoute: boolean;
+  requestRoute(): void;
 }
 
-/** Reads the cached route to the destination, and fetches one if `position` is on none of them. */
+/**
+ * Reads the cached route to the destination. If `position` is on none of them, it fetches one, but
+ * only after `requestRoute`, because the request sends `position` to the server.
+ */
 export function useNavigationRoute({ lat, lng }: Point, position: Point | null): NavigationRoute {
   const { trips } = useApp();
   const online = useOnline();
   const today = useToday();
+  const [isRouteRequested, setIsRouteRequested] = useState(false);
   const { data: routes } = useStored(['routes-to', lat, lng], [LEGS_TOPIC], () =>
     trips.legs.listRoutesTo({ lat, lng })
   );
@@ -41,12 +48,14 @@ export function useNavigationRoute({ lat, lng }: Point, position: Point | null):
   // Two decimals limit the requests to about one per kilometre travelled.
   const positionKey = position && [position.lat.toFixed(2), position.lng.toFixed(2)];
   const { data: legResult } = useRemote(['navigation-leg', lat, lng, positionKey], fetchLeg, {
-    enabled: online && isOffRoute,
+    enabled: online && isOffRoute && isRouteRequested,
     placeholderData: (previousResult) => previousResult,
   });
 
   return {
     progress,
     noRouteReason: isOffRoute && legResult?.status === 'no_route' ? legResult.reason : null,
+    canRequestRoute: online && isOffRoute && !isRouteRequested,
+    requestRoute: () => setIsRouteRequested(true),
   };
 }
