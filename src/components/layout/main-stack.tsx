@@ -8,6 +8,7 @@ import { useApp } from '@/hooks/use-app';
 import { useDeletionNotice } from '@/hooks/use-deletion-notice';
 import { useSignInOnExpiry } from '@/hooks/use-sign-in-on-expiry';
 import { ConfirmDialog } from './confirm-dialog';
+import { NavigationTheme } from './navigation-theme';
 import { Toast } from './toast';
 
 // From iOS 26 the back swipe starts anywhere by default, and competes with panning a map.
@@ -22,12 +23,14 @@ export function MainStack(): ReactNode {
   return (
     <View testID="app" className="flex-1">
       <BottomSheetProvider>
-        <Stack screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Protected guard={!onboarded}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
-        </Stack>
+        <NavigationTheme>
+          <Stack screenOptions={SCREEN_OPTIONS}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Protected guard={!onboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+        </NavigationTheme>
       </BottomSheetProvider>
       <ConfirmDialog />
       <Toast />
