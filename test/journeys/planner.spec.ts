@@ -3,7 +3,7 @@ import { expect, expectAccessible, test } from '../support/journey.ts';
 import { createItem, createTrip } from '../support/sync/fixtures.ts';
 import { pushTrip } from '../support/sync/push-trip.ts';
 
-function getButton(page: Page, name: string) {
+function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });
 }
 
@@ -11,8 +11,8 @@ function getButton(page: Page, name: string) {
 async function fillForm(page: Page) {
   await getButton(page, 'Dates').click();
   await getButton(page, 'Next month').click();
-  await page.getByRole('dialog').getByText('10', { exact: true }).click();
-  await page.getByRole('dialog').getByText('12', { exact: true }).click();
+  await getButton(page, /day,? 10 /).click();
+  await getButton(page, /day,? 12 /).click();
   await getButton(page, 'Done').click();
   await page.getByRole('checkbox', { name: 'Hot springs' }).click();
   await page.getByRole('checkbox', { name: 'Hiking' }).click();
