@@ -8,6 +8,7 @@ import { FilterButton } from '@/components/places/filter-button';
 import { PlaceRow } from '@/components/places/place-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useFilteredPlaces } from '@/hooks/use-filtered-places';
+import { useCatalogue } from '@/hooks/use-places';
 import { useWording } from '@/hooks/use-wording';
 import { ICELAND_FOCUS } from '@/services/maps/focus';
 import type { MapMarker } from '@/services/maps/overlay';
@@ -32,6 +33,7 @@ function openPlace(placeId: string): void {
 
 export function MapScreen(): ReactNode {
   const { t, language } = useWording();
+  const catalogue = useCatalogue();
   const places = useFilteredPlaces();
   const overlay = useMapTabOverlay();
   const camera = useFollowCamera({
@@ -88,6 +90,7 @@ export function MapScreen(): ReactNode {
             label={t('places.search')}
             value={searchText}
             onChangeText={changeSearchText}
+            onFocus={catalogue.buildSearchIndex}
           />
           <FilterButton />
         </View>
