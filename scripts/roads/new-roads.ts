@@ -62,7 +62,12 @@ function splitEdge(edge: RoadSection, junctionsByPosition: Map<string, number>):
     const junction = junctionsByPosition.get(String(edge.line[index]));
     if (junction === undefined) continue;
     const [first, rest] = [edge.line.slice(0, index + 1), edge.line.slice(index)];
-    const restEdge = { ...edge, startJunction: junction, line: rest, lengthM: calculateLengthM(rest) };
+    const restEdge = {
+      ...edge,
+      startJunction: junction,
+      line: rest,
+      lengthM: calculateLengthM(rest),
+    };
     return [
       { ...edge, endJunction: junction, line: first, lengthM: calculateLengthM(first) },
       ...splitEdge(restEdge, junctionsByPosition),
@@ -88,7 +93,10 @@ export function addNewRoads(edges: RoadSection[], features: NewRoadFeature[]): R
   for (const { startJunction, endJunction, line } of numberedEdges) {
     existingJunctions.set(String(line[0]), startJunction).set(String(line.at(-1)), endJunction);
   }
-  let maxJunction = edges.reduce((max, edge) => Math.max(max, edge.startJunction, edge.endJunction), 0);
+  let maxJunction = edges.reduce(
+    (max, edge) => Math.max(max, edge.startJunction, edge.endJunction),
+    0
+  );
   const partJunctions = new Map<string, number>();
   function assignJunction(position: LngLat): number {
     const key = String(position);

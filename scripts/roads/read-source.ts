@@ -49,7 +49,9 @@ const PRIVATE_SERVICE_TYPES = ['power_line', 'power_station', 'emergency_access'
 /** An edge is urban if it is short and enough streets lie within about 300 m of its midpoint. */
 const URBAN = { minStreetCount: 8, lngRadius: 0.0064, latRadius: 0.0027, maxLengthM: 1500 };
 
-function isPublicCarRoute({ properties: { highway, name = '', service = '' } }: OsmFeature): boolean {
+function isPublicCarRoute({
+  properties: { highway, name = '', service = '' },
+}: OsmFeature): boolean {
   return highway === 'ferry' ? name in CAR_FERRIES : !PRIVATE_SERVICE_TYPES.includes(service);
 }
 
@@ -83,8 +85,16 @@ function markUrbanEdges(edges: SourceEdge[]): SourceEdge[] {
   const { minStreetCount, lngRadius, latRadius, maxLengthM } = URBAN;
   return edges.map((edge) => {
     const [lng, lat] = getMidpoint(edge);
-    const nearbyStreets = streetIndex.search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius);
-    return { ...edge, isUrban: nearbyStreets.length >= minStreetCount && edge.lengthM < maxLengthM };
+    const nearbyStreets = streetIndex.search(
+      lng - lngRadius,
+      lat - latRadius,
+      lng + lngRadius,
+      lat + latRadius
+    );
+    return {
+      ...edge,
+      isUrban: nearbyStreets.length >= minStreetCount && edge.lengthM < maxLengthM,
+    };
   });
 }
 

@@ -52,7 +52,10 @@ const SUMMER_ROADS: Record<string, Box> = {
 };
 
 /** Returns the level that `edge` itself requires, ignoring the roads that lead to it. */
-export function getEdgeAccessLevel(edge: Omit<RoadSection, 'accessLevel'>, name: string): AccessLevel {
+export function getEdgeAccessLevel(
+  edge: Omit<RoadSection, 'accessLevel'>,
+  name: string
+): AccessLevel {
   function isListedIn(restrictions: Record<string, Box | undefined>): boolean {
     const box = restrictions[edge.roadNumber || name];
     return box !== undefined && edge.line.some((position) => isInside(toPoint(position), box));

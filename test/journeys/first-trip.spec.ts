@@ -14,7 +14,9 @@ test('a new user finds, saves and plans a place, and has all of it offline', asy
   async function openGodafoss() {
     await page.getByRole('searchbox').fill('godafoss');
     // The first press shows the place on the map, and the second opens it.
-    await getButton(/^Goðafoss Waterfall/).first().click();
+    await getButton(/^Goðafoss Waterfall/)
+      .first()
+      .click();
     await getButton('Offline maps').waitFor();
     await getButton(/^Goðafoss Waterfall/).click();
   }
