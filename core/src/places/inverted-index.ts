@@ -16,6 +16,18 @@ function findLowerBound(sortedWords: readonly string[], target: string): number 
   return low;
 }
 
+/** Every word in `vocabulary` has a space on both sides. `infix` must not be empty. */
+function findWordsContaining(vocabulary: string, infix: string): string[] {
+  const words: string[] = [];
+  let matchIndex = vocabulary.indexOf(infix);
+  while (matchIndex !== -1) {
+    const wordEnd = vocabulary.indexOf(' ', matchIndex);
+    words.push(vocabulary.slice(vocabulary.lastIndexOf(' ', matchIndex) + 1, wordEnd));
+    matchIndex = vocabulary.indexOf(infix, wordEnd);
+  }
+  return words;
+}
+
 /** Each document is an array of words. */
 export function createInvertedIndex(documents: readonly (readonly string[])[]): InvertedIndex {
   const postingsByWord = new Map<string, number[]>();
@@ -27,9 +39,16 @@ export function createInvertedIndex(documents: readonly (readonly string[])[]): 
     }
   });
   const sortedWords = [...postingsByWord.keys()].sort();
+  // One search through the joined words is faster than one search in each word.
+  const vocabulary = ` ${sortedWords.join(' ')} `;
 
-  function getPostings(word: string): number[] {
-    return postingsByWord.get(word) ?? [];
+  function collectPostings(words: string[]): number[] {
+    const documentIndexes: number[] = [];
+    for (const word of words) {
+      for (const documentIndex of postingsByWord.get(word) ?? [])
+        documentIndexes.push(documentIndex);
+    }
+    return documentIndexes;
   }
 
   return {
@@ -37,8 +56,8 @@ export function createInvertedIndex(documents: readonly (readonly string[])[]): 
       const start = findLowerBound(sortedWords, prefix);
       let end = start;
       while (sortedWords[end]?.startsWith(prefix)) end++;
-      return end === start ? [] : sortedWords.slice(start, end).flatMap(getPostings);
+      return collectPostings(sortedWords.slice(start, end));
     },
-    findByInfix: (infix) => sortedWords.filter((word) => word.includes(infix)).flatMap(getPostings),
+    findByInfix: (infix) => collectPostings(findWordsContaining(vocabulary, infix)),
   };
 }
