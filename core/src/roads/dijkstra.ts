@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
 import type { AccessLevel } from './access-level.ts';
+import { markBranchJunctions } from './branch-junctions.ts';
 import type { Arc } from './traversal.ts';
 
 interface SearchSource {
@@ -16,13 +17,19 @@ export interface ShortestPathTree {
   getIncomingArc(junction: number): Arc | undefined;
 }
 
-export type Dijkstra = (sources: SearchSource[], accessLevel: AccessLevel) => ShortestPathTree;
+/** A junction that costs more than `maxCost` counts as unreachable. */
+export type Dijkstra = (
+  sources: SearchSource[],
+  accessLevel: AccessLevel,
+  maxCost?: number
+) => ShortestPathTree;
 
 const NO_ARC = -1;
 
 /** Creates a one-to-many search. ngraph.path only searches between two nodes. */
 export function createDijkstra(arcs: Arc[]): Dijkstra {
-  const junctionCount = arcs.reduce((max, { tail, head }) => Math.max(max, tail, head), 0) + 1;
+  const isBranch = markBranchJunctions(arcs);
+  const junctionCount = isBranch.length;
 
   // Adjacency lists in typed arrays, because one plan runs hundreds of searches.
   const firstArcIndexes = new Int32Array(junctionCount).fill(NO_ARC);
@@ -36,12 +43,14 @@ export function createDijkstra(arcs: Arc[]): Dijkstra {
   const arcMinutes = new Float64Array(arcs.map(({ minutes }) => minutes));
   const arcLevels = new Uint8Array(arcs.map(({ section }) => section.accessLevel));
 
-  return (sources, accessLevel) => {
+  return (sources, accessLevel, maxCost = Infinity) => {
     const costs = new Float64Array(junctionCount).fill(Infinity);
     const minutes = new Float64Array(junctionCount);
     const incomingArcIndexes = new Int32Array(junctionCount).fill(NO_ARC);
-    const isSettled = new Uint8Array(junctionCount);
     const queue = new FlatQueue<number>();
+    // Only branch junctions need the priority queue. Any other is expanded immediately, and again
+    // if its cost drops.
+    const stack: number[] = [];
 
     for (const source of sources) {
       if (source.cost >= costs[source.junction]) continue;
@@ -50,17 +59,16 @@ export function createDijkstra(arcs: Arc[]): Dijkstra {
       queue.push(source.junction, source.cost);
     }
 
-    for (let tail = queue.pop(); tail !== undefined; tail = queue.pop()) {
-      if (isSettled[tail]) continue;
-      isSettled[tail] = 1;
+    for (let tail = queue.pop(); tail !== undefined; tail = stack.pop() ?? queue.pop()) {
       for (let index = firstArcIndexes[tail]; index !== NO_ARC; index = nextArcIndexes[index]) {
         const head = arcHeads[index];
         const cost = costs[tail] + arcCosts[index];
-        if (cost >= costs[head] || arcLevels[index] > accessLevel) continue;
+        if (cost >= costs[head] || cost > maxCost || arcLevels[index] > accessLevel) continue;
         costs[head] = cost;
         minutes[head] = minutes[tail] + arcMinutes[index];
         incomingArcIndexes[head] = index;
-        queue.push(head, cost);
+        if (isBranch[head]) queue.push(head, cost);
+        else stack.push(head);
       }
     }
     return { costs, minutes, getIncomingArc: (junction) => arcs[incomingArcIndexes[junction]] };

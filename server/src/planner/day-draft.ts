@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from '@varda/core/geo';
+import type { Point } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
 import { listFixedPoints } from './bookings.ts';
 import { getMaxDriveMinutes, type DayLimits } from './day-limits.ts';
@@ -24,8 +24,6 @@ export interface DayDraft {
   schedule: Schedule;
 }
 
-/** No road is faster, so this converts a drive limit into a bound on straight-line distance. */
-const MAX_KM_PER_MINUTE = 1.25;
 const POOL_SIZE = { base: 30, perDayAtSameBase: 10, perInterest: 5 };
 /** What a plan may add to a day whose bookings alone reach the pace's limits. */
 const BOOKED_DAY_ALLOWANCE = { driveMinutes: 15, activeMinutes: 60 };
@@ -102,12 +100,14 @@ export function createEmptyDraft(
     .reduce((sum, to, index) => sum + network.getDriveMinutes(path[index], to), 0);
   const limits = adjustLimits(input.limits, dayInput, requiredMinutes);
 
-  const maxKm = limits.maxDriveMinutes * MAX_KM_PER_MINUTE;
-  const nearbySights = input.sights.filter(
-    ({ place }) =>
-      distanceKm(start.point, place) + distanceKm(place, end.point) <= maxKm &&
+  const nearbySights = input.sights.filter(({ place }) => {
+    const spareMinutes = limits.maxDriveMinutes - network.getDriveMinutes(start.point, place);
+    return (
+      spareMinutes >= 0 &&
+      network.getDriveMinutes(end.point, place) <= spareMinutes &&
       isAccessible(place, date, network)
-  );
+    );
+  });
   const rankedSights = nearbySights
     .map((sight) => ({
       sight,

@@ -14,6 +14,8 @@ export interface DayBudget {
   highlights: Sight[];
   /** Indexed like `highlights`. */
   isAvailable: boolean[];
+  /** Indexed like `highlights`. */
+  isBath: boolean[];
   fixedIndexes: number[];
   maxStopCount: number;
   maxDriveMinutes: number;
@@ -68,6 +70,7 @@ export function createDayBudget(
     matrix,
     highlights,
     isAvailable: highlights.map(({ place }) => isAccessible(place, day.date, day.network)),
+    isBath: highlights.map(({ place }) => isBath(place)),
     fixedIndexes: listFixedPoints(day).map((point) => points.indexOf(point)),
     maxStopCount: limits.maxStopCount - day.activityCount - mealCount,
     maxDriveMinutes: getMaxDriveMinutes(limits, day),
@@ -99,11 +102,11 @@ export function isFull({ budget, sightIndexes }: DayEstimate): boolean {
 export function findInsertion(estimate: DayEstimate, sightIndex: number): Insertion | null {
   const { budget, path, driveMinutes, visitMinutes } = estimate;
   if (isFull(estimate) || !budget.isAvailable[sightIndex]) return null;
-  const { place, durationMinutes } = budget.highlights[sightIndex];
+  const { durationMinutes } = budget.highlights[sightIndex];
   const spareMinutes =
     Math.min(budget.maxDriveMinutes, budget.maxActiveMinutes - visitMinutes - durationMinutes) -
     driveMinutes;
-  if (spareMinutes < 0 || (estimate.hasBath && isBath(place))) return null;
+  if (spareMinutes < 0 || (estimate.hasBath && budget.isBath[sightIndex])) return null;
 
   const { minutes } = budget.matrix;
   let pathIndex = 0;
@@ -124,13 +127,13 @@ export function insertSight(
   sightIndex: number,
   { pathIndex, addedMinutes }: Insertion
 ): void {
-  const { place, score, durationMinutes } = estimate.budget.highlights[sightIndex];
+  const { score, durationMinutes } = estimate.budget.highlights[sightIndex];
   estimate.path.splice(pathIndex, 0, sightIndex);
   estimate.sightIndexes.push(sightIndex);
   estimate.driveMinutes += addedMinutes;
   estimate.visitMinutes += durationMinutes;
   estimate.score += score;
-  estimate.hasBath ||= isBath(place);
+  estimate.hasBath ||= estimate.budget.isBath[sightIndex];
 }
 
 /** Returns the driving above the pace's limit, which only bookings can make necessary. */

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Point } from '@varda/core/geo';
+import { createRanking, insertByScore } from './highlight-ranking.ts';
 import type { RoadNetwork } from './road-network.ts';
 import { SCORE_PER_DRIVE_MINUTE, type Sight } from './sights.ts';
 
@@ -31,14 +32,14 @@ export async function loadDriveMatrix(
   }
 
   function rankHighlights(from: number, to: number): number[] {
-    const minutesVia = highlights.map((_, index) => minutes[from][index] + minutes[index][to]);
-    const gains = highlights.map(
-      ({ score }, index) => score - minutesVia[index] * SCORE_PER_DRIVE_MINUTE * SHARED_DETOUR_RATIO
-    );
-    return [...highlights.keys()]
-      .filter((index) => minutesVia[index] <= maxDriveMinutes)
-      .sort((a, b) => gains[b] - gains[a])
-      .slice(0, MAX_HIGHLIGHTS_PER_PAIR);
+    const ranking = createRanking();
+    for (let index = 0; index < highlights.length; index++) {
+      const minutesVia = minutes[from][index] + minutes[index][to];
+      if (minutesVia > maxDriveMinutes) continue;
+      const detourScore = minutesVia * SCORE_PER_DRIVE_MINUTE * SHARED_DETOUR_RATIO;
+      insertByScore(ranking, index, highlights[index].score - detourScore);
+    }
+    return ranking.sightIndexes.slice(0, MAX_HIGHLIGHTS_PER_PAIR);
   }
 
   const rankings = points.map(() => new Array<number[] | undefined>(points.length));

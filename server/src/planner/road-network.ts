@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Point } from '@varda/core/geo';
+import { distanceKm, type Point } from '@varda/core/geo';
 import { ACCESS_LEVEL, type AccessLevel } from '@varda/core/roads/access-level';
 import type { Snap } from '@varda/core/roads/snap';
 import type { DriveTimeCalculator } from '../roads/drive-times.ts';
@@ -14,8 +14,14 @@ export interface RoadNetwork {
   getSeasonalGapKm(point: Point): number;
   /** Returns `Infinity` if either point has no usable road. */
   getDriveMinutes(from: Point, to: Point): number;
-  /** Like `getDriveMinutes`, but uses the opposite direction where that avoids a search. */
+  /** For matrices: computes whole rows, and uses the opposite direction where that saves one. */
   estimateDriveMinutes(from: Point, to: Point): number;
+}
+
+/** Drive times from one origin. A destination beyond `maxCost` has `Infinity`. */
+interface DriveRow {
+  minutes: Float32Array;
+  maxCost: number;
 }
 
 /** Drive times to a fixed set of points. A row is computed when its origin is first used. */
@@ -23,10 +29,11 @@ interface DriveTable {
   sitesByKey: Map<string, Site>;
   calculateRow: DriveTimeCalculator;
   /** Weak, so that the shared table does not retain the points of a user's trip. */
-  rowsByOrigin: WeakMap<Site, Float32Array>;
+  rowsByOrigin: WeakMap<Site, DriveRow>;
 }
 
 interface Site {
+  point: Point;
   snaps: Snap[];
   /** Computed on first use. */
   summerGapKm?: number;
@@ -38,6 +45,10 @@ interface Site {
 const catalogueTablesByLevel: { key: string; table: Promise<DriveTable> }[] = [];
 
 const SNAPS_PER_YIELD = 100;
+/** Most origins only need the other stops of one day, so a row is extended in these steps. */
+const ROW_COST_LIMITS = [60, 180];
+/** Few drives cost more per straight-line kilometre. Only selects the first limit to try. */
+const EXPECTED_COST_PER_KM = 1.5;
 
 function getGapKm(snaps: Snap[]): number {
   return snaps.at(0)?.gapKm ?? Infinity;
@@ -63,7 +74,12 @@ async function buildDriveTable(
     rowsByOrigin: new WeakMap(),
   };
   points.forEach((point, columnIndex) => {
-    table.sitesByKey.set(createKey(point), { snaps: snapLists[columnIndex], table, columnIndex });
+    table.sitesByKey.set(createKey(point), {
+      point,
+      snaps: snapLists[columnIndex],
+      table,
+      columnIndex,
+    });
   });
   return table;
 }
@@ -79,13 +95,18 @@ function loadCatalogueTable(
   return catalogueTablesByLevel[accessLevel].table;
 }
 
-function getMinutesBetween(origin: Site, { table, columnIndex }: Site): number {
-  let row = table.rowsByOrigin.get(origin);
-  if (!row) {
-    row = new Float32Array(table.calculateRow(origin.snaps));
-    table.rowsByOrigin.set(origin, row);
+/** `minCostLimit` is the least `maxCost` of a search, if one is needed. */
+function getMinutesBetween(origin: Site, destination: Site, minCostLimit = 0): number {
+  const { table, columnIndex } = destination;
+  const row = table.rowsByOrigin.get(origin);
+  if (row && (row.minutes[columnIndex] < Infinity || row.maxCost === Infinity)) {
+    return row.minutes[columnIndex];
   }
-  return row[columnIndex];
+  const expectedCost = distanceKm(origin.point, destination.point) * EXPECTED_COST_PER_KM;
+  const requiredCost = Math.max(minCostLimit, expectedCost, row?.maxCost ?? 0);
+  const maxCost = ROW_COST_LIMITS.find((limit) => limit > requiredCost) ?? Infinity;
+  table.rowsByOrigin.set(origin, { minutes: table.calculateRow(origin.snaps, maxCost), maxCost });
+  return getMinutesBetween(origin, destination);
 }
 
 export async function loadRoadNetwork(
@@ -121,8 +142,8 @@ export async function loadRoadNetwork(
     estimateDriveMinutes(from, to) {
       const [origin, destination] = [getSite(from), getSite(to)];
       return destination.table === tripTable
-        ? getMinutesBetween(destination, origin)
-        : getMinutesBetween(origin, destination);
+        ? getMinutesBetween(destination, origin, Infinity)
+        : getMinutesBetween(origin, destination, Infinity);
     },
   };
 }

@@ -7,6 +7,7 @@ import {
   type DayEstimate,
   type Insertion,
 } from './day-estimate.ts';
+import { createRanking, insertByScore } from './highlight-ranking.ts';
 import {
   calculateRouteValue,
   markVisitedSights,
@@ -55,20 +56,20 @@ function insertIntoCheapestDay(stages: RouteStage[], sightIndex: number, score: 
 }
 
 /** Fills the empty `stages` with the highlights that `isExcluded` does not flag. */
-function fillStages(stages: RouteStage[], isExcluded: Uint8Array, random: Random): void {
-  const candidates: { sightIndex: number; score: number }[] = [];
+function fillStages(stages: RouteStage[], isExcluded: boolean[], random: Random): void {
+  const candidates = createRanking();
   for (const { start, end, estimate } of stages) {
     const { matrix, highlights } = estimate.budget;
     for (const sightIndex of matrix.listHighlightsBetween(start.index, end.index)) {
       if (isExcluded[sightIndex]) continue;
-      isExcluded[sightIndex] = 1;
+      isExcluded[sightIndex] = true;
       const noise = SCORE_NOISE.min + random() * (SCORE_NOISE.max - SCORE_NOISE.min);
-      candidates.push({ sightIndex, score: highlights[sightIndex].score * noise });
+      insertByScore(candidates, sightIndex, highlights[sightIndex].score * noise);
     }
   }
-  for (const { sightIndex, score } of candidates.sort((a, b) => b.score - a.score)) {
+  for (let index = 0; index < candidates.scores.length; index++) {
     if (stages.every(({ estimate }) => isFull(estimate))) break;
-    insertIntoCheapestDay(stages, sightIndex, score);
+    insertIntoCheapestDay(stages, candidates.sightIndexes[index], candidates.scores[index]);
   }
 }
 

@@ -39,7 +39,7 @@ function createGreedyStage(
   budget: DayBudget,
   start: RouteNode,
   end: RouteNode,
-  isVisited: Uint8Array
+  isVisited: boolean[]
 ): RouteStage {
   const estimate = createEmptyEstimate(budget, start.index, end.index);
   for (const sightIndex of budget.matrix.listHighlightsBetween(start.index, end.index)) {

@@ -50,14 +50,14 @@ export function calculateRouteValue(stages: readonly RouteStage[]): number {
   return stageValue - countBacktracks(stages) * BACKTRACK_PENALTY;
 }
 
-/** Returns a flag for each highlight: 1 if one of `stages` visits it. */
+/** Returns a flag for each highlight: true if one of `stages` visits it. */
 export function markVisitedSights(
   stages: readonly RouteStage[],
   { highlights }: DayBudget
-): Uint8Array {
-  const isVisited = new Uint8Array(highlights.length);
+): boolean[] {
+  const isVisited = new Array<boolean>(highlights.length).fill(false);
   for (const { estimate } of stages) {
-    for (const sightIndex of estimate.sightIndexes) isVisited[sightIndex] = 1;
+    for (const sightIndex of estimate.sightIndexes) isVisited[sightIndex] = true;
   }
   return isVisited;
 }

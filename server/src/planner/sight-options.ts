@@ -1,5 +1,6 @@
 import { distanceKm } from '@varda/core/geo';
 import type { Place } from '@varda/core/places/place';
+import { KM_PER_LAT_DEGREE } from '@varda/core/planar';
 import { estimateDetourMinutes, hasSlotFor, listPathPoints, type DayDraft } from './day-draft.ts';
 import { sumDurations } from './schedule.ts';
 import { SCORE_PER_DRIVE_MINUTE, servesInterest, type Sight } from './sights.ts';
@@ -19,6 +20,8 @@ const SAME_SIGHT_KM = 0.4;
 
 /** True for two entries of one natural site, such as a geyser and its geothermal field. */
 export function isSameSight(a: Place, b: Place): boolean {
+  // Rules out almost every pair before the slower checks.
+  if (Math.abs(a.lat - b.lat) * KM_PER_LAT_DEGREE > SAME_SIGHT_KM) return false;
   if (a.id === b.id) return true;
   return (
     servesInterest(a, 'nature') && servesInterest(b, 'nature') && distanceKm(a, b) < SAME_SIGHT_KM

@@ -1,38 +1,18 @@
 import type { AccessLevel } from '@varda/core/roads/access-level';
-import type { Dijkstra, ShortestPathTree } from '@varda/core/roads/dijkstra';
+import type { Dijkstra } from '@varda/core/roads/dijkstra';
 import type { RoadSection } from '@varda/core/roads/section';
 import type { Snap } from '@varda/core/roads/snap';
 import {
   createDestinationConnectors,
   createDirectTraversals,
   createOriginConnectors,
-  type Connector,
-  type Traversal,
 } from '@varda/core/roads/traversal';
 
-/** Returns the route `minutes` from `origin` to each of a fixed list of destinations. */
-export type DriveTimeCalculator = (origin: Snap[]) => number[];
-
-function findCheapestMinutes(
-  tree: ShortestPathTree,
-  connectors: Connector[],
-  directTraversals: Traversal[]
-): number {
-  let minCost = Infinity;
-  let minutes = Infinity;
-  for (const connector of connectors) {
-    const cost = tree.costs[connector.junction] + connector.cost;
-    if (cost >= minCost) continue;
-    minCost = cost;
-    minutes = tree.minutes[connector.junction] + connector.minutes;
-  }
-  for (const traversal of directTraversals) {
-    if (traversal.cost >= minCost) continue;
-    minCost = traversal.cost;
-    minutes = traversal.minutes;
-  }
-  return Math.round(minutes);
-}
+/**
+ * Returns the route `minutes` from `origin` to each of a fixed list of destinations. A destination
+ * that costs more than `maxCost` yields `Infinity`.
+ */
+export type DriveTimeCalculator = (origin: Snap[], maxCost?: number) => Float32Array;
 
 function indexDestinationsBySection(destinations: Snap[][]): Map<RoadSection, number[]> {
   const indexesBySection = new Map<RoadSection, number[]>();
@@ -53,18 +33,44 @@ export function createDriveTimeCalculator(
   const connectorLists = destinations.map(createDestinationConnectors);
   const destinationIndexesBySection = indexDestinationsBySection(destinations);
 
-  return (origin) => {
-    const tree = search(createOriginConnectors(origin), accessLevel);
-    const minutes = connectorLists.map((connectors) => findCheapestMinutes(tree, connectors, []));
+  // Typed arrays, because each call reads every connector.
+  const connectors = connectorLists.flat();
+  const connectorJunctions = new Int32Array(connectors.map(({ junction }) => junction));
+  const connectorCosts = new Float64Array(connectors.map(({ cost }) => cost));
+  const connectorMinutes = new Float64Array(connectors.map(({ minutes }) => minutes));
+  const connectorDestinations = new Int32Array(
+    connectorLists.flatMap((list, destinationIndex) => list.map(() => destinationIndex))
+  );
+
+  return (origin, maxCost = Infinity) => {
+    const tree = search(createOriginConnectors(origin), accessLevel, maxCost);
+    const bestCosts = new Float64Array(destinations.length).fill(Infinity);
+    const bestMinutes = new Float32Array(destinations.length).fill(Infinity);
+
+    function relaxDestination(index: number, cost: number, minutes: number): void {
+      if (cost >= bestCosts[index] || cost > maxCost) return;
+      bestCosts[index] = cost;
+      bestMinutes[index] = Math.round(minutes);
+    }
+
+    for (let index = 0; index < connectorJunctions.length; index++) {
+      const junction = connectorJunctions[index];
+      relaxDestination(
+        connectorDestinations[index],
+        tree.costs[junction] + connectorCosts[index],
+        tree.minutes[junction] + connectorMinutes[index]
+      );
+    }
 
     // A destination on the origin's own section can also be reached without passing a junction.
     const adjacentIndexes = origin.flatMap(
       ({ section }) => destinationIndexesBySection.get(section) ?? []
     );
     for (const index of adjacentIndexes) {
-      const directTraversals = createDirectTraversals(origin, destinations[index]);
-      minutes[index] = findCheapestMinutes(tree, connectorLists[index], directTraversals);
+      for (const { cost, minutes } of createDirectTraversals(origin, destinations[index])) {
+        relaxDestination(index, cost, minutes);
+      }
     }
-    return minutes;
+    return bestMinutes;
   };
 }

@@ -1,6 +1,6 @@
 import type { AccessLevel } from '@varda/core/roads/access-level';
-import { createDijkstra } from '@varda/core/roads/dijkstra';
-import { reverseArcs, type Arc, type Connector } from '@varda/core/roads/traversal';
+import type { Dijkstra } from '@varda/core/roads/dijkstra';
+import type { Connector } from '@varda/core/roads/traversal';
 
 // The A* landmark (ALT) heuristic. Straight-line distance is a weak bound here, because the roads
 // run around the interior and around fjords.
@@ -19,11 +19,12 @@ function findFarthestJunction(costs: Float64Array): number {
 }
 
 /** Selects each landmark as the junction farthest from those already selected. */
-export function selectLandmarks(arcs: Arc[], accessLevel: AccessLevel): Landmark[] {
-  const permittedArcs = arcs.filter(({ section }) => section.accessLevel <= accessLevel);
-  const searchForward = createDijkstra(permittedArcs);
-  const searchBackward = createDijkstra(reverseArcs(permittedArcs));
-
+export function selectLandmarks(
+  searchForward: Dijkstra,
+  searchBackward: Dijkstra,
+  firstJunction: number,
+  accessLevel: AccessLevel
+): Landmark[] {
   function createLandmark(junction: number): Landmark {
     const sources = [{ junction, cost: 0, minutes: 0 }];
     return {
@@ -32,7 +33,7 @@ export function selectLandmarks(arcs: Arc[], accessLevel: AccessLevel): Landmark
     };
   }
 
-  const landmarks = [createLandmark(permittedArcs[0].tail)];
+  const landmarks = [createLandmark(firstJunction)];
   let costsToNearest = landmarks[0].costsTo;
   while (landmarks.length < LANDMARK_COUNT) {
     const landmark = createLandmark(findFarthestJunction(costsToNearest));

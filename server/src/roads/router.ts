@@ -47,8 +47,8 @@ function createNoRouteError(
 export function createRouter(sections: RoadSection[]): Router {
   const snapPoint = createSnapper(sections);
   const arcs = createArcs(sections);
-  const findPath = createPathFinder(arcs);
   const searchAll = createDijkstra(arcs);
+  const findPath = createPathFinder(arcs, searchAll);
 
   function findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[] {
     if (!isInIceland(point)) return [];
