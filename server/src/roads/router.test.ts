@@ -185,9 +185,28 @@ describe('properties of random routes', () => {
     assertForRandomRoutes(({ minutes }, request) => {
       const [origin, destination] = snapEndpoints(request);
       const accessLevel = getAccessLevel(request.vehicle, request.date);
-      expect(router.createDriveTimeCalculator([destination], accessLevel)(origin)).toEqual([
-        minutes,
-      ]);
+      const calculateRow = router.createDriveTimeCalculator([destination], accessLevel);
+      expect([...calculateRow(origin)]).toEqual([minutes]);
+    });
+  });
+
+  test('A* and Dijkstra return the same minutes between nearby points', () => {
+    assertForRandomRoutes(({ line }, request) => {
+      const nearbyRequest = { ...request, to: toPoint(line[Math.min(3, line.length - 1)]) };
+      const [origin, destination] = snapEndpoints(nearbyRequest);
+      const accessLevel = getAccessLevel(request.vehicle, request.date);
+      const calculateRow = router.createDriveTimeCalculator([destination], accessLevel);
+      expect([...calculateRow(origin)]).toEqual([router.findRoute(nearbyRequest).minutes]);
+    });
+  });
+
+  test('Dijkstra with maxCost returns the exact minutes or Infinity', () => {
+    assertForRandomRoutes(({ minutes }, request) => {
+      const [origin, destination] = snapEndpoints(request);
+      const accessLevel = getAccessLevel(request.vehicle, request.date);
+      const calculateRow = router.createDriveTimeCalculator([destination], accessLevel);
+      expect([...calculateRow(origin, minutes - 1)]).toEqual([Infinity]);
+      expect([...calculateRow(origin, minutes * 2 + 300)]).toEqual([minutes]);
     });
   });
 });
