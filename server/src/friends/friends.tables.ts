@@ -53,7 +53,7 @@ export const inviteCodes = pgTable('invite_codes', {
 
 /**
  * Every word rotation of `users.search_name`: "anna berg" and "berg anna". Only the trigger in
- * 0007_friends.sql writes it.
+ * 0005_friends.sql writes it.
  */
 export const userSearchKeys = pgTable(
   'user_search_keys',

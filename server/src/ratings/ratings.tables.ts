@@ -36,7 +36,7 @@ export const ratings = pgTable(
   ]
 );
 
-/** Anonymous counts per place, written by the triggers in 0005_ratings.sql. */
+/** Anonymous counts per place, written by the triggers in 0003_ratings.sql. */
 export const ratingTotals = pgTable('rating_totals', {
   placeId: text().primaryKey(),
   /** The number of ratings with 1, 2, 3, 4 and 5 stars. */
