@@ -1,5 +1,6 @@
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Asset } from 'expo-asset';
+import { MAP_IMAGES } from '@/components/map/map-images';
 import type { MapViewProps } from '@/services/maps/map-provider';
 import { BOLD_FONT, LABEL_FONT } from '@/services/maps/style/labels';
 
@@ -30,4 +31,10 @@ export async function loadMapAssets(images: MapImages): Promise<NamedBitmap[]> {
   bitmapCache.set(images, bitmapsLoaded);
   const [bitmaps] = await Promise.all([bitmapsLoaded, fontsLoaded]);
   return bitmaps;
+}
+
+/** Loads the assets of the system's theme before a map needs them. */
+export async function preloadMapAssets(): Promise<void> {
+  const isSystemDark = matchMedia('(prefers-color-scheme: dark)').matches;
+  await loadMapAssets(MAP_IMAGES[isSystemDark ? 'dark' : 'light']);
 }

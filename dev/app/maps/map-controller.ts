@@ -45,6 +45,15 @@ function addLayers(map: MapLibreMap, { id, layers }: MapSource): void {
   for (const layer of layers) map.addLayer({ ...layer, source: id } as LayerSpecification);
 }
 
+/** Submits the queued draw calls without waiting for them. Without a fence, ANGLE defers a flush. */
+function submitDrawCalls(map: MapLibreMap): void {
+  const gl = map.getCanvas().getContext('webgl2');
+  if (!gl) return;
+  const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0);
+  gl.flush();
+  gl.deleteSync(fence);
+}
+
 /** Applies the declarative options of a map view to an imperative MapLibre map. */
 export function createMapController(
   container: HTMLElement,
@@ -71,6 +80,9 @@ export function createMapController(
     validateStyle: false,
   });
   map.touchZoomRotate.disableRotation();
+  // Compositing a frame of software WebGL blocks the main thread until its shaders are compiled,
+  // which delays the worker's glyph requests. Incomplete first frames are therefore not composited.
+  map.getCanvas().style.visibility = 'hidden';
 
   function moveTo(focus: MapFocus, duration: number): void {
     if ('bounds' in focus) {
@@ -96,9 +108,11 @@ export function createMapController(
   }
 
   function notifyWhenDrawn(): void {
+    submitDrawCalls(map);
     if (!appliedSources.every(({ id }) => map.isSourceLoaded(id))) return;
     map.off('render', notifyWhenDrawn);
-    // MapLibre has one worker, so parsing the assets any earlier would delay the pins.
+    map.getCanvas().style.removeProperty('visibility');
+    // The sources share workers, so parsing the assets any earlier would delay the pins.
     for (const source of appliedSources) loadSourceAsset(map, source);
     options.onReady();
   }
