@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createFriendPair, recommendPlace, sharePlace } from '../support/community.ts';
+import { getButton } from '../support/controls.ts';
 import { expect, expectAccessible, handedOver, test } from '../support/journey.ts';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Returns the app route that the landing page of the last shared link opens. */
 async function resolveSharedLink(page: Page, serverUrl: string) {

@@ -1,3 +1,4 @@
+import { getOfflineBanner } from '../support/controls.ts';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 
 test('the app starts again with the network off, and says that it is offline', async ({
@@ -9,7 +10,7 @@ test('the app starts again with the network off, and says that it is offline', a
 
   await page.context().setOffline(true);
   await page.reload();
-  const banner = page.getByRole('status').getByText('Offline', { exact: true });
+  const banner = getOfflineBanner(page);
   await expect(banner).toBeVisible();
 
   await page.context().setOffline(false);

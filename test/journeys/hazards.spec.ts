@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { instantOf, shiftDate, wallDateOf } from '@varda/core/wall-time';
+import { getButton } from '../support/controls.ts';
 import {
   EPICENTRE,
   listQuakePushes,
@@ -14,8 +14,6 @@ import { listNotifications, tapNotification } from '../support/notifications.ts'
 import { addMinutes, moveNorth } from '../support/safety.ts';
 
 const AKUREYRI = { lat: 65.683, lng: -18.112 };
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 test('acceptance check 7: an M3.4 quake at 40 km sends one push and is listed', async ({
   openApp,

@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import type { Traveller } from '../support/client.ts';
+import { getButton } from '../support/controls.ts';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 import { sendMail } from '../support/mail.ts';
 import { tapMapAt } from '../support/map.ts';
@@ -10,9 +10,6 @@ import { REYKJAVIK, VIK } from '../support/trips.ts';
 
 /** Covers the start of the parser process and one polling interval. */
 const IMPORT_TIMEOUT = { timeout: 30_000 };
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Creates a user with a trip on 3 to 7 December of next year that has one item on the first day. */
 async function seedTrip(server: ServerProcess, itemFields: object) {

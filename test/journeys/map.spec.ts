@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getOfflineBanner } from '../support/controls.ts';
 import { expect, expectAccessible, handedOver, moveTo, test } from '../support/journey.ts';
 import {
   getMapCamera,
@@ -37,7 +38,7 @@ test('acceptance check 1: a guest with North downloaded sees its tiles and pins 
   await expectAccessible(page);
   await restartOffline(page);
 
-  await expect(page.getByRole('status').getByText('Offline', { exact: true })).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await expect.poll(() => countFeatures(page, 'base-water')).toBeGreaterThan(0);
   await expect.poll(() => countFeatures(page, 'place-pins')).toBeGreaterThan(0);
   await expectAccessible(page);

@@ -1,19 +1,12 @@
 import type { Page } from '@playwright/test';
+import { getButton, selectThreeDays } from '../support/controls.ts';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 import { createItem, createTrip } from '../support/sync/fixtures.ts';
 import { pushTrip } from '../support/sync/push-trip.ts';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
-
 /** Selects three days of next month, hot springs and hiking. */
 async function fillForm(page: Page) {
-  await getButton(page, 'Dates').click();
-  await getButton(page, 'Next month').click();
-  await getButton(page, /day,? 10 /).click();
-  await getButton(page, /day,? 12 /).click();
-  await getButton(page, 'Done').click();
+  await selectThreeDays(page);
   await page.getByRole('checkbox', { name: 'Hot springs' }).click();
   await page.getByRole('checkbox', { name: 'Hiking' }).click();
 }

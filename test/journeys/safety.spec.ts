@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/controls.ts';
 import { expect, expectAccessible, handedOver, moveTo, test } from '../support/journey.ts';
 import { listNotifications, tapNotification } from '../support/notifications.ts';
 import { listPushKinds, moveNorth, ON_THE_WAY, prepareSafetyTrip } from '../support/safety.ts';
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const getStatus = (page: Page, text: string) => page.getByRole('status').getByText(text);
 
 async function listNotificationTitles(page: Page) {

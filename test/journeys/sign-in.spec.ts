@@ -1,18 +1,6 @@
-import type { Page } from '@playwright/test';
-import type { Client } from '../support/client.ts';
+import { signInByEmail, submitEmail } from '../support/controls.ts';
 import { expect, expectAccessible, test } from '../support/journey.ts';
 import { createIncorrectCode, createUniqueEmail, readLatestCode } from '../support/sign-in.ts';
-
-async function submitEmail(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Six-digit code').waitFor();
-}
-
-async function signInByEmail(page: Page, server: Client, email: string) {
-  await submitEmail(page, email);
-  await page.getByLabel('Six-digit code').fill(await readLatestCode(server, email));
-}
 
 test('a new user enters a code and a name, then returns to the calling screen', async ({
   openApp,
