@@ -9,7 +9,7 @@ import { createPhotos, type Photos } from './photos/photos.service';
 import { createPlaces, type Places } from './places/places.service';
 import { createPlanner, type Planner } from './planner/planner.service';
 import { createPosition, type Position } from './position/position.service';
-import { createPush, type PushService } from './push/push.service';
+import { createPush, type Push } from './push/push.service';
 import { createRatings, type Ratings } from './ratings/ratings.service';
 import { createArticles, type Articles } from './safety/articles.service';
 import { createQuakes, type Quakes } from './safety/quakes.service';
@@ -25,7 +25,7 @@ export interface Features {
   position: Position;
   places: Places;
   packs: Packs;
-  push: PushService;
+  push: Push;
   trips: Trips;
   friends: Friends;
   feed: Feed;

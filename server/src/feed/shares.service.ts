@@ -7,7 +7,7 @@ import { enforceShareLimit } from '../friends/rate-limits.ts';
 import { Refusal } from '../http/refusal.ts';
 import { getPlace } from '../places/places.service.ts';
 import { expirePushes } from '../push/push.repo.ts';
-import { sendPush } from '../push/push.service.ts';
+import { createPushSender } from '../push/push.service.ts';
 import type { PlaceShareRow } from './feed.tables.ts';
 import { deleteSharesBetween, findShare, findUserShares, insertShare } from './shares.repo.ts';
 
@@ -46,8 +46,7 @@ async function createShare(
 
     const senderName = await getSenderName(tx, fromUserId);
     const data = { shareId, senderName, placeId, placeName: place.name, note };
-    const payload = { kind: 'place_shared', data } as const;
-    await sendPush(tx, { userId: toUserId, senderId: fromUserId, payload }, now);
+    await createPushSender(tx, now, fromUserId).send(toUserId, { kind: 'place_shared', data });
     return share;
   });
 }

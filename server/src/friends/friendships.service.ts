@@ -5,7 +5,7 @@ import type { Db } from '../db/connect.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
 import { wakeOutbox } from '../mail/outbox.service.ts';
 import { expirePushes } from '../push/push.repo.ts';
-import { sendPush } from '../push/push.service.ts';
+import { createPushSender } from '../push/push.service.ts';
 import { handleFriendshipEnd } from '../tracking/contact.service.ts';
 import { hasBlockBetween } from './blocks.repo.ts';
 import type { FriendshipRow } from './friends.tables.ts';
@@ -59,8 +59,7 @@ async function createRequest(
     createdAt: now,
   });
   const data = { friendshipId: request.id, senderName: await getSenderName(db, requesterId) };
-  const payload = { kind: 'friend_request', data } as const;
-  await sendPush(db, { userId: addresseeId, senderId: requesterId, payload }, now);
+  await createPushSender(db, now, requesterId).send(addresseeId, { kind: 'friend_request', data });
   return request;
 }
 
@@ -75,8 +74,7 @@ async function acceptLockedRequest(
   await enforceFriendshipLimit(db, addresseeId);
 
   const data = { friendshipId: id, senderName: await getSenderName(db, addresseeId) };
-  const payload = { kind: 'friend_accepted', data } as const;
-  await sendPush(db, { userId: requesterId, senderId: addresseeId, payload }, now);
+  await createPushSender(db, now, addresseeId).send(requesterId, { kind: 'friend_accepted', data });
   await expireRequestPush(db, request, now);
   return updateFriendshipStatus(db, id, 'accepted');
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@varda/core/clock';
 import type { PushBatch } from '@varda/core/push/message';
 import type { PushPayload } from '@varda/core/push/payload';
+import type { PushSender } from '@varda/core/push/push-service';
 import type { SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/connect.ts';
@@ -42,11 +43,12 @@ export async function sendPushes(db: Db, pushes: OutgoingPush[], now: Date): Pro
   await insertPushes(db, rows, now);
 }
 
-export function sendPush(db: Db, push: OutgoingPush, now: Date): Promise<void> {
-  return sendPushes(db, [push], now);
+/** Returns a sender that queues single pushes as `sendPushes` does. */
+export function createPushSender(db: Db, now: Date, senderId?: string): PushSender {
+  return { send: (userId, payload) => sendPushes(db, [{ userId, senderId, payload }], now) };
 }
 
-/** `sendPush` for every row of `users` that matches `userCondition`. Returns the number queued. */
+/** One push for every row of `users` that matches `userCondition`. Returns the number queued. */
 export function broadcastPush(
   db: Db,
   payload: PushPayload,

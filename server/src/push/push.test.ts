@@ -4,7 +4,7 @@ import { listPushKinds, openPushStream } from '../../../test/support/safety.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { users } from '../account/account.tables.ts';
 import { revokeSession } from '../auth/session.service.ts';
-import { broadcastPush, sendPush } from './push.service.ts';
+import { broadcastPush, createPushSender } from './push.service.ts';
 import { MAX_STREAMS_PER_USER } from './stream-hub.ts';
 
 let server;
@@ -29,7 +29,7 @@ const createQuake = () => ({
 });
 
 const queuePush = (user, payload = createFriendRequest(), db = server.context.db) =>
-  sendPush(db, { userId: user.id, payload }, getNow());
+  createPushSender(db, getNow()).send(user.id, payload);
 
 describe('queueing', () => {
   test('a rolled-back transaction queues no push', async () => {

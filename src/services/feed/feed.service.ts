@@ -13,7 +13,7 @@ import { createSerialQueue } from '@/lib/serial-queue';
 import type { Method } from '@/services/api/api-client';
 import type { Foundation, Startable } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
-import type { PushService } from '@/services/push/push.service';
+import type { Push } from '@/services/push/push.service';
 import type { Sync } from '@/services/sync/sync.service';
 import { createShares, type Shares } from './shares';
 
@@ -34,7 +34,7 @@ function toReadMarks(items: readonly FeedItem[]): ReadMarks {
   };
 }
 
-export function createFeed(dependencies: Foundation & { push: PushService; sync: Sync }): Feed {
+export function createFeed(dependencies: Foundation & { push: Push; sync: Sync }): Feed {
   const { api, push, session } = dependencies;
   const state = createStore(() => ({ unreadCount: 0 }));
   const enqueue = createSerialQueue();

@@ -12,7 +12,7 @@ import { ApiError, type CallOptions, type Method } from '@/services/api/api-clie
 import { emptyBodySchema } from '@/services/api/empty-body';
 import type { Foundation } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
-import type { PushService } from '@/services/push/push.service';
+import type { Push } from '@/services/push/push.service';
 import { createFriendListCache, type FriendListCache } from './friend-list';
 
 /** The list is readable offline. Every change needs a connection, and refreshes the list. */
@@ -33,7 +33,7 @@ export interface Friends extends FriendListCache {
   run(): () => void;
 }
 
-export function createFriends(dependencies: Foundation & { push: PushService }): Friends {
+export function createFriends(dependencies: Foundation & { push: Push }): Friends {
   const { api, device, push, wording } = dependencies;
   const cache = createFriendListCache(dependencies);
   const tryRefreshList = (): Promise<void> => cache.refreshList().catch(report);

@@ -1,5 +1,6 @@
 import { isInIceland } from '@varda/core/geo';
 import { pushBatchSchema, type PushMessage } from '@varda/core/push/message';
+import type { PushReceiver } from '@varda/core/push/push-service';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import { report } from '@/lib/report';
@@ -21,13 +22,9 @@ interface PushState {
   hasOpenTrip: boolean;
 }
 
-/** The receiving half of push. The server's `sendPush` is the sending half. */
-export interface PushService extends NotificationSetup {
+/** Once running, it calls `register` itself whenever the stream must be reconnected. */
+export interface Push extends PushReceiver, NotificationSetup {
   state: StoreApi<PushState>;
-  /** Reconnects the signed-in user's stream. It runs by itself whenever that is needed. */
-  register(): void;
-  /** `handler` is called for each new push. Returns the unsubscribe function. */
-  onReceive(handler: (message: PushMessage) => void): () => void;
   /** Adds `task` to the periodic background run. */
   onBackgroundRun(task: () => Promise<unknown>): void;
   /** Displays a message created on the phone. A later push with the same id is dropped. */
@@ -37,7 +34,7 @@ export interface PushService extends NotificationSetup {
 
 type Dependencies = Foundation & { position: Position; sync: Sync };
 
-export function createPush(dependencies: Dependencies): PushService {
+export function createPush(dependencies: Dependencies): Push {
   const { conditions, device, position, preferences, session, started, sync } = dependencies;
   const state = createStore<PushState>(() => ({ pendingPath: null, hasOpenTrip: false }));
   const handlers = new Set<(message: PushMessage) => void>();

@@ -4,7 +4,7 @@ import { QUAKE_ALERT_AREA, quakeListSchema, type QuakeList } from '@varda/core/h
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
 import type { Foundation } from '@/services/foundation';
 import type { Position } from '@/services/position/position.service';
-import type { PushService } from '@/services/push/push.service';
+import type { Push } from '@/services/push/push.service';
 import { createCachedResource, type CachedResource } from './cached-resource';
 
 /** The position that the server measures a user's alert radius from. */
@@ -25,7 +25,7 @@ export function getAlertOrigin({ lastLat, lastLng, lastSeenAt }: User): AlertOri
 }
 
 export function createQuakes(
-  dependencies: Foundation & { position: Position; push: PushService }
+  dependencies: Foundation & { position: Position; push: Push }
 ): Quakes {
   const { api, position, push } = dependencies;
   const resource = createCachedResource(dependencies, { path: '/quakes', schema: quakeListSchema });

@@ -1,12 +1,12 @@
 import { warningListSchema, type WarningList } from '@varda/core/hazards/warning';
 import type { Foundation } from '@/services/foundation';
-import type { PushService } from '@/services/push/push.service';
+import type { Push } from '@/services/push/push.service';
 import { createCachedResource, type CachedResource } from './cached-resource';
 
 export type Warnings = CachedResource<WarningList>;
 
 /** Also refreshes in the background, so that the cache is recent when the signal is lost. */
-export function createWarnings(dependencies: Foundation & { push: PushService }): Warnings {
+export function createWarnings(dependencies: Foundation & { push: Push }): Warnings {
   const resource = createCachedResource(dependencies, {
     path: '/warnings',
     schema: warningListSchema,
