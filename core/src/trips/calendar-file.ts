@@ -1,11 +1,15 @@
-import ICAL from 'ical.js';
 import { fold } from '../fold.ts';
 import { formatCoordinates } from '../format-coordinates.ts';
 import { instantOf, shiftDate } from '../wall-time.ts';
+import {
+  serializeComponent,
+  serializeDate,
+  serializeDateTime,
+  serializeText,
+  type Properties,
+} from './icalendar.ts';
 import { getEndDate, getItemPoint, type Item } from './items.ts';
 import type { Itinerary } from './itinerary.ts';
-
-type Properties = Record<string, ICAL.Time | number[] | string | null>;
 
 export interface CalendarFile {
   name: string;
@@ -13,31 +17,14 @@ export interface CalendarFile {
   text: string;
 }
 
-/** RFC 5545 can escape a line feed but no other control character. */
-function removeControlCharacters(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(/[^\n -~\u00a0-\uffff]/g, ' ');
-}
-
-function createComponent(name: string, properties: Properties): ICAL.Component {
-  const component = new ICAL.Component(name);
-  for (const [key, value] of Object.entries(properties)) {
-    if (!value) continue;
-    const sanitized = typeof value === 'string' ? removeControlCharacters(value) : value;
-    component.addPropertyWithValue(key, sanitized);
-  }
-  return component;
-}
-
-function toUtcTime(instant: Date): ICAL.Time {
-  return ICAL.Time.fromJSDate(instant, true);
-}
+const CALENDAR_PROPERTIES = { VERSION: '2.0', PRODID: '-//Varda//Trips//EN' };
 
 /** DTEND of an all-day event is exclusive. */
 function toAllDayProperties(startDate: string, endDate: string): Properties {
   return {
-    dtstart: ICAL.Time.fromDateString(startDate),
-    dtend: ICAL.Time.fromDateString(shiftDate(endDate, 1)),
-    transp: 'TRANSPARENT',
+    'DTSTART;VALUE=DATE': serializeDate(startDate),
+    'DTEND;VALUE=DATE': serializeDate(shiftDate(endDate, 1)),
+    TRANSP: 'TRANSPARENT',
   };
 }
 
@@ -47,19 +34,24 @@ function toTimeProperties(item: Item): Properties {
   if (!startTime || (endDate > date && !endTime)) return toAllDayProperties(date, endDate);
   const start = instantOf(date, startTime);
   const end = instantOf(endDate, endTime ?? startTime);
-  return { dtstart: toUtcTime(start), dtend: end > start ? toUtcTime(end) : null };
+  return { DTSTART: serializeDateTime(start), DTEND: end > start ? serializeDateTime(end) : null };
 }
 
-function toEventProperties(item: Item, bookingRefLabel: string): Properties {
+function toTripProperties({ id, title, startDate, endDate }: Itinerary['trip']): Properties {
+  return { UID: id, SUMMARY: serializeText(title), ...toAllDayProperties(startDate, endDate) };
+}
+
+function toItemProperties(item: Item, bookingRefLabel: string): Properties {
   const point = getItemPoint(item);
+  const location = item.address ?? (point && formatCoordinates(point));
   const bookingLine = item.bookingRef && `${bookingRefLabel}: ${item.bookingRef}`;
   return {
-    uid: item.id,
-    summary: item.title,
+    UID: item.id,
+    SUMMARY: serializeText(item.title),
     ...toTimeProperties(item),
-    location: item.address ?? (point && formatCoordinates(point)),
-    geo: point && [point.lat, point.lng],
-    description: [bookingLine, item.note].filter(Boolean).join('\n'),
+    LOCATION: location && serializeText(location),
+    GEO: point && `${point.lat};${point.lng}`,
+    DESCRIPTION: serializeText([bookingLine, item.note].filter(Boolean).join('\n')),
   };
 }
 
@@ -69,14 +61,14 @@ export function createCalendarFile(
   bookingRefLabel: string,
   now: Date
 ): CalendarFile {
-  const calendar = createComponent('vcalendar', { version: '2.0', prodid: '-//Varda//Trips//EN' });
   const events = [
-    { uid: trip.id, summary: trip.title, ...toAllDayProperties(trip.startDate, trip.endDate) },
-    ...items.map((item) => toEventProperties(item, bookingRefLabel)),
-  ];
-  for (const event of events) {
-    calendar.addSubcomponent(createComponent('vevent', { ...event, dtstamp: toUtcTime(now) }));
-  }
+    toTripProperties(trip),
+    ...items.map((item) => toItemProperties(item, bookingRefLabel)),
+  ].map((event) => serializeComponent('VEVENT', { ...event, DTSTAMP: serializeDateTime(now) }));
   const words = fold(trip.title).match(/[a-z0-9]+/g) ?? ['varda'];
-  return { name: `${words.join('-')}.ics`, mimeType: 'text/calendar', text: `${calendar}\r\n` };
+  return {
+    name: `${words.join('-')}.ics`,
+    mimeType: 'text/calendar',
+    text: serializeComponent('VCALENDAR', CALENDAR_PROPERTIES, events),
+  };
 }
