@@ -10,6 +10,8 @@ module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm', 'geojson');
+  // moment is an optional dependency of react-native-calendars, which only AgendaList uses.
+  config.resolver.blockList.push(/\/node_modules\/moment\//);
   // React Native's defaults. Modules are evaluated on first use, and the bytecode is smaller.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: false, inlineRequires: true },
