@@ -16,8 +16,8 @@ export function listUserReferences(server: TestServer): Promise<UserReference[]>
 }
 
 /**
- * Returns the tables in which any column of any row contains `text`. It skips only the system
- * schemas and `dev`, which stands in for the recipients' mailboxes.
+ * Returns the tables in which any column of any row contains `text`, in any letter case. It skips
+ * only the system schemas and `dev`, which stands in for the recipients' mailboxes.
  */
 export async function findTablesContaining(server: TestServer, text: string) {
   const tables = await server.sql(`
@@ -27,7 +27,7 @@ export async function findTablesContaining(server: TestServer, text: string) {
   const patterns = [`%${text}%`, `%${Buffer.from(text).toString('hex')}%`];
   const matchingTables: string[] = [];
   for (const { name } of tables) {
-    const query = `select from ${name} as table_row where table_row::text like any($1) limit 1`;
+    const query = `select from ${name} as table_row where table_row::text ilike any($1) limit 1`;
     if ((await server.sql(query, [patterns])).length > 0) matchingTables.push(name);
   }
   return matchingTables;

@@ -89,11 +89,12 @@ async function seedSafetyTrips({ server, user, friend }: SeedFixture) {
       contactUserId: contact.id,
       destLat: DESTINATION.lat,
       destLng: DESTINATION.lng,
-      destName: 'Gullfoss',
+      destName: `Hut ${crypto.randomUUID()}`,
       expectedArrival: addMinutes(now, 60),
       tappedAt: now,
     };
     await requireSuccess(traveller.post('/safety-trips', body));
+    await requireSuccess(contact.post(`/safety-trips/${body.id}/opened`));
   }
 }
 
@@ -109,8 +110,8 @@ const SEEDERS = [
 ];
 
 /** Creates a user with data of every kind. */
-export async function seedUser(server: TestServer): Promise<SeedFixture> {
-  const [user, friend] = await Promise.all([server.signIn('anna'), server.signIn('bjorn')]);
+export async function seedUser(server: TestServer, name = 'anna'): Promise<SeedFixture> {
+  const [user, friend] = await Promise.all([server.signIn(name), server.signIn('bjorn')]);
   await createFriendship(user, friend);
   const fixture = { server, user, friend };
   for (const seed of SEEDERS) await seed(fixture);

@@ -47,6 +47,15 @@ export interface PushDataByKind {
   safety_all_clear: SafetyPushData & { action: SafetyAction | 'auto_arrive'; checkedInAt: string };
   safety_ended: SafetyPushData & { hasArrived: boolean };
   safety_released: SafetyPushData & { hadAlarm: boolean };
+
+  // These outlive a deleted account, so they must hold no name, place or user id.
+  safety_traveller_deleted: {
+    tripId: string;
+    expectedArrival: string;
+    alarmState: 'none' | 'open' | 'cleared';
+  };
+  /** Not displayed. The phone dismisses `pushIds` and refetches its friends and safety trips. */
+  account_deleted: { deletionId: string; pushIds: string[] };
 }
 
 export type PushKind = keyof PushDataByKind;

@@ -81,14 +81,15 @@ export async function lockFriendship(
   return rows.length > 0;
 }
 
-/** Locks the user's friendships of every status. */
-export async function lockUserFriendships(db: Db, userId: string): Promise<void> {
-  await db
-    .select({ id: friendships.id })
+/** Locks the user's friendships of every status, and returns the other user's id of each. */
+export async function lockUserFriendships(db: Db, userId: string): Promise<string[]> {
+  const rows = await db
+    .select({ requesterId: friendships.requesterId, addresseeId: friendships.addresseeId })
     .from(friendships)
     .where(buildMemberCondition(userId))
     .orderBy(friendships.id)
     .for('update');
+  return rows.map((row) => (row.requesterId === userId ? row.addresseeId : row.requesterId));
 }
 
 /** Returns whether all of the distinct `userIds` exist, and blocks their deletion until commit. */

@@ -28,6 +28,14 @@ export async function findDueThreadKeys(db: Db, now: Date, limit: number): Promi
   return [...new Set(rows.map((row) => row.threadKey))];
 }
 
+export async function findSenderThreadKeys(db: Db, senderId: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ threadKey: mailOutbox.threadKey })
+    .from(mailOutbox)
+    .where(eq(mailOutbox.senderId, senderId));
+  return rows.map((row) => row.threadKey);
+}
+
 export function findThreadMails(db: Db, threadKey: string): Promise<QueuedMail[]> {
   return db
     .select({ ...getTableColumns(mailOutbox), to: users.email })

@@ -27,6 +27,10 @@ function createRouting(id: string, channel: PushChannel, path: string): PushRout
   return { id, channel, path, replaces: [] };
 }
 
+function listContactIdPrefixes(tripId: string): string[] {
+  return CONTACT_KINDS.map((kind) => `${kind}:${tripId}`);
+}
+
 export function getPushRouting({ kind, data }: PushPayload): PushRouting {
   switch (kind) {
     case 'quake':
@@ -60,7 +64,22 @@ export function getPushRouting({ kind, data }: PushPayload): PushRouting {
         id: `${kind}:${data.tripId}:${data.revision}`,
         channel: kind === 'safety_alert' ? 'alarm' : 'tracking',
         path: `/watch/${data.tripId}`,
-        replaces: CONTACT_KINDS.map((contactKind) => `${contactKind}:${data.tripId}`),
+        replaces: listContactIdPrefixes(data.tripId),
+      };
+    case 'safety_traveller_deleted':
+      return {
+        id: `${kind}:${data.tripId}`,
+        channel: 'tracking',
+        path: '/safety',
+        replaces: listContactIdPrefixes(data.tripId),
+      };
+    case 'account_deleted':
+      // Unlike `community`, the `tracking` channel cannot be disabled.
+      return {
+        id: `${kind}:${data.deletionId}`,
+        channel: 'tracking',
+        path: '/community?view=friends',
+        replaces: data.pushIds,
       };
   }
 }

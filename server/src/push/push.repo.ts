@@ -94,6 +94,11 @@ export function findUserPushes(db: Db, userId: string): Promise<StoredPush[]> {
   return findPushes(db, eq(pushes.userId, userId));
 }
 
+/** Returns the pushes with data of `senderId`, including expired ones. */
+export function findSenderPushes(db: Db, senderId: string): Promise<StoredPush[]> {
+  return findPushes(db, eq(pushes.senderId, senderId));
+}
+
 export function findPushesSince(
   db: Db,
   userId: string,

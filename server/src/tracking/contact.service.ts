@@ -6,6 +6,7 @@ import { lockFriendship } from '../friends/friendships.repo.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
 import { enforceNotificationLimit } from '../limits/limits.service.ts';
 import { wakeOutbox } from '../mail/outbox.service.ts';
+import { sendDeletionNotices } from './deletion-notices.ts';
 import { sendTripEvents, withdrawTripPushes } from './notifications.ts';
 import { lockOpenTripsInvolving, lockTrip, updateTrip } from './tracking.repo.ts';
 import { loadTripResponse, lockOwnTrip } from './tracking.service.ts';
@@ -55,8 +56,9 @@ export function handleFriendshipEnd(
 }
 
 /** Call it in the transaction that deletes an account, between `lockUserFriendships` and the delete. */
-export function handleAccountDeletion(db: Db, userId: string, now: Date): Promise<void> {
-  return removeContacts(db, [userId], now);
+export async function handleAccountDeletion(db: Db, userId: string, now: Date): Promise<void> {
+  await removeContacts(db, [userId], now);
+  await sendDeletionNotices(db, userId, now);
 }
 
 export async function changeContact(

@@ -1,3 +1,4 @@
+import type { Language } from '@varda/core/language';
 import type {
   PushDataByKind,
   PushKind,
@@ -14,7 +15,7 @@ import { findParticipants, type Participants } from './participants.repo.ts';
 import { getParticipantNames } from './trip-response.ts';
 import type { SafetyTripRow } from './tracking.tables.ts';
 
-type SafetyKind = Extract<PushKind, `safety_${string}`>;
+type SafetyKind = Exclude<Extract<PushKind, `safety_${string}`>, 'safety_traveller_deleted'>;
 
 const DELIVERY: Record<SafetyKind, { recipient: 'traveller' | 'contact'; byMail: boolean }> = {
   safety_notice_opened: { recipient: 'traveller', byMail: false },
@@ -41,9 +42,21 @@ function getRecipientId(trip: SafetyTripRow, kind: SafetyKind): string | null {
   return DELIVERY[kind].recipient === 'traveller' ? trip.userId : trip.contactUserId;
 }
 
-/** A release notice has no sender, because it must outlive the traveller's account. */
+/** Every payload names both participants, so the sender is the one who is not the recipient. */
 function getSenderId(trip: SafetyTripRow, kind: SafetyKind): string | undefined {
-  return kind === 'safety_released' ? undefined : trip.userId;
+  return DELIVERY[kind].recipient === 'contact' ? trip.userId : (trip.contactUserId ?? undefined);
+}
+
+export function getThreadKey(tripId: string, recipientId: string): string {
+  return `${tripId}:${recipientId}`;
+}
+
+export function renderMail(
+  payload: PushPayload,
+  language: Language
+): Pick<OutgoingMail, 'subject' | 'text'> {
+  const { title, body, mailParagraphs = [] } = renderPushText(payload, language);
+  return { subject: `Varða: ${title}`, text: [`${title}.`, body, ...mailParagraphs].join('\n\n') };
 }
 
 function toPayload({ trip, kind, ...fields }: TripEvent, participants: Participants): PushPayload {
@@ -76,13 +89,11 @@ export async function sendTripEvents(db: Db, events: TripEvent[], now: Date): Pr
     pushes.push({ userId, senderId, payload });
     if (!DELIVERY[kind].byMail) continue;
 
-    const { title, body, mailParagraphs = [] } = renderPushText(payload, recipient.language);
     mails.push({
       userId,
       senderId,
-      threadKey: `${trip.id}:${userId}`,
-      subject: `Varða: ${title}`,
-      text: [`${title}.`, body, ...mailParagraphs].join('\n\n'),
+      threadKey: getThreadKey(trip.id, userId),
+      ...renderMail(payload, recipient.language),
       isUrgent: kind !== 'safety_started',
     });
   }

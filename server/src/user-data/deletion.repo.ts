@@ -1,9 +1,14 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
 import { sessions } from '../auth/auth.tables.ts';
 import type { Db } from '../db/connect.ts';
 import { syncHeads } from '../sync/sync.tables.ts';
 import { deletedSessions } from './user-data.tables.ts';
+
+/** Serializes deletions until commit. Two that queue pushes for each other would deadlock. */
+export async function lockDeletions(db: Db): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('delete_account'))`);
+}
 
 export async function lockSyncHead(db: Db, userId: string): Promise<void> {
   await db.select().from(syncHeads).where(eq(syncHeads.userId, userId)).for('update');

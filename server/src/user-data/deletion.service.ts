@@ -8,18 +8,22 @@ import { handleAccountDeletion } from '../tracking/contact.service.ts';
 import {
   deleteUser,
   isDeletedSession,
+  lockDeletions,
   lockSyncHead,
   pruneDeletedSessions,
   recordDeletedSessions,
 } from './deletion.repo.ts';
+import { sendDeletionPushes } from './deletion-pushes.ts';
 
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const { db, clock } = context;
   await db.transaction(async (tx) => {
+    await lockDeletions(tx);
     // Other writers lock these rows before the users row. The same order prevents a deadlock.
-    await lockUserFriendships(tx, userId);
+    const friendIds = await lockUserFriendships(tx, userId);
     await lockSyncHead(tx, userId);
     await handleAccountDeletion(tx, userId, clock.now());
+    await sendDeletionPushes(tx, userId, friendIds, clock.now());
     await recordDeletedSessions(tx, userId);
     await deleteUser(tx, userId);
   });

@@ -15,6 +15,8 @@ import { onEachOccasion } from '@/services/occasions';
 import type { Push } from '@/services/push/push.service';
 import { createFriendListCache, type FriendListCache } from './friend-list';
 
+const FRIEND_LIST_PUSH_KINDS = ['friend_request', 'friend_accepted', 'account_deleted'];
+
 /** The list is readable offline. Every change needs a connection, and refreshes the list. */
 export interface Friends extends FriendListCache {
   sendRequest(userId: string): Promise<void>;
@@ -84,7 +86,7 @@ export function createFriends(dependencies: Foundation & { push: Push }): Friend
       combineUnsubscribes([
         onEachOccasion(dependencies, () => void tryRefreshList()),
         push.onReceive(({ kind }) => {
-          if (kind === 'friend_request' || kind === 'friend_accepted') void tryRefreshList();
+          if (FRIEND_LIST_PUSH_KINDS.includes(kind)) void tryRefreshList();
         }),
       ]),
   };

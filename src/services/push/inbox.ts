@@ -76,6 +76,7 @@ export function createInbox(
     // It can already be displayed as a local reminder, or from a run that was killed.
     if (await isDisplayed(id)) return;
     await dismissNotifications(replaces);
+    if (kind === 'account_deleted') return;
     const isInsistent = kind === 'safety_alert';
     await alerts.displayNotification({ id, channel, title, body, path, isInsistent });
   }

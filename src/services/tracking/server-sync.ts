@@ -9,6 +9,7 @@ import { toCommand, TRACKING_TOPIC } from './projection';
 import { hasOpenTrip, type FailedStart, type TrackingStore } from './tracking-store';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
+const CONTACT_PUSH_KINDS = ['friend_accepted', 'account_deleted'];
 
 export interface ServerSync {
   /** Fetches the trips and the possible contacts. Resolves with whether it succeeded. */
@@ -93,7 +94,7 @@ export function createServerSync(
         // The possible contacts are the accepted friends.
         dependencies.friends.state.subscribe(() => void fetcher.run()),
         push.onReceive(({ kind }) => {
-          if (kind.startsWith('safety_') || kind === 'friend_accepted') void fetcher.run();
+          if (kind.startsWith('safety_') || CONTACT_PUSH_KINDS.includes(kind)) void fetcher.run();
         }),
       ]);
     },

@@ -89,4 +89,21 @@ export const de: PushTexts = {
     title: `Du bist nicht mehr der Notfallkontakt von ${travellerName}`,
     body: `Zu dieser Tour (Ziel: ${destName}) bekommst du keine Nachrichten mehr.${hadAlarm ? ' Das ist keine Entwarnung: Seit dem Alarm gab es keine Rückmeldung.' : ''}`,
   }),
+
+  safety_traveller_deleted: ({ expectedArrival, alarmState }) => {
+    const outcome = {
+      none: 'Zu dieser Tour bekommst du keinen Alarm.',
+      open: `Das ist keine Entwarnung: Seit dem Alarm gab es keine Rückmeldung. Wenn du die Person nicht erreichst, wähle in Island die 112, aus dem Ausland ${EMERGENCY_NUMBER_FROM_ABROAD}.`,
+      cleared:
+        'Sie hatte sich nach dem Alarm gemeldet. Falls du die 112 angerufen hast, gib dort Bescheid.',
+    }[alarmState];
+    return {
+      title: 'Eine Tour mit dir als Notfallkontakt wird nicht mehr überwacht',
+      body: `Die Person, die am ${formatTime(expectedArrival)} ankommen wollte, hat ihr Varða-Konto gelöscht. ${outcome}`,
+    };
+  },
+  account_deleted: () => ({
+    title: 'Ein Konto wurde gelöscht',
+    body: 'Die Mitteilungen dazu wurden entfernt.',
+  }),
 };

@@ -87,4 +87,20 @@ export const en: PushTexts = {
     title: `You are no longer the emergency contact of ${travellerName}`,
     body: `You will hear nothing more about the trip to ${destName}.${hadAlarm ? ' This is not an all-clear: there has been no check-in since the alarm.' : ''}`,
   }),
+
+  safety_traveller_deleted: ({ expectedArrival, alarmState }) => {
+    const outcome = {
+      none: 'You will get no alarm for this trip.',
+      open: `This is not an all-clear: there has been no check-in since the alarm. If you can’t reach them, call 112 in Iceland, or ${EMERGENCY_NUMBER_FROM_ABROAD} from abroad.`,
+      cleared: 'They had checked in after the alarm. If you called 112, tell them.',
+    }[alarmState];
+    return {
+      title: 'Your friend’s trip is no longer tracked',
+      body: `The traveller who was expected on ${formatTime(expectedArrival)} has deleted their Varða account. ${outcome}`,
+    };
+  },
+  account_deleted: () => ({
+    title: 'An account was deleted',
+    body: 'Its notifications have been removed.',
+  }),
 };

@@ -90,4 +90,21 @@ export const is: PushTexts = {
     title: `${travellerName} er ekki lengur með þig sem neyðartengilið`,
     body: `Þú færð ekki frekari fréttir af ferðinni (áfangastaður: ${destName}).${hadAlarm ? ' Viðvöruninni hefur ekki verið aflétt: ekkert hefur heyrst síðan hún var send.' : ''}`,
   }),
+
+  safety_traveller_deleted: ({ expectedArrival, alarmState }) => {
+    const outcome = {
+      none: 'Þú færð enga viðvörun vegna þessarar ferðar.',
+      open: `Viðvöruninni hefur ekki verið aflétt: ekkert hefur heyrst síðan hún var send. Ef þú nærð ekki í viðkomandi skaltu hringja í 112, eða ${EMERGENCY_NUMBER_FROM_ABROAD} frá útlöndum.`,
+      cleared:
+        'Viðkomandi lét vita af sér eftir viðvörunina. Ef þú hringdir í 112 skaltu láta vita þar.',
+    }[alarmState];
+    return {
+      title: 'Ferð vinar þíns er ekki lengur vöktuð',
+      body: `Ferðalangurinn sem áætlaði komu ${formatTime(expectedArrival)} hefur eytt aðganginum sínum í Vörðu. ${outcome}`,
+    };
+  },
+  account_deleted: () => ({
+    title: 'Aðgangi var eytt',
+    body: 'Tilkynningar sem tengdust honum hafa verið fjarlægðar.',
+  }),
 };
