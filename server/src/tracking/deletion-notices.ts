@@ -3,7 +3,7 @@ import type { Db } from '../db/connect.ts';
 import { findSenderThreadKeys } from '../mail/outbox.repo.ts';
 import { queueMails } from '../mail/outbox.service.ts';
 import { findSenderPushes, type StoredPush } from '../push/push.repo.ts';
-import { sendPush } from '../push/push.service.ts';
+import { sendPushes } from '../push/push.service.ts';
 import { getThreadKey, renderMail } from './notifications.ts';
 
 type AlarmState = PushDataByKind['safety_traveller_deleted']['alarmState'];
@@ -48,7 +48,7 @@ export async function sendDeletionNotices(db: Db, travellerId: string, now: Date
     if (!notice) continue;
     const { userId, language, payload } = notice;
     const mail = { userId, threadKey, isUrgent: true, ...renderMail(payload, language) };
-    await sendPush(db, { userId, payload }, now);
+    await sendPushes(db, [{ userId, payload }], now);
     await queueMails(db, [mail], now);
   }
 }
