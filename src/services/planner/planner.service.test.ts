@@ -79,6 +79,18 @@ describe('a new trip', () => {
     expect(new Set(items.map(({ source }) => source))).toEqual(new Set(['ai']));
   });
 
+  test('has the road times of its preview when accepted offline', async ({ onTestFinished }) => {
+    const draft = await planner.createDraft({ ...OPTIONS, startTown: 'akureyri' });
+    phone.set({ online: false });
+    onTestFinished(() => phone.set({ online: true }));
+    await planner.acceptDraft(draft);
+    const { days } = await trips.findItinerary(draft.trip.id);
+    expect(sumLegs(listLegs(days))).toEqual({
+      ...sumLegs(listLegs(draft.days)),
+      isEstimated: false,
+    });
+  });
+
   test('is created once by repeated accepts', async () => {
     const tripCount = (await trips.listTrips()).length;
     const draft = await planner.createDraft(OPTIONS);

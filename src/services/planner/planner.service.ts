@@ -8,7 +8,7 @@ import {
   type ItemInsertion,
 } from '@varda/core/planner/plan-items';
 import { countDays, includesDate } from '@varda/core/trips/date-range';
-import { listTripDays, type TripDay } from '@varda/core/trips/days';
+import { listLegs, listTripDays, type TripDay } from '@varda/core/trips/days';
 import type { Itinerary } from '@varda/core/trips/itinerary';
 import { applyUpdates } from '@varda/core/trips/order';
 import type { Trip } from '@varda/core/trips/trip';
@@ -20,6 +20,7 @@ import {
   requireItinerary,
   toItemEdits,
 } from '@/services/trips/trip-records';
+import type { Trips } from '@/services/trips/trips.service';
 
 /** A plan that is not saved yet. Its ids are final, which makes `acceptDraft` idempotent. */
 export interface PlanDraft {
@@ -33,15 +34,15 @@ export interface PlanDraft {
 export interface Planner extends Startable {
   /** Plans a new trip, or around the items of `tripId`. Needs a connection. */
   createDraft(options: PlanOptions, tripId?: string, signal?: AbortSignal): Promise<PlanDraft>;
-  /** Saves `draft` in one transaction. Works offline. */
+  /** Caches the legs of `draft`, then saves it in one transaction. Works offline. */
   acceptDraft(draft: PlanDraft): Promise<void>;
 }
 
 const BASE_TIMEOUT_MS = MINUTE_MS;
 const TIMEOUT_MS_PER_DAY = MINUTE_MS / 2;
 
-export function createPlanner(dependencies: Foundation & { sync: Sync }): Planner {
-  const { api, sync, device, wording } = dependencies;
+export function createPlanner(dependencies: Foundation & { sync: Sync; trips: Trips }): Planner {
+  const { api, sync, device, trips, wording } = dependencies;
 
   function createEmptyItinerary({ startDate, endDate, vehicle }: PlanOptions): Itinerary {
     const title = wording().t('planner.tripTitle', { count: countDays({ startDate, endDate }) });
@@ -79,7 +80,8 @@ export function createPlanner(dependencies: Foundation & { sync: Sync }): Planne
       return { trip, isNewTrip: !tripId, insertions, days };
     },
 
-    async acceptDraft({ trip, isNewTrip, insertions }) {
+    async acceptDraft({ trip, isNewTrip, insertions, days }) {
+      await trips.legs.storeRoutedLegs(listLegs(days));
       const saved = isNewTrip
         ? await findItinerary(sync, trip.id)
         : await requireItinerary(sync, trip.id);

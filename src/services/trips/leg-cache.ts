@@ -4,6 +4,7 @@ import { NO_ROUTE_REASONS, routeSchema, type Route } from '@varda/core/roads/rou
 import {
   createLegKey,
   createPointKey,
+  type Leg,
   type LegRequest,
   type LegResult,
   type LegResults,
@@ -34,6 +35,8 @@ export interface LegCache {
   listRoutesTo(destination: Point): Promise<Route[]>;
   /** Requests and caches one leg. Resolves with null for a guest, and rejects when offline. */
   fetchLeg(request: LegRequest): Promise<LegResult | null>;
+  /** Caches the routed legs of `legs`, which another response has supplied. */
+  storeRoutedLegs(legs: readonly Leg[]): Promise<void>;
   /** Fetches each missing or stale leg of `requests` in order, and evicts unused legs. */
   reconcile(requests: readonly LegRequest[]): Promise<void>;
 }
@@ -52,13 +55,17 @@ async function requestLeg(api: ApiClient, request: LegRequest): Promise<LegResul
 }
 
 export function createLegCache({ api, db, clock, session }: Foundation): LegCache {
-  async function fetchRow(request: LegRequest): Promise<LegRow> {
+  function createRow(request: LegRequest, result: LegResult): LegRow {
     return {
       key: createLegKey(request),
       destinationKey: createPointKey(request.to),
-      result: await requestLeg(api, request),
+      result,
       fetchedAt: clock.now().toISOString(),
     };
+  }
+
+  async function fetchRow(request: LegRequest): Promise<LegRow> {
+    return createRow(request, await requestLeg(api, request));
   }
 
   function storeRows(userId: string, rows: readonly LegRow[]): Promise<void> {
@@ -105,6 +112,15 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
       await storeRows(userId, [row]);
       return row.result;
     },
+    async storeRoutedLegs(legs) {
+      const userId = session.getUserId();
+      if (!userId) return;
+      const rows = legs
+        .filter((leg) => leg.status === 'routed')
+        .map(({ request, status, route }) => createRow(request, { status, route }));
+      await storeRows(userId, rows);
+    },
+
     async reconcile(requests) {
       const userId = session.getUserId();
       if (!userId) return;
