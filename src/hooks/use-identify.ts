@@ -20,7 +20,6 @@ interface IdentifyFlow {
 
 const FAILURE_TEXTS: FailureTexts = {
   ...IMAGE_FAILURE_TEXTS,
-  identify_failed: 'camera.failure.general',
   server_error: 'camera.failure.general',
   daily_limit: 'camera.failure.dailyLimit',
 };

@@ -13,7 +13,6 @@ interface PlanDraftState {
 }
 
 const FAILURE_TEXTS: FailureTexts = {
-  plan_failed: 'planner.failure.general',
   server_error: 'planner.failure.general',
   daily_limit: 'planner.failure.dailyLimit',
   unknown_town: 'planner.failure.town',

@@ -1,7 +1,7 @@
 import type { TextKey } from '@/i18n/translate';
-import { ApiError, NoConnection } from '@/services/api/api-client';
+import { ApiError, GatewayError, NoConnection } from '@/services/api/api-client';
 
-/** Texts for the error codes that one action expects. */
+/** Texts by error code. The text of `server_error` also covers every unexpected error. */
 export type FailureTexts = Partial<Record<string, TextKey>>;
 
 const BY_STATUS: Partial<Record<number, TextKey>> = {
@@ -15,7 +15,8 @@ export function isUnauthorizedError(error: unknown): boolean {
 }
 
 export function failureText(error: unknown, byCode: FailureTexts = {}): TextKey {
-  if (error instanceof NoConnection) return 'common.needsConnection';
+  const isOffline = error instanceof NoConnection && !(error instanceof GatewayError);
+  if (isOffline) return 'common.needsConnection';
   const known = error instanceof ApiError && (byCode[error.code] ?? BY_STATUS[error.status]);
-  return known || 'common.failure.general';
+  return known || byCode.server_error || 'common.failure.general';
 }

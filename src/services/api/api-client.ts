@@ -5,6 +5,9 @@ import type { z } from 'zod';
 /** The server was not reached, or its answer never arrived. The request may have been applied. */
 export class NoConnection extends Error {}
 
+/** A proxy answered with 502, 503 or 504, so the phone's own connection works. */
+export class GatewayError extends NoConnection {}
+
 /** Our server answered with an error. */
 export class ApiError extends Error {
   constructor(
@@ -40,13 +43,18 @@ export interface Credentials {
 }
 
 const TIMEOUT_MS = 20_000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
-function explain(error: unknown): unknown {
+function classifyError(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError(error)) return error;
-  const reply = errorReplySchema.safeParse(error.response?.data);
+  if (!error.response) return new NoConnection(error.message);
+  const { status, data } = error.response;
+  const reply = errorReplySchema.safeParse(data);
+  if (reply.success) return new ApiError(status, reply.data.code, reply.data.message);
   // An answer in any other shape comes from a proxy or a hotel's login page, not from us.
-  if (!error.response || !reply.success) return new NoConnection(error.message);
-  return new ApiError(error.response.status, reply.data.code, reply.data.message);
+  return GATEWAY_STATUSES.includes(status)
+    ? new GatewayError(error.message)
+    : new NoConnection(error.message);
 }
 
 export function createApiClient(baseURL: string, credentials: Credentials): ApiClient {
@@ -63,7 +71,7 @@ export function createApiClient(baseURL: string, credentials: Credentials): ApiC
         const { data } = await http.request({ method, url, data: body, headers, ...requestConfig });
         return reply?.parse(data) as Reply;
       } catch (cause) {
-        const error = explain(cause);
+        const error = classifyError(cause);
         if (token && error instanceof ApiError && error.status === 401)
           credentials.markTokenRejected(token);
         throw error;
