@@ -60,16 +60,16 @@ async function fetchAllPages(
 
 /**
  * Stores all pending changes in one transaction, so an interrupted pull never leaves a partial
- * catalogue. Returns whether the stored changes were modified.
+ * catalogue. Returns what has changed.
  */
 export async function pullChanges(
   { api, db }: Pick<Foundation, 'api' | 'db'>,
   bundleVersion: string
-): Promise<boolean> {
+): Promise<'nothing' | 'ratings' | 'content'> {
   const previous = await db.read((sql) => readValue<FeedState>(sql, FEED_STATE_KEY));
   const { baseline, changes, cursor } = await fetchAllPages(api, bundleVersion, previous?.cursor);
   const isIncremental = previous !== null && baseline === 'cursor';
-  if (isIncremental && changes.length === 0) return false;
+  if (isIncremental && changes.length === 0) return 'nothing';
 
   const usesBundle = isIncremental ? previous.usesBundle : baseline === 'bundle';
   await db.write([], async (sql) => {
@@ -77,5 +77,6 @@ export async function pullChanges(
     await upsertPlaceChanges(sql, changes);
     await writeValue(sql, FEED_STATE_KEY, { cursor, usesBundle } satisfies FeedState);
   });
-  return previous !== null || changes.length > 0;
+  if (previous === null && changes.length === 0) return 'nothing';
+  return isIncremental && changes.every(({ type }) => type === 'rating') ? 'ratings' : 'content';
 }

@@ -3,6 +3,7 @@ import { createMemoryPhone } from '../../../test/support/device/memory-phone';
 import { INSERT_PLACE_SQL } from '../../../test/support/places';
 import { startTestServer } from '../../../test/support/server';
 import { createItem, createTrip } from '../../../test/support/sync/fixtures';
+import { readStoredChanges } from './change-feed';
 
 let server;
 let phone;
@@ -62,6 +63,20 @@ test('an update is pulled after a sync', async () => {
   await server.sql(`UPDATE places SET visit_minutes = 7 WHERE id = 'vik'`);
   await sync.flush();
   await expect.poll(() => places.findPlace('vik').visitMinutes).toBe(7);
+});
+
+test('a rating that a sync has pulled replaces the snapshot only at the next refresh', async () => {
+  const { db, places, sync } = await launchSignedIn();
+  const snapshot = places.getCatalogue();
+  await server.sql(`UPDATE places SET rating_sum = 4, rating_count = 1 WHERE id = 'hengifoss'`);
+  await sync.flush();
+  await expect
+    .poll(async () => (await db.read(readStoredChanges)).changes.map(({ id }) => id))
+    .toContain('hengifoss');
+  expect(places.getCatalogue()).toBe(snapshot);
+
+  await places.refresh();
+  expect(places.findPlace('hengifoss').ratingCount).toBe(1);
 });
 
 test('a place saved offline is still saved after a restart', async () => {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@varda/core/clock';
 import type { PlaceBundle } from '@varda/core/places/changes';
 import { createStore } from 'zustand/vanilla';
 import { combineUnsubscribes } from '@/lib/combine-unsubscribes';
+import { report } from '@/lib/report';
 import type { Foundation, Startable } from '@/services/foundation';
 import { onEachOccasion } from '@/services/occasions';
 import { createLane } from '@/services/sync/lane';
@@ -32,6 +33,7 @@ export function createPlaces(
   const { clock, conditions, db, sync } = dependencies;
   const storedChanges = createStore<StoredChanges>(() => ({ usesBundle: true, changes: [] }));
   let catalogue: Catalogue | undefined;
+  let hasUnloadedRatings = false;
 
   // Built on first use, because a background launch needs no places.
   function getCatalogue(): Catalogue {
@@ -41,6 +43,7 @@ export function createPlaces(
   }
 
   async function loadChanges(): Promise<void> {
+    hasUnloadedRatings = false;
     const loaded = await db.read(readStoredChanges);
     catalogue = undefined;
     storedChanges.setState(loaded);
@@ -49,10 +52,19 @@ export function createPlaces(
   async function updateCatalogue(): Promise<void> {
     const { online, foreground } = conditions.getState();
     if (!online || !foreground) return;
-    if (await pullChanges(dependencies, bundle.version)) await loadChanges();
+    const changed = await pullChanges(dependencies, bundle.version);
+    // Ratings can change at every sync, and a new snapshot rebuilds the pins and the search index.
+    if (changed === 'ratings') hasUnloadedRatings = true;
+    if (changed === 'content') await loadChanges();
   }
 
   const updater = createLane(updateCatalogue, MAX_RETRY_DELAY_MS, async () => {});
+
+  async function refreshCatalogue(): Promise<boolean> {
+    const succeeded = await updater.run();
+    if (hasUnloadedRatings) await loadChanges().catch(report);
+    return succeeded;
+  }
 
   return {
     getCatalogue,
@@ -61,7 +73,7 @@ export function createPlaces(
     findPlace: (id) => getCatalogue().findPlace(id),
     buildSearchIndex: () => getCatalogue().buildSearchIndex(),
     searchPlaces: (...parameters) => getCatalogue().searchPlaces(...parameters),
-    refresh: updater.run,
+    refresh: refreshCatalogue,
     listSavedIds: async () => (await sync.list('savedPlace')).map(({ id }) => id),
     setSaved: (id, isSaved) =>
       isSaved
@@ -76,7 +88,7 @@ export function createPlaces(
         updater.stop,
         photoPrefetch.stop,
         storedChanges.subscribe(photoPrefetch.trigger),
-        onEachOccasion(dependencies, updater.run),
+        onEachOccasion(dependencies, refreshCatalogue),
         sync.state.subscribe((current, previous) => {
           if (current.syncedAt !== previous.syncedAt) updater.nudge();
         }),
