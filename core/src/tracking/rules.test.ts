@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { detectTransition } from './arrival.ts';
 import { calculateAlertAt, calculateExtendedArrival, isExtensionExpired } from './deadlines.ts';
-import { resolveArrival } from './start-form.ts';
+import { createStartFormSchema, resolveArrival } from './start-form.ts';
 
 const NOW = new Date('2027-07-01T12:00:00Z');
 const TRIP = { destLat: 64, destLng: -20, startedAt: NOW };
@@ -75,4 +75,14 @@ test.each([
   ['2027-07-01', '', false],
 ])('resolveArrival for %s %s is valid: %s', (date, time, isValid) => {
   expect(resolveArrival({ durationMinutes: null, date, time }, NOW) !== null).toBe(isValid);
+});
+
+test('a long destination name is not cut inside an emoji', () => {
+  const prefix = 'a'.repeat(119);
+  const { destName } = createStartFormSchema({ now: () => NOW }).parse({
+    destination: { lat: 64, lng: -20, name: `${prefix}🌋` },
+    arrival: { durationMinutes: 60, date: '', time: '' },
+    contactUserId: crypto.randomUUID(),
+  });
+  expect(destName).toBe(prefix);
 });

@@ -38,6 +38,11 @@ export function resolveArrival(
   return isValidExpectedArrival(expectedArrival, now) ? expectedArrival : null;
 }
 
+/** Drops half of a surrogate pair at the cut, which `startRequestSchema` would reject. */
+function truncateName(name: string): string {
+  return name.slice(0, MAX_DEST_NAME_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}
+
 export function createStartFormSchema(clock: Clock): z.ZodType<TripPlan, StartForm> {
   const timesSchema = arrivalSchema.transform((input, context) => {
     const tappedAt = clock.now();
@@ -54,7 +59,7 @@ export function createStartFormSchema(clock: Clock): z.ZodType<TripPlan, StartFo
     .transform(({ destination, arrival, contactUserId }) => ({
       destLat: destination.lat,
       destLng: destination.lng,
-      destName: destination.name.slice(0, MAX_DEST_NAME_LENGTH),
+      destName: truncateName(destination.name),
       contactUserId,
       ...arrival,
     }));
