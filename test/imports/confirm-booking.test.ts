@@ -60,6 +60,13 @@ test('confirming twice creates one item', async () => {
   expect((await fetchSyncedTrip()).items.map(({ kind }) => kind)).toEqual(['place', 'hotel']);
 });
 
+test('a second booking from a confirmed mail keeps the first item', async () => {
+  await confirmBooking();
+  [email] = await phone.app.imports.listImports();
+  await confirmBooking();
+  expect((await fetchSyncedTrip()).items.filter(({ kind }) => kind === 'hotel')).toHaveLength(2);
+});
+
 test('the list shows a decision that is not sent yet', async () => {
   await confirmBooking();
   expect(await phone.app.imports.listImports()).toMatchObject([{ status: 'confirmed' }]);

@@ -34,7 +34,7 @@ function getImportPath(id: string): string {
 }
 
 export function createImports(dependencies: ImportDependencies): Imports {
-  const { api, sync, trips } = dependencies;
+  const { api, device, sync, trips } = dependencies;
 
   // A decision about a deleted or expired mail is obsolete, and not a rejected change.
   sync.onAnswer(DECISION_TOPIC, ignoreNotFound);
@@ -78,7 +78,9 @@ export function createImports(dependencies: ImportDependencies): Imports {
       await api.call('DELETE', getImportPath(id), { reply: emptyBodySchema });
     },
     async confirmBooking(email, draft, destination) {
-      const { tripId, itemId } = await saveBooking(dependencies, email.id, draft, destination);
+      // The first item takes `email.id`, so confirming twice or on two phones yields one item.
+      const newItemId = email.status === 'confirmed' ? device.newId() : email.id;
+      const { tripId, itemId } = await saveBooking(dependencies, newItemId, draft, destination);
       await queueDecision(email, { status: 'confirmed', itemId });
       return tripId;
     },

@@ -37,13 +37,10 @@ async function fetchDriveMinutes(
   return result?.status === 'routed' ? Math.round(result.route.minutes) : null;
 }
 
-/**
- * Writes `draft`, and its new or extended trip, in one transaction. A new item takes
- * `importId` as its id, so confirming twice or on two phones yields one item.
- */
+/** Writes `draft`, and its new or extended trip, in one transaction. */
 export async function saveBooking(
   dependencies: ImportDependencies,
-  importId: string,
+  newItemId: string,
   draft: ItemDraft,
   destination: Destination
 ): Promise<{ tripId: string; itemId: string }> {
@@ -51,7 +48,7 @@ export async function saveBooking(
   const trip = resolveTrip(dependencies, destination);
   const items = await sync.list('planItem', trip.id);
   const replacedItem = destination.action === 'update' ? destination.item : null;
-  const item = createItem({ ...draft, source: 'import' }, replacedItem?.id ?? importId, trip.id);
+  const item = createItem({ ...draft, source: 'import' }, replacedItem?.id ?? newItemId, trip.id);
   const updates = replacedItem
     ? reorderAfterEdit(replacedItem, item, items)
     : insertItems([item], items);
