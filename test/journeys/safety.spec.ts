@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
+import { MINUTE_MS } from '@varda/core/clock';
 import { getButton } from '../support/controls.ts';
 import { expect, expectAccessible, handedOver, moveTo, test } from '../support/journey.ts';
 import { listNotifications, tapNotification } from '../support/notifications.ts';
-import { listPushKinds, moveNorth, ON_THE_WAY, prepareSafetyTrip } from '../support/safety.ts';
+import {
+  listPushKinds,
+  moveNorth,
+  ON_THE_WAY,
+  prepareSafetyTrip,
+  startSafetyTrip,
+} from '../support/safety.ts';
 
 const getStatus = (page: Page, text: string) => page.getByRole('status').getByText(text);
 
@@ -116,6 +123,18 @@ test('a position 200 m from the destination ends tracking without an alert', asy
   expect((await traveller.get('/safety-trips')).body.ownTrip.status).toBe('arrived');
   expect(await listNotificationTitles(page)).toEqual(['You have arrived: Gullfoss']);
   expect(await listPushKinds(server, contact)).not.toContain('safety_alert');
+});
+
+test('"Extend +30 min" and "Cancel" reach the server', async ({ openApp, server }) => {
+  const { traveller, trip, getTrip } = await startSafetyTrip(server);
+  const page = await openApp({ as: traveller, path: '/tracking' });
+  await getButton(page, 'Extend +30 min').click();
+  const expectedArrival = new Date(Date.parse(trip.expectedArrival) + 30 * MINUTE_MS).toISOString();
+  await expect.poll(getTrip).toMatchObject({ expectedArrival });
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Cancel tracking').click();
+  await expect.poll(getTrip).toMatchObject({ status: 'cancelled' });
 });
 
 test('an offline start shows "Not protected yet" until the server confirms it', async ({

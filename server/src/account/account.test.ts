@@ -40,11 +40,17 @@ test('repeating shareLocation: true keeps sharingSince', async () => {
   expect((await findUser(db, anna.id))?.sharingSince).toEqual(originalRow?.sharingSince);
 });
 
+test('quake alerts default to M3.0 in all Iceland', async () => {
+  const { user } = await server.signIn();
+  expect(user).toMatchObject({ quakeAlerts: true, quakeMinMag: 3, quakeRadiusKm: null });
+});
+
 test.each([
   { displayName: ' \u200b ' },
   { displayName: 'a'.repeat(51) },
   { displayName: 'a\u0000b' },
   { language: 'fr' },
+  { quakeMinMag: 1.9 },
   { quakeMinMag: 6.5 },
   { quakeRadiusKm: 75 },
   { email: 'other@example.test' },
