@@ -4,9 +4,9 @@ import { composeDescription } from './compose-description.ts';
 import type { GuideTexts } from './guide.ts';
 import { KINDS } from './kinds.ts';
 import packedCatalogue from './packed-catalogue.json';
-import { unpackJson } from './packed-json.ts';
 import type { PlaceRow } from './place-row.ts';
 import { TOWNS } from './towns.ts';
+import { unpackJson } from './unpack-json.ts';
 import { getDefaultSeason, getDefaultVisitMinutes } from './visit-facts.ts';
 
 /** Hash of the output of `loadBundledPlaces`; changes whenever that output changes. */

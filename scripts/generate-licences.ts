@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { packJson } from '@varda/content/packed-json';
 import { ROOT } from './expo-cli.ts';
+import { packJson } from './pack-json.ts';
 
 // Writes the data of the Licences screen. It covers the app's direct dependencies and every package
 // in the source maps of `npm run export:phones`.

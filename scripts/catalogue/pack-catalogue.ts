@@ -1,7 +1,7 @@
 import { GUIDE, type GuideEntry } from '@varda/content/guide';
-import { packJson } from '@varda/content/packed-json';
 import type { PlaceRow, PlaceTable } from '@varda/content/place-row';
 import table from '../../content/places.json';
+import { packJson } from '../pack-json.ts';
 
 export interface PackedCatalogue {
   hoursAsOf: string;

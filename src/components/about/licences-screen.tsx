@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { unpackJson } from '@varda/content/packed-json';
+import { unpackJson } from '@varda/content/unpack-json';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';

@@ -1,6 +1,7 @@
+import { unpackJson } from '@varda/content/unpack-json';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { packJson, unpackJson } from './packed-json.ts';
+import { packJson } from './pack-json.ts';
 
 test('unpackJson restores any Unicode text', () => {
   const property = fc.property(fc.string({ unit: 'binary' }), (text) => {
