@@ -1,5 +1,6 @@
 import { systemClock } from '@varda/core/clock';
 import { createModel } from './src/ai/model.ts';
+import { createAppleClient } from './src/auth/apple-client.ts';
 import { createSocialVerifier } from './src/auth/social-verifier.ts';
 import { createServer } from './src/create-server.ts';
 import { createSmtpMailer } from './src/mail/mailer.ts';
@@ -15,6 +16,7 @@ runUntilSignalled(async () => {
     model: createModel(settings),
     metOffice: createMetOffice(settings),
     socialVerifier: createSocialVerifier(settings),
+    appleClient: createAppleClient(settings),
   });
   await server.listen();
   await server.startJobs();

@@ -8,10 +8,19 @@ export function createBrowserSocial(): SocialProvider {
     methods: [...SOCIAL_METHODS],
     Button: ({ label, onPress }) => <Button variant="outline" label={label} onPress={onPress} />,
     async requestAuthorization(method) {
-      const email = prompt(`Email of the fake ${method} account`, `sigrun@${method}.example.test`);
+      const email = prompt(
+        `Email of the fake ${method} account`,
+        `sigrun@${method}.example.test`
+      )?.trim();
       if (!email) return null;
       const nonce = crypto.randomUUID();
-      return { idToken: `${email.trim()} ${nonce}`, nonce, fullName: 'Sigrún Jónsdóttir' };
+      const authorizationCode = method === 'apple' ? email : undefined;
+      return {
+        idToken: `${email} ${nonce}`,
+        nonce,
+        authorizationCode,
+        fullName: 'Sigrún Jónsdóttir',
+      };
     },
   };
 }

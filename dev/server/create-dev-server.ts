@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { addBaseMap } from './base-map.ts';
 import { addConsole } from './console.ts';
 import { devDatabaseUrl, ensureDatabase } from './databases.ts';
+import { devAppleClient } from './dev-apple-client.ts';
 import { createDevClock } from './dev-clock.ts';
 import { createDevMetOffice } from './dev-met-office.ts';
 import { addDevPosition } from './dev-position.ts';
@@ -57,6 +58,7 @@ export async function createDevServer(
     mailer: mailbox.service,
     metOffice: metOffice.service,
     socialVerifier: socialVerifier.service,
+    appleClient: devAppleClient,
     model: devModel,
     ...serviceOverrides,
   };

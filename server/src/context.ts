@@ -1,6 +1,7 @@
 import type { Clock } from '@varda/core/clock';
 import type { Pool } from 'pg';
 import type { Model } from './ai/model.ts';
+import type { AppleClient } from './auth/apple-client.ts';
 import type { SocialVerifier } from './auth/social-verifier.ts';
 import type { Db } from './db/connect.ts';
 import type { Logger } from './log.ts';
@@ -15,6 +16,7 @@ export interface Outside {
   model: Model;
   metOffice: MetOffice;
   socialVerifier: SocialVerifier;
+  appleClient: AppleClient;
 }
 
 /** The first argument of every service function. */

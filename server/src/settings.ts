@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { createPrivateKey } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
 import { isAbsolute } from 'node:path';
 import { z } from 'zod';
 
@@ -20,6 +21,16 @@ const proxyAddress = z
   )
   .refine((address) => !address.endsWith('/0'), 'must not trust every address');
 
+const appleId = z.string().regex(/^[A-Z0-9]{10}$/, 'must be 10 upper-case letters or digits');
+
+function isEs256KeyFile(path: string): boolean {
+  try {
+    return createPrivateKey(readFileSync(path)).asymmetricKeyDetails?.namedCurve === 'prime256v1';
+  } catch {
+    return false;
+  }
+}
+
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must begin with postgres://'),
   DATABASE_POOL_SIZE: count.min(8).default(12),
@@ -39,6 +50,12 @@ export const settingsSchema = z.object({
     .refine((secret) => new Set(secret).size >= 12, 'must be random')
     .refine((secret) => !PLACEHOLDER_PATTERN.test(secret), 'must not be a placeholder'),
   APPLE_CLIENT_IDS: list,
+  APPLE_TEAM_ID: appleId.optional(),
+  APPLE_KEY_ID: appleId.optional(),
+  APPLE_PRIVATE_KEY_FILE: z
+    .string()
+    .refine(isEs256KeyFile, 'must name a readable .p8 file with a P-256 private key')
+    .optional(),
   GOOGLE_CLIENT_IDS: list,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -59,6 +76,19 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
+/** Sign in with Apple may be offered only if account deletion can revoke its tokens. */
+function checkAppleSettings(settings: Settings, refinement: z.RefinementCtx): void {
+  if (settings.APPLE_CLIENT_IDS.length === 0) return;
+  for (const name of ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY_FILE'] as const) {
+    if (settings[name]) continue;
+    refinement.addIssue({
+      code: 'custom',
+      path: [name],
+      message: 'is required with APPLE_CLIENT_IDS',
+    });
+  }
+}
+
 /** Throws one line for each setting that is missing or wrong. A blank value counts as missing. */
 export function readSettings(
   environment: Environment,
@@ -68,7 +98,7 @@ export function readSettings(
     name,
     text?.trim() || undefined,
   ]);
-  const result = schema.safeParse(Object.fromEntries(entries), {
+  const result = schema.superRefine(checkAppleSettings).safeParse(Object.fromEntries(entries), {
     error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
   });
   if (result.success) return result.data;

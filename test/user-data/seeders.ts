@@ -23,11 +23,9 @@ async function seedAccount({ server, user }: SeedFixture) {
   const now = await server.now();
   await requireSuccess(server.guest.post('/auth/code', { email: user.email }));
   await shareLocation(server, user, ON_THE_WAY);
-  await server.sql(
-    `insert into social_links (user_id, provider_id, account_id, created_at)
-     values ($1, 'google', $2, $3)`,
-    [user.id, crypto.randomUUID(), now]
-  );
+  const nonce = crypto.randomUUID();
+  const credentials = { idToken: `${user.email} ${nonce}`, nonce, authorizationCode: user.email };
+  await requireSuccess(server.guest.post('/auth/social', { method: 'apple', ...credentials }));
   await server.sql(`insert into daily_uses values ($1, 'plan', $2, 1)`, [user.id, now]);
 }
 

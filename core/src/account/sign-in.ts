@@ -43,6 +43,8 @@ export const socialCredentialsSchema = z.object({
   idToken: z.string().min(1).max(8192),
   /** The raw nonce. The `nonce` claim of `idToken` must be its hex-encoded SHA-256. */
   nonce: z.string().min(16).max(200).optional(),
+  /** Apple only. The server exchanges it for a token that it revokes on account deletion. */
+  authorizationCode: z.string().min(1).max(1024).optional(),
   language: optionalLanguageSchema,
 });
 export type SocialCredentials = z.infer<typeof socialCredentialsSchema>;

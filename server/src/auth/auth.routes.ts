@@ -8,6 +8,7 @@ import { signedInSchema } from '@varda/core/account/user';
 import type { Feature } from '../feature.ts';
 import { getBearerToken } from '../http/access.ts';
 import { expiredCountersSweep } from '../limits/limits.service.ts';
+import { appleGrantsSweep } from './apple-grants.service.ts';
 import { expiredCredentialsSweep, revokeSession } from './session.service.ts';
 import { sendCode, signInWithCode, signInWithIdToken } from './sign-in.service.ts';
 
@@ -49,5 +50,5 @@ export const auth: Feature = {
       return reply.status(204).send();
     });
   },
-  sweeps: [expiredCredentialsSweep, expiredCountersSweep],
+  sweeps: [expiredCredentialsSweep, expiredCountersSweep, appleGrantsSweep],
 };

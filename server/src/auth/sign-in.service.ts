@@ -6,6 +6,7 @@ import type { Context } from '../context.ts';
 import { Refusal } from '../http/refusal.ts';
 import { enforceRateLimit, type RateLimit } from '../limits/limits.service.ts';
 import { getNetworkPrefix } from '../limits/network-prefix.ts';
+import { queueAppleCode } from './apple-grants.service.ts';
 import type { EmailOtp } from './email-otp.ts';
 import { openSession } from './session.service.ts';
 import { buildSignInMail } from './sign-in-mail.ts';
@@ -64,7 +65,11 @@ export async function signInWithIdToken(
   credentials: SocialCredentials
 ): Promise<SignedIn> {
   const claims = await context.socialVerifier.verifyIdToken(credentials, context.clock.now());
-  const userId = await resolveSocialUserId(context, parseSocialIdentity(credentials, claims));
+  const identity = parseSocialIdentity(credentials, claims);
+  const userId = await resolveSocialUserId(context, identity);
+  if (identity.method === 'apple' && credentials.authorizationCode) {
+    await queueAppleCode(context, userId, identity, credentials.authorizationCode);
+  }
   return {
     token: await openSession(context, userId),
     user: await updateProfile(context, userId, { language: credentials.language }),

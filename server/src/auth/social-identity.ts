@@ -9,6 +9,7 @@ import { Refusal } from '../http/refusal.ts';
 
 export interface SocialIdentity {
   method: SocialMethod;
+  clientId: string;
   subject: string;
   /** Undefined unless the provider has verified the address. */
   email?: string;
@@ -17,6 +18,7 @@ export interface SocialIdentity {
 }
 
 const claimsSchema = z.object({
+  aud: z.string(),
   sub: z.string().min(1).max(255),
   nonce: z.string().optional(),
   email: emailSchema.optional().catch(undefined),
@@ -50,5 +52,5 @@ export function parseSocialIdentity(
   const email = isGmail || claims.email_verified ? claims.email : undefined;
   const isAuthoritative =
     email !== undefined && (method === 'apple' || isGmail || Boolean(claims.hd));
-  return { method, subject: claims.sub, email, isAuthoritative };
+  return { method, clientId: claims.aud, subject: claims.sub, email, isAuthoritative };
 }

@@ -1,3 +1,4 @@
+import { wakeAppleGrants } from '../auth/apple-grants.service.ts';
 import { parseSessionKey } from '../auth/session.service.ts';
 import type { Context } from '../context.ts';
 import { lockUserFriendships } from '../friends/friendships.repo.ts';
@@ -28,6 +29,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await deleteUser(tx, userId);
   });
   await wakeOutbox(db);
+  await wakeAppleGrants(db);
   await purgeDeletedFiles(context);
 }
 

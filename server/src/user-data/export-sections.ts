@@ -71,8 +71,9 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   { name: 'aiUsage', tables: ['daily_uses'], read: ({ db }, userId) => findDailyUses(db, userId) },
 ];
 
-/** Tables that hold only copies of exported data, or protocol and display state. */
+/** Tables that hold only credentials, copies of exported data, or protocol and display state. */
 export const INTERNAL_TABLES = [
+  'apple_grants',
   'mail_outbox',
   'ratings',
   'recommendation_reads',

@@ -2,6 +2,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryPhone } from '../../../test/support/device/memory-phone.ts';
 import { reservePort } from '../../../test/support/ports.ts';
 import { startTestServer } from '../../../test/support/server.ts';
+import { createUniqueEmail } from '../../../test/support/sign-in.ts';
 import { createTrip } from '../../../test/support/sync/fixtures.ts';
 
 const server = await startTestServer();
@@ -176,4 +177,16 @@ describe('sign-out', () => {
     await app.account.signOut();
     expect(cleanup).toHaveBeenCalledWith(user.id);
   });
+});
+
+test('an Apple sign-in sends the authorization code', async () => {
+  const [email, nonce] = [createUniqueEmail(), crypto.randomUUID()];
+  const phone = await createMemoryPhone(server.url);
+  onTestFinished(phone.kill);
+  const authorization = { idToken: `${email} ${nonce}`, nonce, authorizationCode: email };
+  phone.social.requestAuthorization = async () => authorization;
+  const { user } = await (await phone.launch()).account.authenticateWithProvider('apple');
+  expect(await server.sql('select from apple_grants where user_id = $1', [user.id])).toHaveLength(
+    1
+  );
 });

@@ -49,6 +49,11 @@ test('Apple receives the hashed nonce and the caller the raw nonce', async () =>
   expect(authorization).toMatchObject({ idToken: 'jwt', nonce: 'raw-nonce' });
 });
 
+test('an Apple authorization contains the authorization code', async () => {
+  jest.mocked(signInAsync).mockResolvedValue({ identityToken: 'jwt', authorizationCode: 'code' });
+  expect(await social.requestAuthorization('apple')).toMatchObject({ authorizationCode: 'code' });
+});
+
 test('a cancelled Apple dialog resolves with null', async () => {
   const error = Object.assign(new Error('cancelled'), { code: 'ERR_REQUEST_CANCELED' });
   jest.mocked(signInAsync).mockRejectedValue(error);

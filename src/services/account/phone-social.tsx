@@ -49,14 +49,19 @@ function isAppleCancellation(error: unknown): boolean {
 async function authorizeWithApple(): Promise<SocialAuthorization | null> {
   const nonce = randomUUID();
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       requestedScopes: [AppleAuthenticationScope.EMAIL, AppleAuthenticationScope.FULL_NAME],
       // expo-apple-authentication copies `nonce` into the token without hashing it.
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
     });
     if (!identityToken) throw new Error('Apple credential has no identityToken');
     const nameParts = [fullName?.givenName, fullName?.familyName].filter(Boolean);
-    return { idToken: identityToken, nonce, fullName: nameParts.join(' ') };
+    return {
+      idToken: identityToken,
+      nonce,
+      authorizationCode: authorizationCode ?? undefined,
+      fullName: nameParts.join(' '),
+    };
   } catch (error) {
     if (isAppleCancellation(error)) return null;
     throw error;

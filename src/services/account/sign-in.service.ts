@@ -39,9 +39,9 @@ export function createSignInService({ api, device, wording }: Foundation): SignI
     async authenticateWithProvider(method) {
       const authorization = await device.social.requestAuthorization(method);
       if (!authorization) return null;
-      const { idToken, nonce, fullName } = authorization;
+      const { fullName, ...credentials } = authorization;
       const signedIn = await api.call('POST', '/auth/social', {
-        body: { method, idToken, nonce, language: wording().language },
+        body: { method, ...credentials, language: wording().language },
         reply: signedInSchema,
       });
       return { ...signedIn, suggestedName: fullName };

@@ -1,7 +1,10 @@
 import type { SocialCredentials, SocialMethod } from '@varda/core/account/sign-in';
 import type { ComponentType } from 'react';
 
-export interface SocialAuthorization extends Pick<SocialCredentials, 'idToken' | 'nonce'> {
+export interface SocialAuthorization extends Pick<
+  SocialCredentials,
+  'idToken' | 'nonce' | 'authorizationCode'
+> {
   /** Prefills the display name. Apple returns it only on the first authorization. */
   fullName?: string;
 }
