@@ -115,7 +115,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { typedRoutes: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
 };
 
 export default config;

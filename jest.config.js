@@ -17,7 +17,7 @@ function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const babelOptions = {
     presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'jest', platform },
+    caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
   };
   return {
     preset,

@@ -12,11 +12,15 @@ interface Options {
   refreshes?: string[];
   /** The screen shows `failure` itself, so no toast does. */
   inline?: boolean;
+  /** `run` starts `operation` even while a previous call is pending. */
+  allowsOverlap?: boolean;
 }
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): void;
   busy: boolean;
+  /** The arguments of the last run, while it is pending. */
+  pendingArgs: Args | undefined;
   /** Why the last run failed, in the user's language. */
   failure: string | null;
 }
@@ -27,12 +31,12 @@ export interface Action<Args extends unknown[]> {
  */
 export function useAction<Args extends unknown[] = []>(
   operation: (...args: Args) => Promise<unknown>,
-  { failures, refreshes = [], inline }: Options = {}
+  { failures, refreshes = [], inline, allowsOverlap }: Options = {}
 ): Action<Args> {
   const { t } = useWording();
   const queries = useQueryClient();
   const isRunning = useRef(false);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (args: Args) => operation(...args),
     onSuccess() {
       for (const key of refreshes) void queries.invalidateQueries({ queryKey: [key] });
@@ -49,11 +53,12 @@ export function useAction<Args extends unknown[] = []>(
 
   return {
     run(...args) {
-      if (isRunning.current) return;
+      if (isRunning.current && !allowsOverlap) return;
       isRunning.current = true;
       mutate(args);
     },
     busy: isPending,
+    pendingArgs: isPending ? variables : undefined,
     failure: error && t(failureText(error, failures)),
   };
 }

@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
-import { useCSSVariable, useUniwind } from 'uniwind';
+import { createContext, use } from 'react';
 
-const TOKENS = [
+export const COLOR_TOKENS = [
   'background',
   'card',
   'sunken',
@@ -17,22 +16,19 @@ const TOKENS = [
   'star',
   'daylight',
 ] as const;
-const VARIABLES = TOKENS.map((token) => `--color-${token}`);
 
-export type ColorToken = (typeof TOKENS)[number];
+export type ColorToken = (typeof COLOR_TOKENS)[number];
 export type Palette = Record<ColorToken, string> & { isDark: boolean };
 
-/** Cheaper than `usePalette`, which reads and subscribes to every colour. */
-export function useIsDark(): boolean {
-  return useUniwind().theme !== 'light';
-}
+export const PaletteContext = createContext<Palette | null>(null);
 
 /** The theme's colours from global.css, for whatever takes no class name. */
 export function usePalette(): Palette {
-  const isDark = useIsDark();
-  const colors = useCSSVariable(VARIABLES).join(';');
-  return useMemo(() => {
-    const entries = colors.split(';').map((color, index) => [TOKENS[index], color]);
-    return { ...Object.fromEntries(entries), isDark };
-  }, [colors, isDark]);
+  const palette = use(PaletteContext);
+  if (!palette) throw new Error('usePalette must be called inside PaletteProvider');
+  return palette;
+}
+
+export function useIsDark(): boolean {
+  return usePalette().isDark;
 }

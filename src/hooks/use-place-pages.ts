@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { PageSource } from '@/services/places/page-source';
 import { useStored } from './use-stored';
-import { useUser } from './use-user';
+import { useUserId } from './use-user';
 
 export interface PlacePages<Page> {
   /** The fetched pages, else the cached first page, else undefined. */
@@ -21,7 +21,7 @@ export function usePlacePages<Page extends { next: string | null }>(
   topic: string,
   placeId: string
 ): PlacePages<Page> {
-  const userId = useUser()?.id;
+  const userId = useUserId();
   const { data: cachedPage, isPending: isReadingCache } = useStored(
     ['cached-place-page', topic, placeId],
     [],

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useUser } from './use-user';
+import { useUserId } from './use-user';
 
 type Options<T> = Pick<UseQueryOptions<T>, 'enabled' | 'refetchInterval' | 'placeholderData'>;
 
@@ -16,7 +16,7 @@ export function useRemote<T>(
   load: (signal: AbortSignal) => Promise<T>,
   options: Options<T> = {}
 ): UseQueryResult<T> {
-  const userId = useUser()?.id;
+  const userId = useUserId();
   return useQuery({
     queryKey: [...key, { userId }],
     queryFn: ({ signal }) => load(signal),
@@ -36,7 +36,7 @@ export function useRemotePages<T>(
   key: readonly unknown[],
   load: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<T>>
 ): UseInfiniteQueryResult<T[]> {
-  const userId = useUser()?.id;
+  const userId = useUserId();
   return useInfiniteQuery({
     queryKey: [...key, { userId }],
     queryFn: ({ pageParam, signal }) => load(pageParam, signal),

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useUser } from './use-user';
+import { useUserId } from './use-user';
 
 /** Reads from SQLite, and again after each write to one of `topics`. */
 export function useStored<T>(
@@ -7,7 +7,7 @@ export function useStored<T>(
   topics: readonly string[],
   read: () => Promise<T>
 ): UseQueryResult<T> {
-  const userId = useUser()?.id;
+  const userId = useUserId();
   return useQuery({
     queryKey: [...key, { userId }],
     queryFn: read,

@@ -6,3 +6,8 @@ import { useApp } from './use-app';
 export function useUser(): User | null {
   return useStore(useApp().session.state, ({ user }) => user);
 }
+
+/** Undefined for a guest. Unlike `useUser`, a profile change causes no re-render. */
+export function useUserId(): string | undefined {
+  return useStore(useApp().session.state, ({ user }) => user?.id);
+}

@@ -20,5 +20,11 @@ i18n.pluralization.register('is', (_, count) => [
 ]);
 
 export function translatorFor(language: Language): Translate {
-  return (key, values) => i18n.t(key, { ...values, locale: language });
+  // i18n-js resolves the locale chain and the key's path on every call.
+  const staticTexts: Record<string, string> = {};
+  return (key, values) => {
+    if (values) return i18n.t(key, { ...values, locale: language });
+    staticTexts[key] ??= i18n.t(key, { locale: language });
+    return staticTexts[key];
+  };
 }

@@ -1,7 +1,9 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import type { Foundation } from '@/services/foundation';
 
 export function createQueryCache(): QueryClient {
+  // The default scheduler is a timer, which delays each result by up to a frame.
+  notifyManager.setScheduler(queueMicrotask);
   // With no signal a request should fail and say so, rather than wait unseen.
   const shared = { networkMode: 'always', retry: false } as const;
   return new QueryClient({

@@ -87,7 +87,7 @@ test('a missed arrival reminds the traveller at +30 and alerts the contact at +4
   });
 
   await test.step('a check-in sends the all-clear and hides the position', async () => {
-    await getButton(anna, 'I’ve arrived').click();
+    await getButton(anna, "I've arrived").click();
     await expect(getStatus(bjorn, 'Anna has arrived')).toBeVisible();
     await expect(bjorn.getByText('64.25551, -21.12972')).toBeHidden();
   });

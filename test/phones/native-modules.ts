@@ -52,10 +52,19 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
-    const { all, run, script } = await jest
+    const { all, script } = await jest
       .requireActual('../support/device/sql.ts')
       .openMemorySql();
-    return { getAllAsync: all, runAsync: run, execAsync: script };
+    return {
+      execAsync: script,
+      prepareAsync: async (source) => ({
+        async executeAsync(values) {
+          const rows = await all(source, values);
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: jest.fn(),
+      }),
+    };
   },
 }));
 

@@ -60,8 +60,8 @@ async function renderPath(app, path, params = {}) {
     initialUrl: `${path}?${new URLSearchParams(params)}`,
     wrapper: ({ children }) => <Providers app={app}>{children}</Providers>,
   });
-  // `act` commits only when it ends, and a loaded query can mount a component with another query.
-  for (let pass = 0; pass < 3; pass++) await act(() => jest.advanceTimersByTimeAsync(50));
+  // `act` commits only when it ends, and each frame or loaded query can mount further components.
+  for (let pass = 0; pass < 6; pass++) await act(() => jest.advanceTimersByTimeAsync(50));
   return view;
 }
 

@@ -78,6 +78,7 @@ export function createMapController(
     attributionControl: false,
     // The layers are validated by a unit test.
     validateStyle: false,
+    trackResize: false,
   });
   map.touchZoomRotate.disableRotation();
   // Compositing a frame of software WebGL blocks the main thread until its shaders are compiled,
@@ -153,6 +154,17 @@ export function createMapController(
     appliedSources = options.sources;
   }
 
+  // MapLibre's own observer redraws at a default size whenever another screen hides this one.
+  const resizeObserver = new ResizeObserver(() => {
+    const { clientWidth, clientHeight } = container;
+    const canvas = map.getCanvas();
+    const hasNewSize = clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight;
+    if (clientWidth > 0 && hasNewSize) map.resize().redraw();
+  });
+  resizeObserver.observe(container);
+
+  // Otherwise a hidden map's frames are drawn only when it is shown again.
+  map.on('idle', () => submitDrawCalls(map));
   map.on('click', handleClick);
   map.on('wheel', () => options.onGesture());
   map.on('movestart', ({ originalEvent }) => originalEvent && options.onGesture());
@@ -170,6 +182,7 @@ export function createMapController(
     updateOptions,
     destroy() {
       isDestroyed = true;
+      resizeObserver.disconnect();
       map.remove();
     },
   };

@@ -9,6 +9,7 @@ import { LocationsView } from '@/components/location-sharing/locations-view';
 import { SignInPrompt } from '@/components/sign-in/sign-in-prompt';
 import { IconButton } from '@/components/ui/button';
 import { useFriendList } from '@/hooks/use-friends';
+import { useNextFrameValue } from '@/hooks/use-next-frame-value';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { COMMUNITY_VIEWS, ViewTabs } from './view-tabs';
@@ -16,6 +17,7 @@ import { COMMUNITY_VIEWS, ViewTabs } from './view-tabs';
 function CommunityViews(): ReactNode {
   const params = useLocalSearchParams<{ view?: string; friendId?: string }>();
   const selectedView = COMMUNITY_VIEWS.find((view) => view === params.view) ?? 'feed';
+  const renderedView = useNextFrameValue(selectedView);
   const friendList = useFriendList();
 
   return (
@@ -24,9 +26,9 @@ function CommunityViews(): ReactNode {
         selectedView={selectedView}
         onSelect={(view) => router.setParams({ view, friendId: undefined })}
       />
-      {selectedView === 'feed' && <FeedView friendList={friendList} />}
-      {selectedView === 'friends' && <FriendsView friendList={friendList} />}
-      {selectedView === 'locations' && (
+      {renderedView === 'feed' && <FeedView friendList={friendList} />}
+      {renderedView === 'friends' && <FriendsView friendList={friendList} />}
+      {renderedView === 'locations' && (
         <LocationsView
           key={params.friendId}
           friendList={friendList}

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { usePlace } from '@/hooks/use-places';
-import { useUser } from '@/hooks/use-user';
+import { useUserId } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { formatUserName } from '@/i18n/format-user-name';
 import type { TextKey } from '@/i18n/translate';
@@ -31,7 +31,7 @@ interface Props {
 export const FeedRow = memo(function FeedRow({ item, now, onPressAuthor }: Props): ReactNode {
   const { t, format, language } = useWording();
   const place = usePlace(item.placeId);
-  const isOwnItem = useUser()?.id === item.author.id;
+  const isOwnItem = useUserId() === item.author.id;
   const name = formatUserName(item.author, t);
 
   return (

@@ -12,7 +12,7 @@ import { Loaded } from '@/components/ui/loaded';
 import { SearchField } from '@/components/ui/search-field';
 import { StatusRow } from '@/components/ui/status-row';
 import { useFriendList, useUserSearch } from '@/hooks/use-friends';
-import { useUser } from '@/hooks/use-user';
+import { useUser, useUserId } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { InviteSection } from './invite-section';
 import { UserSection } from './user-section';
@@ -26,7 +26,7 @@ interface ResultsProps extends UserSearchResult {
 
 function SearchResults({ inviter, users, onPressUser }: ResultsProps): ReactNode {
   const { t } = useWording();
-  const ownId = useUser()?.id;
+  const ownId = useUserId();
 
   if (inviter && inviter.id === ownId) {
     return <StatusRow title={t('friends.ownInvite.title')} detail={t('friends.ownInvite.body')} />;

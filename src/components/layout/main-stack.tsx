@@ -9,6 +9,7 @@ import { useDeletionNotice } from '@/hooks/use-deletion-notice';
 import { useSignInOnExpiry } from '@/hooks/use-sign-in-on-expiry';
 import { ConfirmDialog } from './confirm-dialog';
 import { NavigationTheme } from './navigation-theme';
+import { renderStackRoute } from './route-layout';
 import { Toast } from './toast';
 
 // From iOS 26 the back swipe starts anywhere by default, and competes with panning a map.
@@ -24,7 +25,7 @@ export function MainStack(): ReactNode {
     <View testID="app" className="flex-1">
       <BottomSheetProvider>
         <NavigationTheme>
-          <Stack screenOptions={SCREEN_OPTIONS}>
+          <Stack screenOptions={SCREEN_OPTIONS} screenLayout={renderStackRoute}>
             <Stack.Screen name="(tabs)" />
             <Stack.Protected guard={!onboarded}>
               <Stack.Screen name="onboarding" />

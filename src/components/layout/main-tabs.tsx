@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useWording } from '@/hooks/use-wording';
 import { cn } from '@/lib/cn';
-import { coverWhenLeft } from './cover-when-left';
+import { renderTabRoute } from './route-layout';
 
 const TABS = [
   { name: 'index', label: 'common.tabs.map', glyph: MapIcon },
@@ -70,7 +70,7 @@ export function MainTabs(): ReactNode {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={coverWhenLeft}>
+      screenLayout={renderTabRoute}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

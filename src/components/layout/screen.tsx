@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmBanner } from '@/components/tracking/alarm-banner';
+import { HasRoutePaintedContext } from './route-layout';
 import { TopBar, type TopBarProps } from './top-bar';
 
 interface BodyProps {
@@ -64,6 +65,8 @@ function ScrollingBody({ footer, children }: BodyProps): ReactNode {
 
 export function Screen({ fill, footer, children, ...topBarProps }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  // The navigator starts its transition after the first render, so the body renders during it.
+  const hasRoutePainted = use(HasRoutePaintedContext);
   const Body = fill ? FillingBody : ScrollingBody;
 
   return (
@@ -72,7 +75,7 @@ export function Screen({ fill, footer, children, ...topBarProps }: Props): React
       style={{ paddingTop: insets.top, paddingBottom: topBarProps.tab ? 0 : insets.bottom }}>
       <TopBar {...topBarProps} />
       <AlarmBanner />
-      <Body footer={footer}>{children}</Body>
+      {hasRoutePainted && <Body footer={footer}>{children}</Body>}
     </View>
   );
 }

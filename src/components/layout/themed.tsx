@@ -4,7 +4,8 @@ import { Appearance, Platform, View } from 'react-native';
 import { Uniwind } from 'uniwind';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/use-app';
-import { usePalette } from '@/hooks/use-palette';
+import { useIsDark } from '@/hooks/use-palette';
+import { PaletteProvider } from './palette-provider';
 
 function applyTheme(themeName: Parameters<typeof Uniwind.setTheme>[0]): void {
   Uniwind.setTheme(themeName);
@@ -12,15 +13,20 @@ function applyTheme(themeName: Parameters<typeof Uniwind.setTheme>[0]): void {
   if (themeName === 'black' && Platform.OS !== 'web') Appearance.setColorScheme('dark');
 }
 
+function ThemedStatusBar(): ReactNode {
+  return <StatusBar style={useIsDark() ? 'light' : 'dark'} />;
+}
+
 export function Themed({ children }: { children: ReactNode }): ReactNode {
   const themeName = useStore(useApp().preferences.state, ({ theme }) => theme);
-  const palette = usePalette();
   useLayoutEffect(() => applyTheme(themeName), [themeName]);
 
   return (
     <View className="flex-1 bg-background">
-      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
-      {children}
+      <PaletteProvider>
+        <ThemedStatusBar />
+        {children}
+      </PaletteProvider>
     </View>
   );
 }

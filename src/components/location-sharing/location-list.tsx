@@ -2,6 +2,7 @@ import { distanceKm } from '@varda/core/geo';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/friends/avatar';
+import { DeferredRows } from '@/components/ui/deferred';
 import { Loaded } from '@/components/ui/loaded';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -31,18 +32,20 @@ export function LocationList({ locations, onSelect }: Props): ReactNode {
     <Loaded from={locations}>
       {(friends) => (
         <View>
-          {friends.map((friend) => (
-            <Row
-              key={friend.userId}
-              testID="friend-location"
-              leading={<Avatar name={friend.displayName} />}
-              title={friend.displayName}
-              detail={describeFriendLocation(friend, wording, locations.now)}
-              value={formatDistanceTo(friend)}
-              chevron={false}
-              onPress={() => onSelect(friend.userId)}
-            />
-          ))}
+          <DeferredRows>
+            {friends.map((friend) => (
+              <Row
+                key={friend.userId}
+                testID="friend-location"
+                leading={<Avatar name={friend.displayName} />}
+                title={friend.displayName}
+                detail={describeFriendLocation(friend, wording, locations.now)}
+                value={formatDistanceTo(friend)}
+                chevron={false}
+                onPress={() => onSelect(friend.userId)}
+              />
+            ))}
+          </DeferredRows>
           <Text variant="small" tone="muted" className="pt-2">
             {t(friends.length === 0 ? 'locationSharing.empty' : 'locationSharing.precision')}
           </Text>

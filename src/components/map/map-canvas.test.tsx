@@ -1,11 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
 import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { loadBundledPlaces } from '@varda/content/catalogue';
 import { CATEGORIES } from '@varda/core/places/place';
 import { Asset } from 'expo-asset';
 import { AppState, NativeModules } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { PaletteProvider } from '@/components/layout/palette-provider';
 import { AppContext } from '@/hooks/use-app';
 import { MAX_ZOOM } from '@/services/maps/focus';
 import { createPhoneMaps } from '@/services/maps/phone-maps';
@@ -22,10 +23,14 @@ async function renderCanvas(props = {}, { online = true } = {}) {
     preferences: { state: createStore(() => ({ language: 'en' })) },
   };
   render(<MapCanvas label="Map" places={PLACES} {...props} />, {
-    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
+    wrapper: ({ children }) => (
+      <AppContext value={app}>
+        <PaletteProvider>{children}</PaletteProvider>
+      </AppContext>
+    ),
   });
   // MapView renders its children after the first layout.
-  const container = screen.UNSAFE_getByType(MapView).children[0];
+  const container = await waitFor(() => screen.UNSAFE_getByType(MapView).children[0]);
   await act(async () =>
     container.props.onLayout({ nativeEvent: { layout: { width: 360, height: 600 } } })
   );

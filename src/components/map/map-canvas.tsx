@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { useApp } from '@/hooks/use-app';
+import { useHasPainted } from '@/hooks/use-next-frame-value';
 import { useOnline } from '@/hooks/use-online';
 import { useIsDark } from '@/hooks/use-palette';
 import { cn } from '@/lib/cn';
@@ -54,6 +55,8 @@ export function MapCanvas({
   const online = useOnline();
   const theme = MAP_THEMES[useIsDark() ? 'dark' : 'light'];
   const animationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
+  // Creating a map is slow, so the content around it is shown first.
+  const hasPainted = useHasPainted();
   const [isReady, setIsReady] = useState(false);
   const [initialFocus] = useState(focus ?? ICELAND_FOCUS);
   const sources = useMapSources(content, theme);
@@ -89,19 +92,21 @@ export function MapCanvas({
       aria-label={label}
       className={cn('grow overflow-hidden', className)}
       style={{ backgroundColor: theme.land }}>
-      <MapView
-        cameraRef={cameraRef}
-        theme={theme}
-        sources={sources}
-        images={MAP_IMAGES[theme.name]}
-        initialFocus={initialFocus}
-        padding={padding}
-        interactive={interactive}
-        online={online}
-        onPress={handlePress}
-        onGesture={() => onUserMove?.()}
-        onReady={() => setIsReady(true)}
-      />
+      {hasPainted && (
+        <MapView
+          cameraRef={cameraRef}
+          theme={theme}
+          sources={sources}
+          images={MAP_IMAGES[theme.name]}
+          initialFocus={initialFocus}
+          padding={padding}
+          interactive={interactive}
+          online={online}
+          onPress={handlePress}
+          onGesture={() => onUserMove?.()}
+          onReady={() => setIsReady(true)}
+        />
+      )}
     </View>
   );
 }

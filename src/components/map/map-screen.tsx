@@ -1,7 +1,7 @@
 import { inLanguage } from '@varda/core/language';
 import type { Place } from '@varda/core/places/place';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { FilterButton } from '@/components/places/filter-button';
@@ -34,7 +34,8 @@ function openPlace(placeId: string): void {
 export function MapScreen(): ReactNode {
   const { t, language } = useWording();
   const catalogue = useCatalogue();
-  const places = useFilteredPlaces();
+  // The filter's controls respond before the pins are rebuilt.
+  const places = useDeferredValue(useFilteredPlaces());
   const overlay = useMapTabOverlay();
   const camera = useFollowCamera({
     initialTarget: { followZoom: INITIAL_ZOOM },

@@ -3,13 +3,11 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { NoPlaces } from '@/components/places/no-places';
 import { PlaceRow } from '@/components/places/place-row';
-import { Deferred } from '@/components/ui/deferred';
+import { DeferredRows } from '@/components/ui/deferred';
 import { usePlaceResults } from '@/hooks/use-filtered-places';
 import { useSortOrigin } from '@/hooks/use-places';
 
 const MAX_RESULT_COUNT = 20;
-/** The rows that fit above the keyboard. */
-const VISIBLE_ROW_COUNT = 8;
 
 interface Props {
   query: string;
@@ -27,8 +25,7 @@ export function MapSearchResults({ query, onSelect }: Props): ReactNode {
   return (
     <View className="shrink overflow-hidden rounded-lg border border-border bg-card">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="-mb-px px-3">
-        {rows.slice(0, VISIBLE_ROW_COUNT)}
-        <Deferred key={deferredQuery}>{rows.slice(VISIBLE_ROW_COUNT)}</Deferred>
+        <DeferredRows>{rows}</DeferredRows>
         {results.length === 0 && <NoPlaces query={deferredQuery} />}
       </ScrollView>
     </View>

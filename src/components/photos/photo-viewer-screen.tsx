@@ -16,7 +16,7 @@ import { Loaded } from '@/components/ui/loaded';
 import { RowBody } from '@/components/ui/row';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
-import { useUser } from '@/hooks/use-user';
+import { useUserId } from '@/hooks/use-user';
 import { useUserPhotos } from '@/hooks/use-user-photos';
 import { useWording } from '@/hooks/use-wording';
 import { formatUserName } from '@/i18n/format-user-name';
@@ -46,7 +46,7 @@ function DeletePhotoButton({ photo }: { photo: UserPhoto }): ReactNode {
 export function PhotoViewerScreen(): ReactNode {
   const { t, format } = useWording();
   const app = useApp();
-  const userId = useUser()?.id;
+  const userId = useUserId();
   const params = useLocalSearchParams<{ placeId: string; photoId: string }>();
   const pages = useUserPhotos(params.placeId);
   const [photoId, setPhotoId] = useState(params.photoId);

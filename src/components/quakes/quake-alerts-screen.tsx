@@ -10,8 +10,8 @@ import { SignInPrompt } from '@/components/sign-in/sign-in-prompt';
 import { ChooseOne } from '@/components/ui/chips';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
+import { useOptimisticValue } from '@/hooks/use-optimistic-value';
 import { useLocationPermission } from '@/hooks/use-position';
 import { useUser } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
@@ -21,9 +21,18 @@ import { MagnitudeStepper } from './magnitude-stepper';
 function AlertSettings({ user }: { user: User }): ReactNode {
   const { t } = useWording();
   const { granted, background } = useLocationPermission();
-  const updateProfile = useAction(useApp().account.updateProfile);
-  const radiusKm = QUAKE_RADII_KM.find((km) => km === user.quakeRadiusKm) ?? null;
-  const usesRadius = user.quakeAlerts && radiusKm !== null;
+  const { updateProfile } = useApp().account;
+  const [isEnabled, setIsEnabled] = useOptimisticValue(user.quakeAlerts, (quakeAlerts) =>
+    updateProfile({ quakeAlerts })
+  );
+  const [magnitude, setMagnitude] = useOptimisticValue(user.quakeMinMag, (quakeMinMag) =>
+    updateProfile({ quakeMinMag })
+  );
+  const [radiusKm, setRadiusKm] = useOptimisticValue(
+    QUAKE_RADII_KM.find((km) => km === user.quakeRadiusKm) ?? null,
+    (quakeRadiusKm) => updateProfile({ quakeRadiusKm })
+  );
+  const usesRadius = isEnabled && radiusKm !== null;
   const notes = [
     ...(usesRadius && granted && !background ? [t('quakes.alerts.foregroundNote')] : []),
     t('quakes.alerts.delayNote'),
@@ -33,19 +42,16 @@ function AlertSettings({ user }: { user: User }): ReactNode {
 
   return (
     <>
-      {user.quakeAlerts && <NotificationPrompt />}
+      {isEnabled && <NotificationPrompt />}
       <SwitchRow
         icon={Bell}
         title={t('quakes.alerts.enable')}
-        on={user.quakeAlerts}
-        onChange={(quakeAlerts) => updateProfile.run({ quakeAlerts })}
+        on={isEnabled}
+        onChange={setIsEnabled}
       />
-      {user.quakeAlerts && (
+      {isEnabled && (
         <>
-          <MagnitudeStepper
-            magnitude={user.quakeMinMag}
-            onChange={(quakeMinMag) => updateProfile.run({ quakeMinMag })}
-          />
+          <MagnitudeStepper magnitude={magnitude} onChange={setMagnitude} />
           <ChooseOne
             label={t('quakes.alerts.radius')}
             choices={[
@@ -53,7 +59,7 @@ function AlertSettings({ user }: { user: User }): ReactNode {
               { value: null, label: t('quakes.alerts.allIceland') },
             ]}
             value={radiusKm}
-            onChange={(quakeRadiusKm) => updateProfile.run({ quakeRadiusKm })}
+            onChange={setRadiusKm}
           />
         </>
       )}

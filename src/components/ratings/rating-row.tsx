@@ -6,7 +6,7 @@ import { Avatar } from '@/components/friends/avatar';
 import { ReportButton } from '@/components/reports/report-button';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
-import { useUser } from '@/hooks/use-user';
+import { useUserId } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { formatUserName } from '@/i18n/format-user-name';
 import { RecommendLabel } from './rating-overview';
@@ -48,7 +48,7 @@ export function RatingRow({ rating, authorName, title = authorName, action }: Pr
 export function PublicRatingRow({ rating }: { rating: PublicRating }): ReactNode {
   const { t } = useWording();
   const { ratings } = useApp();
-  const isReportable = useUser()?.id !== rating.userId && rating.comment !== '';
+  const isReportable = useUserId() !== rating.userId && rating.comment !== '';
   const author = { id: rating.userId, displayName: formatUserName(rating, t) };
 
   return (

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/section';
 import { StatusRow } from '@/components/ui/status-row';
 import { useOnline } from '@/hooks/use-online';
 import { useRatingPages } from '@/hooks/use-ratings';
-import { useUser } from '@/hooks/use-user';
+import { useUserId } from '@/hooks/use-user';
 import { useWording } from '@/hooks/use-wording';
 import { OwnRating } from './own-rating';
 import { RatingOverview } from './rating-overview';
@@ -20,7 +20,7 @@ const PREVIEW_COUNT = 3;
 
 function CommentPreview({ placeId, page }: { placeId: string; page: RatingsPage }): ReactNode {
   const { t } = useWording();
-  const userId = useUser()?.id;
+  const userId = useUserId();
   const otherRatings = page.ratings.filter((rating) => rating.userId !== userId);
 
   return (

@@ -15,7 +15,7 @@ export function DisplaySection(): ReactNode {
   const { preferences } = useApp();
   const { t } = useWording();
   const selectedTheme = useStore(preferences.state, (state) => state.theme);
-  const changePreferences = useAction(preferences.change);
+  const changePreferences = useAction(preferences.change, { allowsOverlap: true });
 
   return (
     <Section title={t('settings.display')}>

@@ -14,7 +14,7 @@ const LANGUAGE_CHOICES: Choice<Language>[] = [
 
 export function LanguagePicker(): ReactNode {
   const { t, language } = useWording();
-  const setLanguage = useAction(useApp().account.setLanguage);
+  const setLanguage = useAction(useApp().account.setLanguage, { allowsOverlap: true });
   return (
     <ChooseOne
       label={t('settings.language')}

@@ -6,6 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useStore } from 'zustand';
 import type { StatusRowProps } from '@/components/ui/status-row';
 import { useApp } from '@/hooks/use-app';
+import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useWording } from '@/hooks/use-wording';
 
@@ -16,11 +17,12 @@ export interface SyncStanding extends Omit<StatusRowProps, 'action'> {
 
 /** How sending and fetching stand, in words. Refused changes are a matter of their own. */
 export function useQueueStanding(): SyncStanding {
-  const { sync, session, clock } = useApp();
+  const { sync, session } = useApp();
   const { t, format } = useWording();
   const { waiting, failing, syncedAt } = useStore(sync.state);
   const expired = useStore(session.state, (state) => state.expired);
   const online = useOnline();
+  const now = useNow();
   const stalled = !online || failing;
   const title = waiting > 0 ? t('sync.waiting', { count: waiting }) : t('sync.nothingWaiting');
 
@@ -32,7 +34,7 @@ export function useQueueStanding(): SyncStanding {
     return { icon: CloudOff, title: t('sync.notFetched'), detail: t('common.needsConnection') };
   if (!syncedAt) return { icon: CloudDownload, title: t('sync.fetching') };
 
-  const detail = t('sync.checked', { age: format.age(syncedAt, clock.now()) });
+  const detail = t('sync.checked', { age: format.age(syncedAt, now) });
   if (stalled) return { icon: CloudOff, title, detail, calm: true };
   return { status: 'ready', icon: CloudCheck, title: t('sync.upToDate'), detail, calm: true };
 }

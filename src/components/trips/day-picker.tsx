@@ -3,6 +3,7 @@ import type { TripDay } from '@varda/core/trips/days';
 import { findClosestDay } from '@varda/core/trips/suggestions';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { DeferredRows } from '@/components/ui/deferred';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/use-wording';
 import { formatDayTitle } from '@/i18n/trip-labels';
@@ -51,5 +52,9 @@ export function DayPicker({ days, point, placeId, onSelect }: Props): ReactNode 
     );
   }
 
-  return <View>{days.map(renderDay)}</View>;
+  return (
+    <View>
+      <DeferredRows>{days.map(renderDay)}</DeferredRows>
+    </View>
+  );
 }

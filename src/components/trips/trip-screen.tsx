@@ -1,4 +1,4 @@
-import { isStop } from '@varda/core/trips/days';
+import { isStop, selectDay } from '@varda/core/trips/days';
 import type { PlannedEntry } from '@varda/core/trips/warnings';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -12,6 +12,8 @@ import { Deferred } from '@/components/ui/deferred';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useEntryOrder } from '@/hooks/use-entry-order';
+import { useNextFrameValue } from '@/hooks/use-next-frame-value';
+import { useToday } from '@/hooks/use-today';
 import { useDayPlan, useSelectedDay } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
 import type { RoutedItinerary } from '@/services/trips/trips.service';
@@ -47,7 +49,9 @@ function CalendarButton({ tripId, date }: { tripId: string; date: string }): Rea
 function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
   const { t } = useWording();
   const { trip, days } = itinerary;
-  const plan = useDayPlan(useSelectedDay(days), days);
+  const selectedDate = useSelectedDay(days).date;
+  // The day strip shows the selection before the timeline is replaced.
+  const plan = useDayPlan(selectDay(days, useToday(), useNextFrameValue(selectedDate)), days);
   const order = useEntryOrder(plan);
   const [openSheet, setOpenSheet] = useState<'add' | 'entry' | null>(null);
   const [pressedEntry, setPressedEntry] = useState<PlannedEntry>();
@@ -92,7 +96,7 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
       }>
       <DayStrip
         days={days}
-        selectedDate={plan.date}
+        selectedDate={selectedDate}
         onSelect={selectDate}
         trailing={<CalendarButton tripId={trip.id} date={plan.date} />}
       />

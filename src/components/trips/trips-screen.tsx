@@ -9,12 +9,13 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { SyncStatus } from '@/components/sync/sync-status';
 import { Button } from '@/components/ui/button';
+import { DeferredRows } from '@/components/ui/deferred';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Section } from '@/components/ui/section';
 import { useSignInGate } from '@/hooks/use-sign-in-gate';
 import { useToday } from '@/hooks/use-today';
-import { useTrips } from '@/hooks/use-trips';
+import { useItinerary, useTrips } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
 import { PlanningShortcuts } from './planning-shortcuts';
 import { TripRow } from './trip-row';
@@ -53,6 +54,8 @@ function TripList({ trips }: { trips: Trip[] }): ReactNode {
     { name: 'upcoming', trips: trips.filter((trip) => trip.startDate > today) },
     { name: 'past', trips: trips.filter((trip) => trip.endDate < today).reverse() },
   ] as const;
+  // Keeps the trip that is most likely opened in the query cache.
+  useItinerary(trips.find((trip) => trip.endDate >= today)?.id);
 
   return (
     <>
@@ -60,9 +63,11 @@ function TripList({ trips }: { trips: Trip[] }): ReactNode {
         .filter((group) => group.trips.length > 0)
         .map((group) => (
           <Section key={group.name} title={t(`trips.list.${group.name}`)}>
-            {group.trips.map((trip) => (
-              <TripRow key={trip.id} trip={trip} today={today} />
-            ))}
+            <DeferredRows>
+              {group.trips.map((trip) => (
+                <TripRow key={trip.id} trip={trip} today={today} />
+              ))}
+            </DeferredRows>
           </Section>
         ))}
       <Section title={t('trips.list.shortcuts')}>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCSSVariable } from 'uniwind';
+import { usePalette } from '@/hooks/use-palette';
 import type { Tone } from './text';
 
 export type Glyph = LucideIcon;
@@ -22,14 +22,14 @@ export function Icon({
   color,
   filled,
 }: Props): ReactNode {
-  const themed = useCSSVariable(`--color-${tone}`) as string;
-  const ink = color ?? themed;
+  const palette = usePalette();
+  const strokeColor = color ?? palette[tone];
   return (
     <Shape
       aria-hidden
       size={size}
-      color={ink}
-      fill={filled ? ink : 'none'}
+      color={strokeColor}
+      fill={filled ? strokeColor : 'none'}
       style={{ flexShrink: 0 }}
     />
   );

@@ -4,6 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { PaletteProvider } from '@/components/layout/palette-provider';
 import { Sheet } from './sheet';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
@@ -21,7 +22,8 @@ test('the sheet scrolls to the focused input when the keyboard shrinks it', () =
           <TextInput />
         </Sheet>
       </BottomSheetProvider>
-    </SafeAreaInsetsContext>
+    </SafeAreaInsetsContext>,
+    { wrapper: PaletteProvider }
   );
 
   const scrollView = screen.UNSAFE_getByType(ScrollView);

@@ -11,7 +11,7 @@ export const tracking = defineTexts({
     signInAgain: 'Sign in again to check in',
     off: 'Tracking is off',
     start: 'Start tracking',
-    arrive: 'I’ve arrived',
+    arrive: "I've arrived",
     extend: 'Extend +30 min',
     needHelp: 'Need help? Call 112',
     icelandTime: '%{time}, Iceland time',

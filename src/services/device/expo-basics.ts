@@ -1,22 +1,9 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
-import type { Sql } from '@/services/db/database';
 import type { Device } from './device';
-
-async function openDatabase(): Promise<Sql> {
-  const file = await openDatabaseAsync('varda.db');
-  await file.execAsync('PRAGMA journal_mode = WAL');
-  return {
-    all: (statement, values = []) => file.getAllAsync(statement, values),
-    async run(statement, values = []) {
-      await file.runAsync(statement, values);
-    },
-    script: (statements) => file.execAsync(statements),
-  };
-}
+import { openDatabase } from './expo-database';
 
 /** The device services that work the same on both phones and in a browser. */
 export const expoBasics: Pick<Device, 'newId' | 'languages' | 'openDatabase' | 'watchConditions'> =
