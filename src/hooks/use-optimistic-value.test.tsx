@@ -8,12 +8,17 @@ jest.mock('expo-router', () => ({}));
 jest.mock('@/lib/report');
 jest.mock('./use-wording', () => ({ useWording: () => ({ t: (key) => key }) }));
 
+// React Query polls a pending mutation with a timer until it can remove it.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 const neverSettle = () => new Promise(() => {});
 
 function renderOptimisticValue(saveValue) {
   const client = createQueryCache();
   const { result } = renderHook(() => useOptimisticValue('stored', saveValue), {
-    wrapper: ({ children }) => <QueryClientProvider client={client}>{children}</QueryClientProvider>,
+    wrapper: ({ children }) => (
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    ),
   });
   return {
     getValue: () => result.current[0],
@@ -36,7 +41,9 @@ test('a value that is set during a pending save is saved too', async () => {
 });
 
 test('a failed save restores the stored value', async () => {
-  const { getValue, setValue } = renderOptimisticValue(() => Promise.reject(new Error('SQLITE_FULL')));
+  const { getValue, setValue } = renderOptimisticValue(() =>
+    Promise.reject(new Error('SQLITE_FULL'))
+  );
   await setValue('new');
   expect(getValue()).toBe('stored');
 });

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { PageSource } from '@/services/places/page-source';
+import { useLoadNextPage } from './use-load-next-page';
 import { useStored } from './use-stored';
 import { useUserId } from './use-user';
 
@@ -11,7 +12,7 @@ export interface PlacePages<Page> {
   error: Error | null;
   hasNextPage: boolean;
   refetch(): void;
-  /** Does nothing during a fetch or on the last page. */
+  /** Does nothing on the last page. */
   loadNextPage(): void;
 }
 
@@ -27,7 +28,7 @@ export function usePlacePages<Page extends { next: string | null }>(
     [],
     () => source.readCachedPage(placeId)
   );
-  const { data, error, hasNextPage, isFetching, refetch, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['place-pages', topic, placeId, { userId }],
     queryFn: ({ pageParam, signal }) => source.fetchPage(placeId, pageParam, signal),
     initialPageParam: undefined as string | undefined,
@@ -35,20 +36,18 @@ export function usePlacePages<Page extends { next: string | null }>(
     meta: { topics: [topic] },
     subscribed: useIsFocused(),
   });
+  const { data, error, refetch } = query;
   const pages = useMemo(
     () => data?.pages ?? (cachedPage ? [cachedPage] : undefined),
     [data, cachedPage]
   );
+  const loadNextPage = useLoadNextPage(query, pages?.length ?? 0);
 
   return {
     data: pages,
     error: isReadingCache ? null : error,
     hasNextPage: Boolean(pages?.at(-1)?.next),
     refetch: () => void refetch(),
-    loadNextPage() {
-      if (isFetching) return;
-      if (hasNextPage) void fetchNextPage();
-      else if (!data) void refetch();
-    },
+    loadNextPage,
   };
 }

@@ -52,9 +52,7 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
-    const { all, script } = await jest
-      .requireActual('../support/device/sql.ts')
-      .openMemorySql();
+    const { all, script } = await jest.requireActual('../support/device/sql.ts').openMemorySql();
     return {
       execAsync: script,
       prepareAsync: async (source) => ({

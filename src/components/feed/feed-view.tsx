@@ -13,6 +13,7 @@ import { Spinner } from '@/components/ui/spinner';
 import { StatusRow } from '@/components/ui/status-row';
 import { useFeed } from '@/hooks/use-feed';
 import type { FriendListQuery } from '@/hooks/use-friends';
+import { useLoadNextPage } from '@/hooks/use-load-next-page';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -39,12 +40,9 @@ export function FeedView({ friendList }: { friendList: FriendListQuery }): React
   const [scope, setScope] = useState<FeedScope>('friends');
   const [selectedUser, setSelectedUser] = useState<PublicUser | null>(null);
   const query = useFeed(scope);
+  const loadNextPage = useLoadNextPage(query, query.data?.length ?? 0);
   const handleViewableItemsChanged = useReadMarks(query.data);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), friendList.refetch()]));
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
 
   const header = (
     <View className="gap-4 pb-3">
