@@ -1,14 +1,13 @@
 import { distanceKm, type Point } from '@varda/core/geo';
-
-/** Rounded down, so that a latitude difference gives a lower bound of the distance. */
-const KM_PER_DEGREE_LAT = 111;
+import { KM_PER_LAT_DEGREE } from '@varda/core/planar';
 
 /** Returns the element of `candidates` closest to `point`. `candidates` must not be empty. */
 export function findNearest<T extends Point>(point: Point, candidates: readonly T[]): T {
   let nearest = candidates[0];
   let minDistanceKm = Infinity;
   for (const candidate of candidates) {
-    if (Math.abs(candidate.lat - point.lat) * KM_PER_DEGREE_LAT > minDistanceKm) continue;
+    // The latitude difference gives a lower bound of the distance.
+    if (Math.abs(candidate.lat - point.lat) * KM_PER_LAT_DEGREE > minDistanceKm) continue;
     const candidateKm = distanceKm(point, candidate);
     if (candidateKm < minDistanceKm) {
       nearest = candidate;

@@ -2,4 +2,3 @@ import { z } from 'zod';
 
 /** Every error reply. Clients act on `code`; `message` is English, for developers. */
 export const errorReplySchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -32,7 +32,7 @@ export function bearingDegrees(from: Point, to: Point): number {
   return (Math.atan2(east, north) / RADIANS + 360) % 360;
 }
 
-export const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function compassPoint(from: Point, to: Point): CompassPoint {

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { Kind } from './kinds.ts';
-import { createMergeState, MAX_LIVE_RECORDS, MAX_TOTAL_RECORDS, mergeEdit } from './merge.ts';
+import { createMergeState } from '../../../test/support/sync/merge-state.ts';
+import { MAX_LIVE_RECORDS, MAX_TOTAL_RECORDS, mergeEdit } from './merge.ts';
 import type { ValidEdit } from './validate-edit.ts';
 
 const NOW_MS = 1000;

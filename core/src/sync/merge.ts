@@ -32,17 +32,6 @@ export function getRecordKey(kind: Kind, id: string): string {
   return `${kind}/${id}`;
 }
 
-export function createMergeState(placeIds: Iterable<string>): MergeState {
-  return {
-    version: 0,
-    liveCount: 0,
-    totalCount: 0,
-    records: new Map(),
-    clampedEditIds: new Set(),
-    placeIds: new Set(placeIds),
-  };
-}
-
 /** The records that `edit` deletes along with its own. */
 function findDeletedChildren(state: MergeState, edit: ValidEdit): VersionedChange[] {
   if (edit.record) return [];

@@ -12,7 +12,7 @@ export const UNKNOWN_CURSOR = 'unknown_cursor';
  * One write to one record; `record` is null for a deletion. Kind and record are checked edit by
  * edit, so that a bad one doesn't fail its batch and an older app can store a newer kind.
  */
-export const editSchema = z.object({
+const editSchema = z.object({
   editId: idSchema,
   kind: z.string().max(40),
   id: z.string().max(80),
@@ -22,13 +22,13 @@ export const editSchema = z.object({
 export type Edit = z.infer<typeof editSchema>;
 
 /** The edit that a record stands at on the server. */
-export const changeSchema = editSchema.extend({ parentId: z.string().nullable() });
+const changeSchema = editSchema.extend({ parentId: z.string().nullable() });
 export type Change = z.infer<typeof changeSchema>;
 
 export const REFUSAL_REASONS = ['invalid', 'trip_deleted', 'place_removed', 'too_many'] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
-export const editResultSchema = z.object({
+const editResultSchema = z.object({
   editId: idSchema,
   outcome: z.enum(['applied', 'superseded', 'refused']),
   reason: z.string().optional(),

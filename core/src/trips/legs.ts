@@ -1,4 +1,5 @@
 import type { Point } from '../geo.ts';
+import { sumValues } from '../math.ts';
 import { getAccessLevel } from '../roads/access-level.ts';
 import { estimateDrive } from '../roads/estimate.ts';
 import type { NoRouteReason, Route, RouteRequest } from '../roads/route.ts';
@@ -52,8 +53,8 @@ export interface DrivingTotal {
 
 export function sumLegs(legs: readonly Leg[]): DrivingTotal {
   return {
-    minutes: legs.reduce((sum, leg) => sum + leg.minutes, 0),
-    km: legs.reduce((sum, leg) => sum + leg.km, 0),
+    minutes: sumValues(legs.map((leg) => leg.minutes)),
+    km: sumValues(legs.map((leg) => leg.km)),
     isEstimated: legs.some((leg) => leg.status === 'estimated'),
     isPartial: legs.some((leg) => leg.status === 'no_route'),
   };

@@ -1,8 +1,7 @@
 import { distanceKm, type Point } from '../geo.ts';
+import { KM_PER_LAT_DEGREE } from '../planar.ts';
 import type { Route } from '../roads/route.ts';
 import { toPoint } from '../roads/section.ts';
-
-const KM_PER_DEGREE_LATITUDE = 111;
 
 export interface RouteMatch<T> {
   candidate: T;
@@ -39,7 +38,7 @@ export function findAlongRoute<T extends Point>(
       distanceKm(start, candidate) + distanceKm(candidate, end) <= lineKm + 2 * radiusKm
   );
 
-  const maxLatitudeDelta = radiusKm / KM_PER_DEGREE_LATITUDE;
+  const maxLatitudeDelta = radiusKm / KM_PER_LAT_DEGREE;
   const matches: RouteMatch<T>[] = [];
   vertices.forEach((vertex, index) => {
     const offsetKm = offsetsKm[index] * scale;

@@ -1,3 +1,4 @@
+import { calculateBackoffMs } from '@varda/core/backoff';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@varda/core/clock';
 import type { Booking } from '@varda/core/imports/imported-email';
 import type { Context } from '../context.ts';
@@ -13,8 +14,7 @@ import {
 } from './outcome.service.ts';
 
 const SWEEP_NAME = 'extract_bookings';
-const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
+const BACKOFF = { firstDelayMs: 15 * SECOND_MS, maxDelayMs: 15 * MINUTE_MS };
 const RETRY_PERIOD_MS = 7 * DAY_MS;
 /** From this attempt on the status is `failed`, which prompts manual entry. Retries continue. */
 const FAILED_ATTEMPT_COUNT = 3;
@@ -24,7 +24,7 @@ async function scheduleRetry({ db, clock }: Context, row: ImportRow): Promise<vo
   if (nowMs - row.receivedAt.getTime() > RETRY_PERIOD_MS) {
     return storeOutcomes(db, row, [createFailure('unreadable', row.parsed)]);
   }
-  const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** row.modelAttemptCount);
+  const delayMs = calculateBackoffMs(row.modelAttemptCount, BACKOFF);
   const modelAttemptCount = row.modelAttemptCount + 1;
   const retry = { modelAttemptCount, modelDueAt: new Date(nowMs + delayMs) };
   await storeOutcomes(db, row, [

@@ -1,3 +1,4 @@
+import { calculateBackoffMs } from '@varda/core/backoff';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@varda/core/clock';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/connect.ts';
@@ -14,8 +15,7 @@ import {
 } from './outbox.repo.ts';
 
 const CONCURRENT_THREADS = 8;
-const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const BACKOFF = { firstDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 const RETENTION_MS = 7 * DAY_MS;
 
 /** Queues mails in the caller's transaction. They are retried until accepted, for seven days. */
@@ -37,7 +37,7 @@ async function sendMail(context: Context, mail: QueuedMail): Promise<void> {
     await mailer.send({ to, subject, text, messageId });
   } catch (err) {
     log.warn({ err, messageId, attemptCount }, 'mail delivery failed');
-    const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** attemptCount);
+    const delayMs = calculateBackoffMs(attemptCount, BACKOFF);
     await scheduleRetry(db, mail, new Date(clock.now().getTime() + delayMs));
     return wakeSweep(db, outboxSweep.name, delayMs);
   }

@@ -1,7 +1,7 @@
 import { loadBundledPlaces } from '@varda/content/catalogue';
 import type { SignedIn } from '@varda/core/account/user';
 import { createPage, formatCursor, isInHistory, parseCursor } from '@varda/core/sync/cursor';
-import { createMergeState, mergeEdit, type MergeState } from '@varda/core/sync/merge';
+import { mergeEdit, type MergeState } from '@varda/core/sync/merge';
 import { MAX_BATCH_BYTES, pullSchema, pushSchema, UNKNOWN_CURSOR } from '@varda/core/sync/protocol';
 import { validateEdit } from '@varda/core/sync/validate-edit';
 import type { PlanItem, Trip } from '@varda/core/trips/trip';
@@ -11,6 +11,7 @@ import { fastify, type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { SAMPLE_USER } from '../../phones/sample-user.ts';
 import { callerOf } from '../client.ts';
+import { createMergeState } from './merge-state.ts';
 
 interface Account extends MergeState {
   user: SignedIn['user'];
