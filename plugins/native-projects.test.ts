@@ -24,6 +24,8 @@ beforeAll(() => {
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: 'https://api.varda.test',
       EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.test',
+      EXPO_PUBLIC_OPERATOR_NAME: 'Example ehf.',
+      EXPO_PUBLIC_OPERATOR_EMAIL: 'privacy@varda.test',
     },
   });
 });

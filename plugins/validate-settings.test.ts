@@ -5,6 +5,8 @@ const RELEASE_SETTINGS = {
   NODE_ENV: 'production',
   EXPO_PUBLIC_API_URL: 'https://api.varda.test',
   EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.test',
+  EXPO_PUBLIC_OPERATOR_NAME: 'Example ehf.',
+  EXPO_PUBLIC_OPERATOR_EMAIL: 'privacy@varda.test',
 };
 
 test.each([
@@ -13,6 +15,10 @@ test.each([
   ['EXPO_PUBLIC_API_URL', 'http://api.varda.test'],
   ['EXPO_PUBLIC_MAPBOX_TOKEN', ''],
   ['EXPO_PUBLIC_MAPBOX_TOKEN', 'sk.secret'],
+  ['EXPO_PUBLIC_OPERATOR_NAME', undefined],
+  ['EXPO_PUBLIC_OPERATOR_NAME', ' - '],
+  ['EXPO_PUBLIC_OPERATOR_EMAIL', undefined],
+  ['EXPO_PUBLIC_OPERATOR_EMAIL', 'mailto:privacy@varda.test'],
   ['BUILD_NUMBER', '1.2'],
 ])('a release build rejects %s=%s', (name, value) => {
   expect(() => validateSettings({ ...RELEASE_SETTINGS, [name]: value })).toThrow(name);

@@ -30,6 +30,7 @@ export function createBrowser(): Device {
   return {
     ...expoBasics,
     apiUrl,
+    operator: { name: 'Example ehf., Dæmisgata 1, 101 Reykjavík', email: 'privacy@example.test' },
     openDatabase,
     secrets,
     clock,

@@ -45,3 +45,9 @@ test('About leads to the licence text of a bundled package', async ({ openApp })
   await page.getByRole('button', { name: '@expo-google-fonts/inter' }).click();
   await expect(page.getByRole('dialog').last()).toContainText('SIL Open Font License');
 });
+
+test('Privacy names the operator and a contact address', async ({ openApp }) => {
+  const page = await openApp({ path: '/privacy' });
+  await expect(page.getByText('Example ehf.')).toBeVisible();
+  await expect(page.getByText('privacy@example.test')).toBeVisible();
+});

@@ -7,6 +7,8 @@ import { jest } from '@jest/globals';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.varda.test';
 process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+process.env.EXPO_PUBLIC_OPERATOR_NAME = 'Example ehf.';
+process.env.EXPO_PUBLIC_OPERATOR_EMAIL = 'privacy@varda.test';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')

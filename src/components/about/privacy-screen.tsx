@@ -1,3 +1,4 @@
+import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/screen';
@@ -12,7 +13,9 @@ const TOPICS = ['account', 'location', 'visibility', 'ai', 'thirdParties', 'dele
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useWording();
-  const openSettings = useAction(useApp().device.handover.openSettings);
+  const { handover, operator } = useApp().device;
+  const openSettings = useAction(handover.openSettings);
+  const composeEmail = useAction(() => handover.openUrl(`mailto:${operator.email}`));
   return (
     <Screen title={t('privacy.title')}>
       <Text>{t('privacy.summary')}</Text>
@@ -23,6 +26,19 @@ export function PrivacyScreen(): ReactNode {
           </Text>
         </Section>
       ))}
+      <Section title={t('privacy.operator.title')}>
+        <Text selectable>{operator.name}</Text>
+        <Text selectable>{operator.email}</Text>
+        <Text selectable tone="muted" className="pt-2">
+          {t('privacy.operator.body')}
+        </Text>
+      </Section>
+      <Button
+        variant="outline"
+        icon={Mail}
+        label={t('privacy.operator.contact')}
+        onPress={composeEmail.run}
+      />
       <Button
         variant="outline"
         icon={Settings}

@@ -31,6 +31,11 @@ export const privacy = defineTexts({
       title: 'Downloading and deleting your data',
       body: 'Signing out removes your data from this phone. In Settings you can download your data or delete your account. After that, only your stars remain, in each place’s anonymous average.',
     },
+    operator: {
+      title: 'Who is responsible for your data',
+      body: 'Write to us to access, correct, transfer or delete your data, or to restrict or object to its use. You can also complain to a data protection authority.',
+      contact: 'Email us',
+    },
   },
   de: {
     title: 'Datenschutz',
@@ -61,6 +66,11 @@ export const privacy = defineTexts({
       title: 'Daten herunterladen und löschen',
       body: 'Beim Abmelden werden deine Daten von diesem Telefon entfernt. In den Einstellungen kannst du sie herunterladen oder dein Konto löschen. Danach bleiben nur deine Sterne im anonymen Durchschnitt der Orte.',
     },
+    operator: {
+      title: 'Wer für deine Daten verantwortlich ist',
+      body: 'Schreib uns, wenn du Auskunft über deine Daten möchtest, sie berichtigen, übertragen oder löschen lassen willst oder ihre Verarbeitung einschränken oder ihr widersprechen möchtest. Du kannst dich auch bei einer Datenschutzbehörde beschweren.',
+      contact: 'E-Mail an uns schreiben',
+    },
   },
   is: {
     title: 'Persónuvernd',
@@ -90,6 +100,11 @@ export const privacy = defineTexts({
     deletion: {
       title: 'Að sækja gögn og eyða þeim',
       body: 'Við útskráningu hverfa gögnin þín úr þessum síma. Í stillingum geturðu sótt þau eða eytt aðganginum. Eftir það lifa aðeins stjörnurnar þínar í nafnlausu meðaltali hvers staðar.',
+    },
+    operator: {
+      title: 'Hver ber ábyrgð á gögnunum þínum',
+      body: 'Skrifaðu okkur til að fá aðgang að gögnunum þínum, láta leiðrétta þau, flytja eða eyða þeim, eða til að takmarka vinnslu þeirra eða andmæla henni. Þú getur líka kvartað til persónuverndaryfirvalda.',
+      contact: 'Senda okkur tölvupóst',
     },
   },
 });

@@ -34,6 +34,8 @@ export interface Handover {
 /** Everything that the app asks of the phone. An entry point hands it in. */
 export interface Device {
   apiUrl: string;
+  /** The data controller: whoever runs the server at `apiUrl`. */
+  operator: { name: string; email: string };
   clock: Clock;
   newId(): string;
   languages(): (string | null)[];

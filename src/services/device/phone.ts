@@ -14,6 +14,7 @@ export function createPhone(): Device {
   return {
     ...expoBasics,
     apiUrl: buildSettings.apiUrl,
+    operator: buildSettings.operator,
     clock: systemClock,
     secrets: phoneSecrets,
     handover: phoneHandover,

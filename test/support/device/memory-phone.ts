@@ -49,6 +49,7 @@ export async function createMemoryPhone(apiUrl: string, overrides: Partial<Devic
     const controller = new AbortController();
     const app = createApp({
       apiUrl,
+      operator: { name: 'Example ehf.', email: 'privacy@example.test' },
       clock: { now: () => new Date(Date.now() + clockOffsetMs) },
       newId: () => crypto.randomUUID(),
       languages: () => ['en'],
