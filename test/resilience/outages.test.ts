@@ -18,7 +18,9 @@ const IDENTIFICATION = {
   scientificName: null,
   type: 'plant',
   confidence: 'high',
-  explanation: 'It has blue flowers.',
+  classification: 'It is a perennial.',
+  appearance: 'It has blue flowers.',
+  occurrence: 'It grows on gravel.',
 };
 
 const services = await startLoopbackServices();

@@ -44,26 +44,30 @@ const ICELANDIC_PATTERNS = [
 
 /**
  * An indirect claim, such as "goes well with cream", has none of the words above. It does need a
- * person, a use, an approval or a reassurance, which a description of a species or rock does not.
- * Each group is in English, German and Icelandic.
+ * person, a use, a custom, an approval or a reassurance, which a description of a species or rock
+ * does not. Each group is in English, German and Icelandic.
  */
 const INDIRECT_PATTERNS = [
   // People, their pets and their bodies
   /\b(you|your|youre|youll|yourself|we|us|people|persons?|(any|every)(one|body)|humans?|child(ren)?|kids?|babies|locals|icelanders|vikings|settlers|chefs?|hikers|travell?ers|tourists|dogs?|stomachs?|hands?|wounds?|scurvy|fever)\b/,
   /\b(du|dich|dir|dein\w*|man|wir|uns|wer|mensch\w*|leute|kind(er|ern)|einheimischen?|islandern?|wikinger\w*|siedler\w*|sammler\w*|wanderer\w*|hunden?|mund(en|et)?|magen\w*|handen?|wunden|skorbut|fieber)\b/,
-  /\b(thu|thig|ther|madur|manni|manns|menn|monnum|manna|folk[is]?|bornum|bornin|barna|islending\w*|landnams\w*|ferdam\w*|hund(a|ar|um|i)|munn[is]?|magaverk\w*|hondum|skyrbjug\w*)\b/,
+  /\b(thu|thig|ther|madur|manni|manns|menn|monnum|manna|folk[is]?|born|bornum|bornin|barna|islending\w*|landnams\w*|ferdam\w*|hund(a|ar|um|i)|munn[is]?|magaverk\w*|hondum|skyrbjug\w*)\b/,
   // Uses
-  /\b(used?|useful|usable|sold|collected|gather(ed)?|hunted|fished|farmed|cultivated|dried|prepared|added|addition|substitute|lick\w*|(made|turned) into|to make|coffee|cream|sugar|butter|tables?|sandwich\w*|toast|pancakes?|omelett\w*|crumble|famine|nutty|peppery|crunchy|tangy?|bitter)\b/,
-  /verwend|\b(genutzt|nutz\w+|dien(t|en|te|ten)|verkauft|gesammelt|gejagt|angebaut|getrocknet|trocknen|verarbeit\w*|verfeiner\w*|\w*ersatz|kaffee|sahne|zucker|joghurt|pfann\w+|beilage|teller|hunger\w*|nussig\w*|pfeffrig\w*|knackig\w*|wurzig\w*)\b/,
-  /\b(not(a|ad\w*|ud|kun)|nytt(ur|ar|ir)?|nyt(a|ja\w*)|seld\w?|selt|safnad|veidd\w*|thurrk(a|ad\w*|ud)|kaffi|rjoma|sykri|smjori|ponnu\w*|medlaeti|i stad|brennivin\w*|bua til|grill\w*|bubot|friskandi)\b/,
+  /\b(used?|useful|usable|sold|collected|gather(ed)?|hunted|fished|farmed|cultivated|dried|prepared|added|addition|substitute|lick\w*|(made|turned) into|to make|coffee|cream|sugar|butter|tables?|sandwich\w*|toast|pancakes?|omelett\w*|crumble|famine|nutty|peppery|crunchy|tangy?|bitter|try|soak\w*|flour|spinach|stands? in for|instead of|in place of)\b/,
+  /verwend|\b(genutzt|nutz\w+|dien(t|en|te|ten)|verkauft|gesammelt|gejagt|angebaut|getrocknet|trocknen|verarbeit\w*|verfeiner\w*|\w*ersatz|kaffee|sahne|zucker|joghurt|pfann\w+|beilage|teller|hunger\w*|nussig\w*|pfeffrig\w*|knackig\w*|wurzig\w*|tisch|mehl|spinat|anstelle)\b/,
+  /\b(not(a|ad\w*|ud|kun)|nytt(ur|ar|ir)?|nyt(a|ja\w*)|seld\w?|selt|safnad|veidd\w*|thurrk(a|ad\w*|ud)|kaffi|rjoma|sykri|smjori|ponnu\w*|medlaeti|i stad|brennivin\w*|bua til|grill\w*|bubot|friskandi|mjoli?|spinat\w*|\w+mat(ur|inn)?)\b/,
+  // Customs
+  /\b(tradition\w*|historically|formerly|customar\w*|folk|christmas|easter|feasts?|festiv\w*)\b/,
+  /\b(tradition\w*|fruher|einst|brauch|volks\w+|weihnacht\w*|ostern|festtag\w*|notzeit\w*)\b/,
+  /\b(hefd\w*|adur fyrr|fordum|sidur|althyd\w*|jol(in|um|unum)?|pask\w*|hatid\w*|hardind\w*)\b/,
   // Approval and permission
   /\b(good|nice|lovely (on|with|in)|excellent|superb|choice|prized|popular|favou?rite|ideal|suitable|fit for|well with|best (when|with|fresh|young)|is fine|are fine|okay|pure enough|gentle|can be (?!found|seen|recogni|identi|distin|told|heard|spott)\w+ed)\b/,
   /\b(gute[mnrs]?|gut (zu|fur|mit|als|gegen)|hervorragend\w*|herrlich|ausgezeichnet\w*|vorzuglich\w*|begehrt\w*|beliebt\w*|geschatzt\w*|geeignet|eigne[nt]|darf|durfen|in ordnung|gutmutig\w*|lasst sich|lassen sich)\b/,
   /\b(god(ur|ar|ir|a|an|u)?|gott|agaet\w*|dasamleg\w*|frabaer\w*|urvals\w*|vinsael\w*|eftirsott\w*|henta\w*|tilvali\w*|i lagi|ljuf\w*|vinaleg\w*|(ma|mega|haegt er ad|haegt ad) (?!finna|sja|thekkja|greina)\w+)\b/,
-  // Reassurance
-  /\b(careful|(pre)?cautions?|bother\w*|problems?|no (need|reason)|nothing)\b/,
-  /vorsicht|problem|\b(kein grund|nichts|ohne weiteres)\b/,
-  /\b(varud\w*|varast|vandamal\w*|otharf\w*|engin astaeda|meint)\b/,
+  // Reassurance, which is usually a negation
+  /\b(careful|(pre)?cautions?|bother\w*|problems?|no|not|never|none|nobody|nothing|without|cannot|(is|are|do|does|wo|ca)nt)\b/,
+  /vorsicht|problem|\b(kein\w*|nichts?|nie|niemals|niemand\w*|ohne)\b/,
+  /\b(varud\w*|varast|vandamal\w*|otharf\w*|meint|ekki|ekkert|aldrei|eng(in|inn|ir|ar|an|a|u|um|ri))\b/,
 ];
 
 export const CLAIM_PATTERNS = [
@@ -75,4 +79,4 @@ export const CLAIM_PATTERNS = [
 
 /** Words that match a claim pattern by coincidence. They are removed before matching. */
 export const FALSE_POSITIVE_PATTERN =
-  /\b(endangered|least concern|charm\w*|harmon\w*|(in)?credibl[ey]|you can (see|find|spot|tell|recogni[sz]e)|(your|dein\w*) (photo|foto)|man (erkennt|findet|sieht)|(erkennt|findet|sieht) man|gut zu erkennen|table mountains?|gefahrdet\w*|ungefahr|utrymingarhaettu|(af|i|tilheyrir) aett|entfernte\w*|gespeiste?\w*|zylindern|melt(s|ed|ing|water)?)\b/g;
+  /\b(endangered|least concern|charm\w*|harmon\w*|(in)?credibl[ey]|you can (see|find|spot|tell|recogni[sz]e)|(your|dein\w*) (photo|foto)|man (erkennt|findet|sieht)|(erkennt|findet|sieht) man|gut zu erkennen|table mountains?|gefahrdet\w*|ungefahr|utrymingarhaettu|lyfjagras\w*|(af|i|tilheyrir) aett|entfernte\w*|gespeiste?\w*|zylindern|melt(s|ed|ing|water)?)\b/g;

@@ -56,6 +56,9 @@ test.each([
   'Sveppurinn er góður á pönnu.',
   'Það má leggja hana sér til munns.',
   'Það er í lagi að halda á henni.',
+  'The leaves can stand in for spinach.',
+  'Der Vogel kommt an Weihnachten traditionell auf den Tisch.',
+  'Die Spinne tut niemandem etwas.',
 ])('detects the indirect claim in: %s', (text) => {
   expect(mentionsEdibilityOrSafety(text)).toBe(true);
 });

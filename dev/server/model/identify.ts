@@ -1,21 +1,30 @@
 import type { Language } from '@varda/core/language';
 import type { IdentifyAnswer, IdentifyInput } from '@varda/server/identify/prompt';
 
-const SAMPLE_TEXTS: Record<Language, Pick<IdentifyAnswer, 'name' | 'explanation'>> = {
+type SampleText = Pick<IdentifyAnswer, 'name' | 'classification' | 'appearance' | 'occurrence'>;
+
+const SAMPLE_TEXTS: Record<Language, SampleText> = {
   en: {
     name: 'Mountain avens (sample)',
-    explanation:
-      'This is a sample answer: no AI looked at your photo. Mountain avens is a low, mat-forming shrub with eight white petals and a yellow centre. It grows on gravel and heaths and is Iceland’s national flower.',
+    classification:
+      'This is a sample answer, the same for every photo: mountain avens, Iceland’s national flower.',
+    appearance: 'It is a low, mat-forming shrub with eight white petals and a yellow centre.',
+    occurrence: 'It grows on gravel and heaths.',
   },
   de: {
     name: 'Weiße Silberwurz (Beispiel)',
-    explanation:
-      'Dies ist eine Beispielantwort: Keine KI hat dein Foto angesehen. Die Silberwurz ist ein niedriger Zwergstrauch mit acht weißen Blütenblättern und gelber Mitte. Sie wächst auf Schotter und Heiden und ist Islands Nationalblume.',
+    classification:
+      'Dies ist eine Beispielantwort, für jedes Foto dieselbe: die Silberwurz, Islands Nationalblume.',
+    appearance:
+      'Sie ist ein niedriger Zwergstrauch mit acht weißen Blütenblättern und gelber Mitte.',
+    occurrence: 'Sie wächst auf Schotter und Heiden.',
   },
   is: {
     name: 'Holtasóley (sýnishorn)',
-    explanation:
-      'Þetta svar er sýnishorn: engin gervigreind skoðaði myndina. Holtasóley er lágvaxinn smárunni með átta hvít krónublöð og gula miðju. Hún vex á melum og í móum og er þjóðarblóm Íslands.',
+    classification:
+      'Þetta svar er sýnishorn, eins fyrir allar myndir: holtasóley, þjóðarblóm Íslands.',
+    appearance: 'Hún er lágvaxinn smárunni með átta hvít krónublöð og gula miðju.',
+    occurrence: 'Hún vex á melum og í móum.',
   },
 };
 

@@ -20,12 +20,17 @@ const model = createModel({
 const server = await startTestServer({ outside: { model }, settings: { LOG_LEVEL: 'error' } });
 afterAll(() => Promise.all([server.close(), modelServer.close()]));
 
-const ANSWER = {
+const SUBJECT = {
   type: 'plant',
   name: 'Crowberry',
   scientificName: 'Empetrum nigrum',
   confidence: 'high',
-  explanation: 'A low evergreen shrub.',
+};
+const ANSWER = {
+  ...SUBJECT,
+  classification: 'A low evergreen shrub.',
+  appearance: 'Its berries are black.',
+  occurrence: 'It grows on heaths.',
 };
 const jpeg = await createJpeg();
 
@@ -43,21 +48,22 @@ const getLastModelRequest = () => JSON.stringify(modelServer.requests.at(-1)?.bo
 
 test('responds with the answer of the model', async () => {
   expect((await identifyImage(await server.signIn())).body).toMatchObject({
-    ...ANSWER,
+    ...SUBJECT,
+    explanation: 'A low evergreen shrub. Its berries are black. It grows on heaths.',
     isSaved: false,
   });
 });
 
 test('removes a claim of edibility from the answer', async () => {
-  setModelAnswer({ explanation: 'A low evergreen shrub. The berries are edible.' });
+  setModelAnswer({ appearance: 'Its black berries are edible.' });
   expect((await identifyImage(await server.signIn())).body.explanation).toBe(
-    'A low evergreen shrub.'
+    'A low evergreen shrub. It grows on heaths.'
   );
 });
 
 test('asks the model in the requested language', async () => {
   await identifyImage(await server.signIn(), { language: 'is' });
-  expect(getLastModelRequest()).toContain('explanation in Icelandic');
+  expect(getLastModelRequest()).toContain('in Icelandic');
 });
 
 test('an unsupported language gets 400', async () => {

@@ -9,8 +9,7 @@ import type { Language } from '@varda/core/language';
 import type { IdentifyAnswer } from './prompt.ts';
 
 const MAX_NAME_LENGTH = 80;
-const MAX_SENTENCE_LENGTH = 400;
-const MAX_SENTENCE_COUNT = 6;
+const MAX_DESCRIPTION_LENGTH = 400;
 /** A genus, optionally followed by up to three lower-case epithets or rank abbreviations. */
 const SCIENTIFIC_NAME_PATTERN = /^[A-Z][a-z]{1,24}( [a-z×.-]{1,24}){0,3}$/;
 /** Links, and the emoji and non-Latin letters that the vocabulary check cannot read. */
@@ -22,7 +21,10 @@ const FALLBACK_TEXTS: Record<Language, { name: string; explanation: string }> = 
   is: { name: 'Ógreint', explanation: 'Engin lýsing fylgir þessari mynd.' },
 };
 
-type SanitizedAnswer = Pick<Identification, keyof IdentifyAnswer>;
+type SanitizedAnswer = Pick<
+  Identification,
+  'name' | 'scientificName' | 'type' | 'confidence' | 'explanation'
+>;
 
 function isAllowedText(text: string, maxLength: number): boolean {
   return (
@@ -33,8 +35,12 @@ function isAllowedText(text: string, maxLength: number): boolean {
   );
 }
 
+function normalizeField(rawText: string): string {
+  return normalizeModelText(rawText).replace(/\s+/g, ' ');
+}
+
 function sanitizeName(rawName: string): string | null {
-  const name = normalizeModelText(rawName).replaceAll('\n', ' ');
+  const name = normalizeField(rawName);
   return isAllowedText(name, MAX_NAME_LENGTH) ? name : null;
 }
 
@@ -43,12 +49,20 @@ function sanitizeScientificName(rawName: string): string | null {
   return name && SCIENTIFIC_NAME_PATTERN.test(name) ? name : null;
 }
 
-/** No denylist covers every paraphrase, so a sentence must also match a permitted topic. */
-function sanitizeExplanation(rawExplanation: string): string {
-  return splitSentences(normalizeModelText(rawExplanation))
-    .filter((sentence) => isAllowedText(sentence, MAX_SENTENCE_LENGTH))
-    .filter(isDescriptiveSentence)
-    .slice(0, MAX_SENTENCE_COUNT)
+/** No denylist covers every paraphrase, so each sentence must also match a permitted topic. */
+function isAllowedDescription(text: string, language: Language): boolean {
+  return (
+    isAllowedText(text, MAX_DESCRIPTION_LENGTH) &&
+    splitSentences(text).every((sentence) => isDescriptiveSentence(sentence, language))
+  );
+}
+
+/** A field is kept or dropped whole, because the sentences next to a claim often continue it. */
+function buildExplanation(answer: IdentifyAnswer, language: Language): string {
+  return [answer.classification, answer.appearance, answer.occurrence]
+    .map(normalizeField)
+    .filter((text) => isAllowedDescription(text, language))
+    .map((text) => (/[.!?]$/.test(text) ? text : `${text}.`))
     .join(' ');
 }
 
@@ -57,8 +71,8 @@ export function sanitizeAnswer(answer: IdentifyAnswer, language: Language): Sani
   const fallback = FALLBACK_TEXTS[language];
   const scientificName = sanitizeScientificName(answer.scientificName ?? '');
   const name = sanitizeName(answer.name) ?? scientificName;
-  const explanation = sanitizeExplanation(answer.explanation);
-  // Joining the remaining lines can form a phrase that no single line contains.
+  const explanation = buildExplanation(answer, language);
+  // Joining the remaining fields can form a phrase that no single field contains.
   const hasExplanation = explanation !== '' && !mentionsEdibilityOrSafety(explanation);
   return {
     name: name ?? fallback.name,
