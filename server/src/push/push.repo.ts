@@ -3,6 +3,7 @@ import type { Language } from '@varda/core/language';
 import type { PushPayload } from '@varda/core/push/payload';
 import { and, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
+import { buildIdCondition, splitIntoBatches } from '../db/batches.ts';
 import type { Db } from '../db/connect.ts';
 import { pushes } from './push.tables.ts';
 
@@ -12,7 +13,7 @@ const MAX_ANNOUNCED_USER_IDS = 150;
 
 export interface BatchAnnouncement {
   batchId: string;
-  /** Null when the batch has too many recipients to list. */
+  /** Null for a broadcast. */
   userIds: string[] | null;
 }
 
@@ -35,37 +36,48 @@ function buildOptInCondition(channel: SQL): SQL {
     when 'community' then ${users.communityAlerts} else true end`;
 }
 
-/** `selection` yields user_id, id, sender_id, payload and expires_at. Returns the row count. */
-async function insertBatch(
+/**
+ * `selection` yields batch_id, user_id, id, sender_id, payload and expires_at. Returns the row count.
+ */
+async function insertBatches(
   db: Db,
   selection: SQL,
-  userIds: string[] | null,
+  announcements: BatchAnnouncement[],
   now: Date
 ): Promise<number> {
-  const announcement: BatchAnnouncement = { batchId: randomUUID(), userIds };
-  // FOR KEY SHARE skips a concurrently deleted user, who would otherwise fail the whole batch.
+  // FOR KEY SHARE skips a concurrently deleted user, who would otherwise fail the whole insert.
   const { rowCount } = await db.execute(sql`
-    insert into ${pushes} (batch_id, created_at, user_id, id, sender_id, payload, expires_at)
-    select ${announcement.batchId}::uuid, ${now}::timestamptz, ${selection}
+    insert into ${pushes} (created_at, batch_id, user_id, id, sender_id, payload, expires_at)
+    select ${now}::timestamptz, ${selection}
     for key share of ${users}
     on conflict do nothing`);
   if (!rowCount) return 0;
-  await db.execute(sql`select pg_notify(${NOTIFY_CHANNEL}, ${JSON.stringify(announcement)})`);
+  await db.execute(sql`select pg_notify(${NOTIFY_CHANNEL}, value)
+    from json_array_elements_text(${JSON.stringify(announcements)}::json)`);
   return rowCount;
 }
 
+/** Announces every recipient, so that an instance looks up only those among its open streams. */
 export function insertPushes(
   db: Db,
   rows: (PushFields & { userId: string; senderId?: string })[],
   now: Date
 ): Promise<number> {
-  const selection = sql`push."userId", push.id, push."senderId", push.payload, push."expiresAt"
-    from jsonb_to_recordset(${JSON.stringify(rows)}::jsonb) as push("userId" uuid, id text,
-      "senderId" uuid, channel text, payload jsonb, "expiresAt" timestamptz)
+  const batches = splitIntoBatches(rows, MAX_ANNOUNCED_USER_IDS);
+  const announcements = batches.map((batch) => ({
+    batchId: randomUUID(),
+    userIds: batch.map((row) => row.userId),
+  }));
+  const batchedRows = batches.flatMap((batch, index) =>
+    batch.map((row) => ({ batchId: announcements[index].batchId, ...row }))
+  );
+  const selection = sql`push."batchId", push."userId", push.id, push."senderId", push.payload,
+      push."expiresAt"
+    from jsonb_to_recordset(${JSON.stringify(batchedRows)}::jsonb) as push("batchId" uuid,
+      "userId" uuid, id text, "senderId" uuid, channel text, payload jsonb, "expiresAt" timestamptz)
     join ${users} on ${users.id} = push."userId"
     where ${buildOptInCondition(sql`push.channel`)}`;
-  const userIds = rows.length > MAX_ANNOUNCED_USER_IDS ? null : rows.map((row) => row.userId);
-  return insertBatch(db, selection, userIds, now);
+  return insertBatches(db, selection, announcements, now);
 }
 
 export function insertBroadcast(
@@ -74,10 +86,11 @@ export function insertBroadcast(
   userCondition: SQL,
   now: Date
 ): Promise<number> {
-  const selection = sql`${users.id}, ${id}::text, null::uuid, ${JSON.stringify(payload)}::jsonb,
-      ${expiresAt}::timestamptz
+  const batchId = randomUUID();
+  const selection = sql`${batchId}::uuid, ${users.id}, ${id}::text, null::uuid,
+      ${JSON.stringify(payload)}::jsonb, ${expiresAt}::timestamptz
     from ${users} where (${userCondition}) and ${buildOptInCondition(sql`${channel}::text`)}`;
-  return insertBatch(db, selection, null, now);
+  return insertBatches(db, selection, [{ batchId, userIds: null }], now);
 }
 
 function findPushes(db: Db, condition: SQL | undefined): Promise<StoredPush[]> {
@@ -120,7 +133,7 @@ export function findBatchPushes(
   return findPushes(
     db,
     and(
-      sql`${pushes.userId} = any(${sql.param(userIds)}::uuid[])`,
+      buildIdCondition(pushes.userId, userIds),
       sql`${pushes.batchId} = any(${sql.param(batchIds)}::uuid[])`,
       gt(pushes.expiresAt, now)
     )

@@ -39,7 +39,11 @@ function toPushFields(payload: PushPayload, now: Date): PushFields {
  */
 export async function sendPushes(db: Db, pushes: OutgoingPush[], now: Date): Promise<void> {
   if (pushes.length === 0) return;
-  const rows = pushes.map((push) => ({ ...push, ...toPushFields(push.payload, now) }));
+  const rows = pushes.map(({ userId, senderId, payload }) => ({
+    userId,
+    senderId,
+    ...toPushFields(payload, now),
+  }));
   await insertPushes(db, rows, now);
 }
 

@@ -14,7 +14,7 @@ export const pushes = pgTable(
     /** The other user whose data is in `payload`. */
     senderId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     payload: jsonb().$type<PushPayload>().notNull(),
-    /** Shared by the rows of one INSERT, and announced by NOTIFY. */
+    /** Shared by the rows that one NOTIFY announces. */
     batchId: uuid().notNull(),
     /** For ordering only. It is no cursor, because transactions commit out of sequence. */
     sequence: bigserial({ mode: 'number' }),

@@ -4,7 +4,7 @@ import { listPushKinds, openPushStream } from '../../../test/support/safety.ts';
 import { startTestServer } from '../../../test/support/server.ts';
 import { users } from '../account/account.tables.ts';
 import { revokeSession } from '../auth/session.service.ts';
-import { broadcastPush, createPushSender } from './push.service.ts';
+import { broadcastPush, createPushSender, sendPushes } from './push.service.ts';
 import { MAX_STREAMS_PER_USER } from './stream-hub.ts';
 
 let server;
@@ -88,6 +88,18 @@ describe('GET /pushes/stream', () => {
     await expect
       .poll(() => streams.map(({ pushes }) => pushes.map((push) => push.data.senderName)))
       .toEqual([['First'], ['First'], ['Second']]);
+  });
+
+  test('delivers an insert that needs several announcements once and in order', async () => {
+    const user = await server.signIn();
+    const stream = await openPushStream(server.url, user.token);
+    const senderNames = Array.from({ length: 400 }, (_, index) => `Sender ${index}`);
+    const pushes = senderNames.map((name) => ({
+      userId: user.id,
+      payload: createFriendRequest(name),
+    }));
+    await sendPushes(server.context.db, pushes, getNow());
+    await expect.poll(() => stream.pushes.map((push) => push.data.senderName)).toEqual(senderNames);
   });
 
   test('delivers a broadcast', async () => {

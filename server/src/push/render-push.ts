@@ -19,5 +19,5 @@ export function renderPushText<Kind extends PushKind>(
 export function toPushMessage(push: { payload: PushPayload; language: Language }): PushMessage {
   const { payload, language } = push;
   const { title, body } = renderPushText(payload, language);
-  return { ...getPushRouting(payload), kind: payload.kind, title, body, data: { ...payload.data } };
+  return { kind: payload.kind, title, body, data: { ...payload.data }, ...getPushRouting(payload) };
 }
