@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@varda/core/clock';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -71,6 +72,11 @@ export function connectDatabase(
     }
   };
   return { db, pool };
+}
+
+/** Throws if PostgreSQL is unreachable. */
+export async function pingDatabase(db: Db): Promise<void> {
+  await db.execute(sql`select`);
 }
 
 export interface LockSession {

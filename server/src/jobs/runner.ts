@@ -10,6 +10,9 @@ import type { Context } from '../context.ts';
 import type { Logger } from '../log.ts';
 import { runSweep, wakeSweep, type Sweep } from './sweeps.ts';
 
+/** Limits the run rate when deadlines are close together, or when a due row stays locked. */
+const MIN_NEXT_RUN_DELAY_MS = 250;
+
 /**
  * A frequent sweep can wait minutes for another server, so there is one worker for each and an
  * alarm always finds a free one. The remaining sweeps are short deletions and share one more.
@@ -28,10 +31,21 @@ export function migrateJobs(pool: Pool, log: Logger): Promise<void> {
   return runMigrations({ pgPool: pool, logger: createRunnerLogger(log) });
 }
 
+function startWakeTimer({ db, pool, log }: Context, sweep: Sweep, delayMs: number): NodeJS.Timeout {
+  function handleTimeout(): void {
+    if (pool.ending) return;
+    wakeSweep(db, sweep.name).catch((err) =>
+      log.warn({ err, sweep: sweep.name }, 'waking a sweep failed')
+    );
+  }
+  return setTimeout(handleTimeout, Math.max(MIN_NEXT_RUN_DELAY_MS, delayMs)).unref();
+}
+
 /** A sweep occupies at most one worker: a trigger that finds it running requests another run. */
 function createTask(context: Context, sweep: Sweep): () => Promise<void> {
   let isRunning = false;
   let isRequested = false;
+  let wakeTimer: NodeJS.Timeout | undefined;
 
   return async () => {
     isRequested = true;
@@ -40,7 +54,10 @@ function createTask(context: Context, sweep: Sweep): () => Promise<void> {
     try {
       while (isRequested) {
         isRequested = false;
-        await runSweep(context, sweep);
+        clearTimeout(wakeTimer);
+        const { nextRunDelayMs } = await runSweep(context, sweep);
+        if (nextRunDelayMs !== undefined)
+          wakeTimer = startWakeTimer(context, sweep, nextRunDelayMs);
       }
     } catch (err) {
       context.log.error({ err, sweep: sweep.name }, 'sweep failed');

@@ -61,12 +61,12 @@ export function renderMail(
 
 function toPayload({ trip, kind, ...fields }: TripEvent, participants: Participants): PushPayload {
   const data: SafetyPushData = {
-    ...fields,
-    ...getParticipantNames(trip, participants),
     tripId: trip.id,
     revision: trip.revision,
     destName: trip.destName,
     expectedArrival: trip.expectedArrival.toISOString(),
+    ...getParticipantNames(trip, participants),
+    ...fields,
   };
   return { kind, data } as PushPayload;
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@varda/core/language';
-import { sql } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
+import { buildIdCondition } from '../db/batches.ts';
 import type { Db } from '../db/connect.ts';
 import type { SafetyTripRow } from './tracking.tables.ts';
 
@@ -13,6 +13,6 @@ export async function findParticipants(db: Db, trips: SafetyTripRow[]): Promise<
   const rows = await db
     .select({ id: users.id, displayName: users.displayName, language: users.language })
     .from(users)
-    .where(sql`${users.id} = any(${sql.param(userIds)}::uuid[])`);
+    .where(buildIdCondition(users.id, userIds));
   return new Map(rows.map((row) => [row.id, row]));
 }

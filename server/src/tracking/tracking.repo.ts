@@ -2,6 +2,7 @@ import type { Fix } from '@varda/core/position/fix';
 import type { SafetyStatus } from '@varda/core/tracking/safety-trip';
 import { and, eq, gt, isNull, lt, lte, min, or, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { buildIdCondition } from '../db/batches.ts';
 import type { Db } from '../db/connect.ts';
 import { safetyActions, safetyTrips, type SafetyTripRow } from './tracking.tables.ts';
 
@@ -86,28 +87,46 @@ export async function updateTrip(
   return row;
 }
 
+/** Returns the earliest deadline first. */
+export async function findDueTripIds(db: Db, now: Date): Promise<string[]> {
+  const rows = await db
+    .select({ id: safetyTrips.id })
+    .from(safetyTrips)
+    .where(lte(safetyTrips.dueAt, now))
+    .orderBy(safetyTrips.dueAt);
+  return rows.map((row) => row.id);
+}
+
 /** Skips locked rows, so that one stuck transaction cannot delay the other alarms. */
-function buildDueCondition(db: Db, status: SafetyStatus, now: Date, limit: number): SQL {
+function buildDueCondition(db: Db, tripIds: string[], status: SafetyStatus, now: Date): SQL {
+  const isDue = and(eq(safetyTrips.status, status), lte(safetyTrips.dueAt, now));
   const dueIds = db
     .select({ id: safetyTrips.id })
     .from(safetyTrips)
-    .where(and(eq(safetyTrips.status, status), lte(safetyTrips.dueAt, now)))
-    .orderBy(safetyTrips.dueAt)
-    .limit(limit)
+    // `is true` rules out the index on due_at, with which each batch would scan all due trips.
+    .where(and(buildIdCondition(safetyTrips.id, tripIds), sql`${isDue} is true`))
     .for('update', { skipLocked: true });
   return sql`${safetyTrips.id} = any(array${dueIds})`;
 }
 
-export function markDueTripsOverdue(db: Db, now: Date, limit: number): Promise<SafetyTripRow[]> {
-  return updateTrips(db, buildDueCondition(db, 'active', now, limit), {
+export function markDueTripsOverdue(
+  db: Db,
+  tripIds: string[],
+  now: Date
+): Promise<SafetyTripRow[]> {
+  return updateTrips(db, buildDueCondition(db, tripIds, 'active', now), {
     status: 'overdue',
     dueAt: sql`${safetyTrips.alertAt}`,
   });
 }
 
 /** A trip without a contact stays overdue, because nobody is alerted. */
-export function markDueTripsAlerted(db: Db, now: Date, limit: number): Promise<SafetyTripRow[]> {
-  return updateTrips(db, buildDueCondition(db, 'overdue', now, limit), {
+export function markDueTripsAlerted(
+  db: Db,
+  tripIds: string[],
+  now: Date
+): Promise<SafetyTripRow[]> {
+  return updateTrips(db, buildDueCondition(db, tripIds, 'overdue', now), {
     status: sql`case when ${safetyTrips.contactUserId} is null then 'overdue' else 'alerted' end`,
     dueAt: null,
   });
