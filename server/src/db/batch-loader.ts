@@ -4,16 +4,17 @@ import type { Pool } from 'pg';
 const MAX_BATCH_SIZE = 64;
 
 /**
- * Combines the reads of one event loop iteration into one query, because the round trip is most of
- * a small query's cost. Nothing is cached. `selectBatch` returns one result per key, in order.
+ * Combines the calls of one event loop iteration into one query, because the round trip is most of
+ * a small query's cost. Nothing is cached. `runBatch` returns one result per key, in order; an
+ * `Error` rejects only that key's call.
  */
 export function createBatchLoader<Key, Result>(
-  selectBatch: (pool: Pool, keys: readonly Key[]) => Promise<Result[]>
+  runBatch: (pool: Pool, keys: readonly Key[]) => Promise<(Result | Error)[]>
 ): (pool: Pool, key: Key) => Promise<Result> {
   const loadersByPool = new WeakMap<Pool, DataLoader<Key, Result>>();
 
   function createLoader(pool: Pool): DataLoader<Key, Result> {
-    const loader = new DataLoader<Key, Result>((keys) => selectBatch(pool, keys), {
+    const loader = new DataLoader<Key, Result>((keys) => runBatch(pool, keys), {
       cache: false,
       maxBatchSize: MAX_BATCH_SIZE,
       batchScheduleFn: (dispatch) => setImmediate(dispatch),

@@ -49,9 +49,10 @@ async function commitState(
   if (version === head.version) return head;
 
   const newHead = { commitId: randomUUID(), version, liveCount, totalCount };
-  const isCommitted = await insertCommit(pool, userId, {
+  const isCommitted = await insertCommit(pool, {
+    userId,
     expectedCommitId: head.commitId,
-    head: newHead,
+    ...newHead,
     changes: [...state.records.values()].filter((change) => change.version > head.version),
     clampedEditIds: [...state.clampedEditIds],
     committedAt: clock.now(),

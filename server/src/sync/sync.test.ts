@@ -14,6 +14,7 @@ import {
 import { getTripWithItems } from '../trips/trips.service.ts';
 import { createPushHandler } from './edits.service.ts';
 import { HISTORY_RETENTION_DAYS, syncHistorySweep } from './history.service.ts';
+import { insertCommit } from './sync-write.repo.ts';
 
 let server: TestServer;
 let user: Traveller;
@@ -82,6 +83,52 @@ describe('concurrent commits', () => {
     expect(replies).toMatchObject(
       edits.map(({ editId }) => ({ results: [{ editId, outcome: 'applied' }] }))
     );
+  });
+});
+
+describe('commits of several users in one statement', () => {
+  const createCommit = (userId: string) => ({
+    userId,
+    expectedCommitId: null,
+    commitId: crypto.randomUUID(),
+    version: 1,
+    liveCount: 1,
+    totalCount: 1,
+    changes: [{ ...createPut('trip', createTrip()), parentId: null, version: 1 }],
+    clampedEditIds: [],
+    committedAt: new Date(),
+  });
+  const insertTogether = (...userIds: string[]) =>
+    Promise.allSettled(userIds.map((id) => insertCommit(server.context.pool, createCommit(id))));
+
+  test('only the commit with an outdated head reports a conflict', async () => {
+    const otherUser = await server.signIn();
+    await pushEdits(createPut('trip', trip));
+    const results = await insertTogether(user.id, otherUser.id);
+    expect(results).toMatchObject([{ value: false }, { value: true }]);
+  });
+
+  test('the commit with an outdated head writes no record', async () => {
+    const otherUser = await server.signIn();
+    await pushEdits(createPut('trip', trip));
+    await insertTogether(user.id, otherUser.id);
+    expect((await pullChanges()).changes).toMatchObject([{ id: trip.id }]);
+  });
+
+  test("a deleted user's commit fails alone", async () => {
+    const results = await insertTogether(crypto.randomUUID(), user.id);
+    expect(results).toMatchObject([{ status: 'rejected' }, { value: true }]);
+  });
+
+  test('each rating of one place is added to its totals', async () => {
+    const users = [user, await server.signIn()];
+    const handlePush = createPushHandler(server.context);
+    const edits = [createPut('rating', createRating({ id: 'geysir' }))];
+    await Promise.all(users.map(({ id }) => handlePush(id, { edits })));
+    const totals = await server.sql(
+      `select rating_count from rating_totals where place_id = 'geysir'`
+    );
+    expect(totals).toEqual([{ rating_count: 2 }]);
   });
 });
 

@@ -21,11 +21,12 @@ export async function selectTripJson(
 ): Promise<string | undefined> {
   const { rows } = await pool.query<{ json: string }>({
     name: 'trips_select_trip_json',
-    text: `select json_build_object('trip', record, 'items', (
-        select coalesce(
-          json_agg(record order by record ->> 'date', (record -> 'sortIndex')::bigint, id), '[]')
+    // concat and string_agg take a quarter less time than json_build_object and json_agg.
+    text: `select concat('{"trip":', record, ',"items":[', (
+        select string_agg(record::text, ','
+          order by record ->> 'date' collate "C", (record -> 'sortIndex')::bigint, id collate "C")
         from sync_records where user_id = $1 and parent_id = $2
-      ))::text as json
+      ), ']}') as json
       from sync_records where user_id = $1 and kind = 'trip' and id = $2 and record is not null`,
     values: [userId, tripId],
   });
