@@ -21,6 +21,14 @@ test('the OpenAPI document says which routes need a session', async () => {
   expect(paths['/health'].get.security).toEqual([]);
 });
 
+test.each(['/health', '/me', '/nowhere'])('GET %s has the security headers', async (path) => {
+  const { headers } = await server.api.inject(path);
+  expect(headers).toMatchObject({
+    'x-content-type-options': 'nosniff',
+    'cross-origin-resource-policy': 'cross-origin',
+  });
+});
+
 test('a route with no access rule fails at start', async () => {
   const api = await createApi(server.context);
   expect(() => api.get('/forgotten', () => 'secret')).toThrow('declares no access rule');

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@varda/core/clock';
@@ -17,6 +16,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from '../context.ts';
 import { guardRoutes } from './access.ts';
@@ -35,6 +35,9 @@ export type Api = FastifyInstance<
 const MAX_BODY_BYTES = 64 * 1024;
 /** The time to receive one request. It allows for a photo upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Built once. @fastify/helmet builds it for every request, which takes a tenth of a short one. */
+const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
 
 /** Fastify with everything that all routes share, before any domain has added its own. */
 export async function createApi(context: Context): Promise<Api> {
@@ -56,7 +59,9 @@ export async function createApi(context: Context): Promise<Api> {
 
   // Callers prove who they are with a bearer token, never a cookie, so any origin may ask.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-  await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  api.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done())
+  );
   await api.register(multipart);
   await api.register(swagger, {
     openapi: {
