@@ -3,6 +3,7 @@ import { stampAfter } from '@varda/core/sync/stamps';
 import type { Sql } from '@/services/db/database';
 import { queueEdit } from '@/services/db/repositories/edits.repo';
 import {
+  readLastChildWrite,
   readLastWrite,
   readRecords,
   type RecordFilter,
@@ -34,7 +35,10 @@ export async function writeEdit(
   const { kind } = edit;
   const id = 'put' in edit ? edit.put.id : edit.remove;
   const lastWrite = await readLastWrite(sql, userId, kind, id);
-  const updatedAt = stampAfter(lastWrite ? [lastWrite] : [], clock.now());
+  // A deletion overwrites the record's children too.
+  const lastChildWrite = 'remove' in edit ? await readLastChildWrite(sql, userId, id) : null;
+  const overwrittenTimes = [lastWrite, lastChildWrite].filter((time) => time !== null);
+  const updatedAt = stampAfter(overwrittenTimes, clock.now());
   const record = 'put' in edit ? KINDS[kind].schema.parse({ ...edit.put, updatedAt }) : null;
 
   const [named] = record ? [record] : await findRecords(sql, userId, kind, { id });

@@ -42,4 +42,43 @@ export const syncMigrations: Migration[] = [
       json TEXT NOT NULL
     )`,
   },
+  {
+    // waiting_counts holds the number of each user's records that have an unsent edit with a
+    // subject. The triggers maintain it, so that a save does not count the queue.
+    name: 'sync-2',
+    statements: `CREATE INDEX queued_edits_record_position ON queued_edits (user_id, kind, id, position);
+    CREATE INDEX queued_edits_sent ON queued_edits (user_id, sent, position);
+
+    CREATE TABLE waiting_counts (user_id TEXT PRIMARY KEY, record_count INTEGER NOT NULL);
+    INSERT INTO waiting_counts
+    SELECT user_id, count(*) FROM (
+      SELECT DISTINCT user_id, kind, id FROM queued_edits WHERE sent = 0 AND subject IS NOT NULL
+    ) GROUP BY user_id;
+
+    CREATE TRIGGER count_inserted_edit AFTER INSERT ON queued_edits
+    WHEN new.sent = 0 AND new.subject IS NOT NULL AND NOT EXISTS (
+      SELECT 1 FROM queued_edits WHERE user_id = new.user_id AND kind = new.kind AND id = new.id
+        AND sent = 0 AND subject IS NOT NULL AND position <> new.position)
+    BEGIN
+      INSERT INTO waiting_counts VALUES (new.user_id, 1)
+      ON CONFLICT (user_id) DO UPDATE SET record_count = record_count + 1;
+    END;
+
+    CREATE TRIGGER count_updated_edit AFTER UPDATE OF sent ON queued_edits
+    WHEN new.sent <> old.sent AND new.subject IS NOT NULL AND NOT EXISTS (
+      SELECT 1 FROM queued_edits WHERE user_id = new.user_id AND kind = new.kind AND id = new.id
+        AND sent = 0 AND subject IS NOT NULL AND position <> new.position)
+    BEGIN
+      UPDATE waiting_counts SET record_count = record_count + iif(new.sent, -1, 1)
+      WHERE user_id = new.user_id;
+    END;
+
+    CREATE TRIGGER count_deleted_edit AFTER DELETE ON queued_edits
+    WHEN old.sent = 0 AND old.subject IS NOT NULL AND NOT EXISTS (
+      SELECT 1 FROM queued_edits WHERE user_id = old.user_id AND kind = old.kind AND id = old.id
+        AND sent = 0 AND subject IS NOT NULL)
+    BEGIN
+      UPDATE waiting_counts SET record_count = record_count - 1 WHERE user_id = old.user_id;
+    END`,
+  },
 ];

@@ -32,7 +32,7 @@ export async function readUnsentEdits(
   type Row = Omit<QueuedEdit, 'edit'> & Omit<Edit, 'record'> & { json: string | null };
   const rows = await sql.all<Row>(
     `SELECT position, subject, kind, id, edit_id AS editId, updated_at AS updatedAt, json
-     FROM queued_edits WHERE user_id = ? AND NOT sent ORDER BY position LIMIT ?`,
+     FROM queued_edits WHERE user_id = ? AND sent = 0 ORDER BY position LIMIT ?`,
     [userId, max]
   );
   return rows.map(({ position, subject, json, ...edit }) => ({
@@ -43,27 +43,27 @@ export async function readUnsentEdits(
 }
 
 /** One row for each record, with the values of its newest edit. */
-const WAITING = `SELECT kind, subject, json IS NULL AS removed, max(position) AS newest
-  FROM queued_edits WHERE user_id = ? AND NOT sent AND subject IS NOT NULL GROUP BY kind, id`;
-
 export async function readWaitingEdits(
   sql: Sql,
   userId: string,
   max: number
 ): Promise<EditSummary[]> {
   const rows = await sql.all<{ kind: string; subject: string; removed: number }>(
-    `${WAITING} ORDER BY newest LIMIT ?`,
+    `SELECT kind, subject, json IS NULL AS removed, max(position) AS newest
+     FROM queued_edits WHERE user_id = ? AND sent = 0 AND subject IS NOT NULL
+     GROUP BY kind, id ORDER BY newest LIMIT ?`,
     [userId, max]
   );
   return rows.map(({ kind, subject, removed }) => ({ kind, subject, removed: removed === 1 }));
 }
 
+/** The number of records that `readWaitingEdits` lists without a limit. */
 export async function countWaitingEdits(sql: Sql, userId: string): Promise<number> {
-  const [{ count }] = await sql.all<{ count: number }>(
-    `SELECT count(*) AS count FROM (${WAITING})`,
+  const [row] = await sql.all<{ recordCount: number }>(
+    'SELECT record_count AS recordCount FROM waiting_counts WHERE user_id = ?',
     [userId]
   );
-  return count;
+  return row?.recordCount ?? 0;
 }
 
 export function markEditsSent(sql: Sql, positions: number[]): Promise<void> {
@@ -79,14 +79,14 @@ export function dropEdit(sql: Sql, position: number): Promise<void> {
 
 export async function readSentKinds(sql: Sql, userId: string): Promise<string[]> {
   const rows = await sql.all<{ kind: string }>(
-    'SELECT DISTINCT kind FROM queued_edits WHERE user_id = ? AND sent',
+    'SELECT DISTINCT kind FROM queued_edits WHERE user_id = ? AND sent = 1',
     [userId]
   );
   return rows.map(({ kind }) => kind);
 }
 
 export function dropSentEdits(sql: Sql, userId: string): Promise<void> {
-  return sql.run('DELETE FROM queued_edits WHERE user_id = ? AND sent', [userId]);
+  return sql.run('DELETE FROM queued_edits WHERE user_id = ? AND sent = 1', [userId]);
 }
 
 /** Turns all that was pulled or sent into unsent edits: pulled ones first, parents before children. */

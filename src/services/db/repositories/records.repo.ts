@@ -46,18 +46,34 @@ export async function readRecords(
   return rows.map(({ json }) => JSON.parse(json));
 }
 
-/** When a record or any of its children was last written, as far as this phone knows. */
+/** The `updatedAt` of the record's newest queued edit, or else of the server's copy. */
 export async function readLastWrite(
   sql: Sql,
   userId: string,
   kind: Kind,
   id: string
 ): Promise<string | null> {
-  const select = `SELECT updated_at FROM ${SHOWN} WHERE user_id = ?`;
+  // SHOWN would visit every queued edit of the record.
+  const condition = 'user_id = ? AND kind = ? AND id = ?';
   const [{ latest }] = await sql.all<{ latest: string | null }>(
-    `SELECT max(updated_at) AS latest
-     FROM (${select} AND kind = ? AND id = ? UNION ALL ${select} AND parent_id = ?)`,
-    [userId, kind, id, userId, id]
+    `SELECT coalesce(
+       (SELECT updated_at FROM queued_edits WHERE ${condition} ORDER BY position DESC LIMIT 1),
+       (SELECT updated_at FROM pulled_records WHERE ${condition})
+     ) AS latest`,
+    [userId, kind, id, userId, kind, id]
+  );
+  return latest;
+}
+
+/** The latest `updatedAt` among the children of `parentId`. */
+export async function readLastChildWrite(
+  sql: Sql,
+  userId: string,
+  parentId: string
+): Promise<string | null> {
+  const [{ latest }] = await sql.all<{ latest: string | null }>(
+    `SELECT max(updated_at) AS latest FROM ${SHOWN} WHERE user_id = ? AND parent_id = ?`,
+    [userId, parentId]
   );
   return latest;
 }
