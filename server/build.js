@@ -1,5 +1,5 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { relative, resolve } from 'node:path';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { build } from 'esbuild';
 
 // Usage: node build.js <entry file> <output directory>
@@ -16,20 +16,6 @@ const workspaceAliases = {
   '@varda/server': resolve(import.meta.dirname, 'src'),
 };
 
-/** Migrations and worker scripts are located relative to the source file that names them. */
-const sourceModuleUrls = {
-  name: 'source-module-urls',
-  setup({ onLoad }) {
-    onLoad({ filter: /\.ts$/ }, ({ path }) => {
-      const source = readFileSync(path, 'utf8');
-      if (!source.includes('import.meta.url')) return undefined;
-      const relativePath = JSON.stringify(relative(outputDirectory, path));
-      const sourceUrl = `new URL(${relativePath}, import.meta.url).href`;
-      return { contents: source.replaceAll('import.meta.url', sourceUrl), loader: 'ts' };
-    });
-  },
-};
-
 const { outputFiles } = await build({
   entryPoints: [entryPath],
   outdir: outputDirectory,
@@ -40,7 +26,6 @@ const { outputFiles } = await build({
   target: 'node20',
   packages: 'external',
   alias: workspaceAliases,
-  plugins: [sourceModuleUrls],
   write: false,
 });
 

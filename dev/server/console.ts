@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import type { Server } from '@varda/server/create-server';
 import { APP_PORT } from './app-url.ts';
 import { OPEN } from './stand-in.ts';
@@ -11,8 +12,9 @@ const FILES = [
 
 export function addConsole({ api }: Server): void {
   for (const { path, name, type } of FILES) {
+    const filePath = createRequire(import.meta.url).resolve(`@varda/dev/console/${name}`);
     api.get(path, OPEN, async (_request, reply) => {
-      const text = await readFile(new URL(`../console/${name}`, import.meta.url), 'utf8');
+      const text = await readFile(filePath, 'utf8');
       // The API's own policy asks for HTTPS, which a dev server on the local network lacks.
       reply.header('content-security-policy', "default-src 'self'; img-src data:");
       return reply.type(`${type}; charset=utf-8`).send(text.replaceAll('{{appPort}}', APP_PORT));

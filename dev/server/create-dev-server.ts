@@ -1,7 +1,8 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import type { Outside } from '@varda/server/context';
 import { createServer, type Server } from '@varda/server/create-server';
 import type { Logger } from '@varda/server/log';
+import { SERVER_DIRECTORY } from '@varda/server/package-directory';
 import { httpUrl, readSettings, settingsSchema, type Environment } from '@varda/server/settings';
 import { z } from 'zod';
 import { addBaseMap } from './base-map.ts';
@@ -33,7 +34,7 @@ export function createDevEnvironment(overrides: Environment): Environment {
     SMTP_URL: 'smtp://127.0.0.1:1025',
     MAIL_FROM: 'Varða <varda@example.test>',
     IMPORT_DOMAIN: 'import.varda.test',
-    MEDIA_DIR: fileURLToPath(new URL('../../.cache/media', import.meta.url)),
+    MEDIA_DIR: join(SERVER_DIRECTORY, '../.cache/media'),
     MODEL_URL: 'http://127.0.0.1:8080/v1',
     MODEL_NAME: 'stand-in',
     ...overrides,

@@ -1,10 +1,11 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Context } from '../context.ts';
 import { migrateJobs } from '../jobs/runner.ts';
+import { SERVER_DIRECTORY } from '../package-directory.ts';
 import { connectDatabase, runWithLock } from './connect.ts';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = join(SERVER_DIRECTORY, 'migrations');
 
 async function checkConnection({ pool }: Context): Promise<void> {
   try {

@@ -1,8 +1,9 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import { MINUTE_MS, SECOND_MS } from '@varda/core/clock';
 import { applyTimeout } from '@varda/core/timeout';
+import { SERVER_DIRECTORY } from '../../package-directory.ts';
 import type { DecodeRequest } from './decode-mail.ts';
 import type { ParserResponse } from './parser-process.ts';
 
@@ -36,8 +37,8 @@ async function receiveMessage(parser: ChildProcess, timeoutMs: number): Promise<
 }
 
 async function startParser(): Promise<ChildProcess> {
-  const parser = fork(fileURLToPath(new URL('./parser-process.ts', import.meta.url)), {
-    cwd: new URL('.', import.meta.url),
+  const parser = fork(join(SERVER_DIRECTORY, 'src/imports/parser/parser-process.ts'), {
+    cwd: SERVER_DIRECTORY,
     // The parser handles untrusted input and needs none of the server's secrets.
     env: {} as NodeJS.ProcessEnv,
     execArgv: ['--import', 'tsx'],
