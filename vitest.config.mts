@@ -15,6 +15,7 @@ export default defineConfig({
   test: {
     // More workers could exceed PostgreSQL's default limit of 100 connections.
     maxWorkers: 3,
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },

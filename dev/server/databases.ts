@@ -50,9 +50,13 @@ export async function createScratchDatabase(templateName?: string): Promise<Scra
   const name = `varda_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(devDatabaseUrl, name);
   const maintenanceUrl = withDatabase(url, 'postgres');
-  if (templateName)
+  if (templateName) {
     await runOnce(maintenanceUrl, `create database ${name} template ${templateName}`);
-  else await ensureDatabase(url);
+    // Only tests use a template, and none crashes PostgreSQL. Benchmarks keep durable commits.
+    await runOnce(maintenanceUrl, `alter database ${name} set synchronous_commit = off`);
+  } else {
+    await ensureDatabase(url);
+  }
 
   async function drop(): Promise<void> {
     // `with (force)` fails for a non-superuser while an autovacuum worker is connected.

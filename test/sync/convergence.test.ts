@@ -17,6 +17,8 @@ import {
 
 /** Each clamped edit may be stamped 1 ms after the previous one, and a scenario has fewer edits. */
 const CLAMP_TOLERANCE_MS = 100;
+const SCENARIO_COUNT = Number(process.env.SYNC_RUNS ?? 15);
+const TEST_OPTIONS = { timeout: SCENARIO_COUNT * 20_000 };
 
 interface Delivery {
   edit: Edit;
@@ -70,7 +72,10 @@ async function runScenario({ clockSkewsMs, steps }: Scenario) {
   for (const skewMs of clockSkewsMs) {
     const clock = { now: () => new Date(nowMs + skewMs) };
     const newId = () => createSequentialId(++idCount);
-    phones.push(await launchOfflinePhone(proxy.url, user, { clock, newId }));
+    const phone = await launchOfflinePhone(proxy.url, user, { clock, newId });
+    // In the foreground, each reconnection would also refresh places, hazards and friends.
+    phone.set({ foreground: false });
+    phones.push(phone);
   }
   for (const phone of phones) await phone.syncOnce();
 
@@ -156,17 +161,22 @@ function expectUnacknowledgedEditsReported({ phones, queuedEditIds, deliveries }
   expect(rejections).toHaveLength(unacknowledgedIds.length);
 }
 
-test('three phones converge despite clock skew, dropped responses and kills', async () => {
-  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-    const result = await runScenario(scenario);
-    await expectPhonesToMatchServer(result);
-    result.checkpoints.forEach(expectRecordsToMatchEdits);
-    result.checkpoints.forEach(expectNoEditLostToEarlierWrite);
-    expectUnacknowledgedEditsReported(result);
-  });
-  await fc.assert(property, {
-    seed: Number(process.env.SYNC_SEED ?? 1),
-    numRuns: Number(process.env.SYNC_RUNS ?? 15),
-    unbiased: true,
-  });
-});
+test(
+  'three phones converge despite clock skew, dropped responses and kills',
+  TEST_OPTIONS,
+  async () => {
+    const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const result = await runScenario(scenario);
+      await expectPhonesToMatchServer(result);
+      result.checkpoints.forEach(expectRecordsToMatchEdits);
+      result.checkpoints.forEach(expectNoEditLostToEarlierWrite);
+      expectUnacknowledgedEditsReported(result);
+      for (const phone of result.phones) await phone.kill();
+    });
+    await fc.assert(property, {
+      seed: Number(process.env.SYNC_SEED ?? 1),
+      numRuns: SCENARIO_COUNT,
+      unbiased: true,
+    });
+  }
+);
