@@ -1,9 +1,9 @@
+import { WALK_MINUTES_PER_KM } from '@varda/core/roads/walk';
 import { KINDS, type Kind, type VisitFacts } from './kinds.ts';
 import type { Access } from './place-row.ts';
 
 /** The months in which the highland roads are usually open. */
 const HIGHLAND_SEASON = { from: 7, to: 9 };
-const WALK_MINUTES_PER_KM = 20;
 const ROUNDING_MINUTES = 5;
 
 function calculateReturnWalkMinutes(walkKm: number): number {

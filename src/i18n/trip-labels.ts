@@ -1,4 +1,5 @@
 import type { Route } from '@varda/core/roads/route';
+import { calculateWalkMinutes, requiresWalk } from '@varda/core/roads/walk';
 import { inLanguage } from '@varda/core/language';
 import type { TripDay } from '@varda/core/trips/days';
 import type { DayEntry } from '@varda/core/trips/entries';
@@ -7,9 +8,6 @@ import { sumLegs, type DrivingTotal, type Leg } from '@varda/core/trips/legs';
 import type { DayWarning } from '@varda/core/trips/warnings';
 import { daysBetween, timeOfMinutes } from '@varda/core/wall-time';
 import type { Wording } from './wording';
-
-/** A shorter distance between the end of the road and a stop is not displayed. */
-const MIN_DISPLAYED_GAP_KM = 1;
 
 export function joinLabels(...labels: (string | false | null | undefined)[]): string {
   return labels.filter(Boolean).join(' · ');
@@ -50,7 +48,7 @@ export function formatLeg(leg: Leg, wording: Wording): string {
   return formatDriving(sumLegs([leg]), wording);
 }
 
-/** Lists the ferries, F-roads and fords of a leg, and the distance left where its road ends. */
+/** Lists the ferries, F-roads and fords of a leg, and the walk that remains where its road ends. */
 export function formatLegNotes(leg: Leg, wording: Wording): string {
   return leg.status === 'routed' ? formatRouteNotes(leg.route, wording) : '';
 }
@@ -61,7 +59,7 @@ export function formatRouteNotes(route: Route, { t, format }: Wording): string {
     ferries.length > 0 && t('trips.leg.ferry', { names: ferries.join(', ') }),
     fRoads.join(', '),
     fords > 0 && t('trips.leg.fords', { count: fords }),
-    endGapKm >= MIN_DISPLAYED_GAP_KM && t('trips.leg.gap', { distance: format.distance(endGapKm) })
+    requiresWalk(endGapKm) && t('trips.leg.gap', { distance: format.distance(endGapKm), duration: format.duration(calculateWalkMinutes(endGapKm)) })
   );
 }
 

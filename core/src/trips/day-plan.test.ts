@@ -67,6 +67,36 @@ describe('schedule', () => {
   });
 });
 
+describe('a stop 3 km from the road', () => {
+  const getGapKm = ({ lat }) => (lat === GULLFOSS.lat ? 3 : 0);
+  const getResult = (request) =>
+    buildRoutedResult(request, { startGapKm: getGapKm(request.from), endGapKm: getGapKm(request.to) });
+  const firstVisit = buildVisit('museum', { startTime: '09:00', endTime: '10:00' });
+  const tour = buildItem('tour', { kind: 'tour', startTime: '11:30', endTime: '13:00', ...GULLFOSS });
+  const buildPlanVia = (item) => buildPlan([firstVisit, item, buildVisit('hike')], { getResult });
+
+  test('lasts at least the return walk if it is a visit', () => {
+    expect(buildPlanVia(buildVisit('waterfall')).entries[1].visitMinutes).toBe(120);
+  });
+
+  test('delays the next stop if its endTime leaves no time for the return walk', () => {
+    const visit = buildVisit('waterfall', { startTime: '11:00', endTime: '11:30' });
+    expect(buildPlanVia(visit).entries[2].expectedStart).toBe(minutesOfTime('14:00'));
+  });
+
+  test('is reached after the walk if it is a tour', () => {
+    expect(buildPlanVia(tour).entries[1].lateMinutes).toBe(30);
+  });
+
+  test('is followed by the walk back if it is a tour', () => {
+    expect(buildPlanVia(tour).entries[2].expectedStart).toBe(minutesOfTime('15:00'));
+  });
+
+  test('adds no walk to the driving total', () => {
+    expect(buildPlanVia(tour).driving).toMatchObject({ minutes: 120, km: 200 });
+  });
+});
+
 describe('late warning', () => {
   const firstVisit = buildVisit('museum', { startTime: '10:00', endTime: '11:00' });
 

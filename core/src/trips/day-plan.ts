@@ -6,6 +6,7 @@ import { findLongestFuelGap } from './fuel.ts';
 import type { Item } from './items.ts';
 import { sumLegs, type DrivingTotal } from './legs.ts';
 import { scheduleEntries } from './schedule.ts';
+import { calculateMinDurationMinutes } from './walks.ts';
 import { listDayWarnings, type DayWarning, type PlannedEntry } from './warnings.ts';
 
 const REYKJAVIK: Point = { lat: 64.146, lng: -21.942 };
@@ -45,7 +46,8 @@ export function createDayPlan(
   const entries = scheduleEntries(day.entries, getVisitMinutes).map((entry) => {
     const place = findItemPlace(entry.item);
     const isOutdoor = entry.item.kind === 'place' && place !== undefined && lookup.isOutdoor(place);
-    return { ...entry, place, isOutdoor, visitMinutes: getVisitMinutes(entry.item) };
+    const visitMinutes = Math.max(getVisitMinutes(entry.item), calculateMinDurationMinutes(entry));
+    return { ...entry, place, isOutdoor, visitMinutes };
   });
   const fuelGap = findLongestFuelGap(listLegs(days), day.date, lookup.fuelStations);
 

@@ -1,6 +1,7 @@
 import type { RoutedEntry } from './days.ts';
 import { getEntryMinutes } from './entries.ts';
 import type { Item } from './items.ts';
+import { calculateMinDurationMinutes, calculateTravelMinutes } from './walks.ts';
 
 /** Times are minutes since the day's midnight, and null if no earlier entry has a time. */
 export interface ScheduledEntry extends RoutedEntry {
@@ -8,9 +9,11 @@ export interface ScheduledEntry extends RoutedEntry {
   expectedStart: number | null;
   /** The entry's own end time. Exceeds 1,440 for an overnight item. */
   fixedEnd: number | null;
+  /** The drive from the previous stop, plus any walk that is not part of a visit. */
+  travelMinutes: number;
   /** The latest departure from the previous stop that meets the entry's deadline. */
   latestDeparture: number | null;
-  /** The delay that remains even if every visit without an `endTime` takes no time. */
+  /** The delay that remains even if every visit without an `endTime` is only its walk. */
   lateMinutes: number;
 }
 
@@ -35,6 +38,7 @@ function getTimeConstraints(entry: RoutedEntry): TimeConstraints {
 }
 
 interface Timing {
+  travelMinutes: number;
   arrival: number | null;
   start: number | null;
 }
@@ -44,19 +48,29 @@ function propagateTimes(
   getVisitMinutes: (item: Item) => number
 ): Timing[] {
   let time: number | null = null;
+  let previousStopItem: Item | undefined;
   return entries.map((entry) => {
+    const travelMinutes = calculateTravelMinutes(entry, previousStopItem);
+    if (entry.point) previousStopItem = entry.item;
+
     const { departure, deadline, earliestStart, end } = getTimeConstraints(entry);
     if (departure != null) time = Math.max(time ?? 0, departure);
     if (entry.leg?.status === 'no_route') time = null;
-    const arrival = time === null ? null : time + (entry.leg?.minutes ?? 0);
+    const arrival = time === null ? null : time + travelMinutes;
     const start =
       earliestStart != null ? Math.max(arrival ?? 0, earliestStart) : (deadline ?? arrival);
-    time = end ?? (start === null ? null : start + getVisitMinutes(entry.item));
-    return { arrival, start };
+    if (start === null) {
+      time = end ?? null;
+    } else {
+      const plannedEnd = end ?? start + getVisitMinutes(entry.item);
+      const walkMinutes = calculateMinDurationMinutes(entry);
+      time = walkMinutes > 0 ? Math.max(plannedEnd, start + walkMinutes) : plannedEnd;
+    }
+    return { travelMinutes, arrival, start };
   });
 }
 
-/** Propagates the fixed times of a day through its drives and visits. */
+/** Propagates the fixed times of a day through its drives, walks and visits. */
 export function scheduleEntries(
   entries: readonly RoutedEntry[],
   getVisitMinutes: (item: Item) => number
@@ -66,15 +80,16 @@ export function scheduleEntries(
 
   return entries.map((entry, index) => {
     const { deadline, end } = getTimeConstraints(entry);
-    const times = { expectedStart: typicalTimings[index].start, fixedEnd: end ?? null };
-    if (deadline == null || !entry.leg?.minutes) {
+    const { start, travelMinutes } = typicalTimings[index];
+    const times = { expectedStart: start, fixedEnd: end ?? null, travelMinutes };
+    if (deadline == null || travelMinutes === 0) {
       return { ...entry, ...times, latestDeparture: null, lateMinutes: 0 };
     }
     const earliestArrival = earliestTimings[index].arrival ?? deadline;
     return {
       ...entry,
       ...times,
-      latestDeparture: deadline - entry.leg.minutes,
+      latestDeparture: deadline - travelMinutes,
       lateMinutes: Math.max(0, earliestArrival - deadline),
     };
   });

@@ -55,7 +55,7 @@ function listShortDaylightWarnings(date: string, entries: readonly PlannedEntry[
   const requiredMinutes = entries
     .slice(entries.indexOf(firstStop) + 1, entries.indexOf(stops[stops.length - 1]) + 1)
     .reduce(
-      (sum, entry) => sum + (entry.leg?.minutes ?? 0) + entry.visitMinutes,
+      (sum, entry) => sum + entry.travelMinutes + entry.visitMinutes,
       firstStop.visitMinutes
     );
   const { dawn, dusk } = calculateDaylight(date, firstStop.point);

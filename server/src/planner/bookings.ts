@@ -4,6 +4,7 @@ import { MINUTES_PER_DAY } from '@varda/core/trips/daylight';
 import { getEntryMinutes, listDayEntries, type DayEntry } from '@varda/core/trips/entries';
 import { getEndDate, getItemPoint, isOvernight, type Item } from '@varda/core/trips/items';
 import type { ItemKind } from '@varda/core/trips/trip';
+import { calculateItemWalk } from '@varda/core/trips/walks';
 import { Refusal } from '../http/refusal.ts';
 import type { RoadNetwork } from './road-network.ts';
 
@@ -29,6 +30,8 @@ export interface FixedStop {
   /** The check-in time of a hotel, otherwise 0. */
   earliestStart: number;
   durationMinutes: number;
+  /** The walk between the road and `point`, before the start and again after the end. */
+  approachMinutes: number;
 }
 
 export interface DayBookings {
@@ -79,6 +82,20 @@ function getTiming(
 
 function getReachablePoint(point: Point | null, network: RoadNetwork): Point | null {
   return point && Number.isFinite(network.getGapKm(point)) ? point : null;
+}
+
+function toFixedStop(entry: DayEntry, places: readonly Place[], network: RoadNetwork): FixedStop {
+  const point = getReachablePoint(entry.point, network);
+  const timing = getTiming(entry, places);
+  const walk = calculateItemWalk(entry.item, point ? network.getGapKm(point) : 0);
+  return {
+    ...timing,
+    itemId: entry.isSortable ? entry.item.id : null,
+    point,
+    isDeparture: entry.item.kind === 'drive' && entry.startTime !== null,
+    durationMinutes: Math.max(timing.durationMinutes, walk.minDurationMinutes),
+    approachMinutes: walk.approachMinutes,
+  };
 }
 
 /** Returns the last stop of a day that ends with a drive or on which the car is returned. */
@@ -152,12 +169,7 @@ export function readDayBookings(
   const returnIndex = entries.findIndex(({ phase }) => phase === 'return');
 
   return {
-    fixedStops: entries.map((entry) => ({
-      itemId: entry.isSortable ? entry.item.id : null,
-      point: getReachablePoint(entry.point, network),
-      isDeparture: entry.item.kind === 'drive' && entry.startTime !== null,
-      ...getTiming(entry, places),
-    })),
+    fixedStops: entries.map((entry) => toFixedStop(entry, places, network)),
     activityCount: entries.filter(({ item }) => item.kind === 'place' || item.kind === 'tour')
       .length,
     minInsertIndex: pickUpIndex + 1,

@@ -4,6 +4,7 @@ import { ACCESS_LEVEL, type AccessLevel } from '@varda/core/roads/access-level';
 import type { Snap } from '@varda/core/roads/snap';
 import type { DriveTimeCalculator } from '../roads/drive-times.ts';
 import { loadRouter } from '../roads/roads.service.ts';
+import { getRoundedGapKm } from '../roads/route-response.ts';
 
 /** The roads of one access level, for the catalogue's points and those of one request. */
 export interface RoadNetwork {
@@ -50,8 +51,9 @@ const ROW_COST_LIMITS = [60, 180];
 /** Few drives cost more per straight-line kilometre. Only selects the first limit to try. */
 const EXPECTED_COST_PER_KM = 1.5;
 
+/** Equals the gap of a route, so that the planner and the app derive the same walk from it. */
 function getGapKm(snaps: Snap[]): number {
-  return snaps.at(0)?.gapKm ?? Infinity;
+  return snaps.length > 0 ? getRoundedGapKm(snaps[0]) : Infinity;
 }
 
 function createKey({ lat, lng }: Point): string {

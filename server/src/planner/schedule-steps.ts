@@ -110,13 +110,13 @@ export function appendFixedStop(
   const { endTime, isLate } = calculateFixedTiming(
     fixedStop,
     partial.endTime,
-    addDriveMargin(driveMinutes, date)
+    addDriveMargin(driveMinutes, date) + fixedStop.approachMinutes
   );
   if (isLate && partial.hasVisitSinceTimedStop) return null;
   return {
     stops: [...partial.stops, { point, fixedStop }],
     position: point,
-    endTime,
+    endTime: endTime + fixedStop.approachMinutes,
     driveMinutes: partial.driveMinutes + driveMinutes,
     cost: partial.cost + driveMinutes,
     fixedStopCount: partial.fixedStopCount + 1,

@@ -1,3 +1,4 @@
+import { calculateWalkMinutes } from '@varda/core/roads/walk';
 import type { Waypoint } from './bookings.ts';
 import type { DayLimits } from './day-limits.ts';
 import type { DayInput } from './plan-input.ts';
@@ -33,13 +34,14 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
     limits.maxDriveMinutes,
     limits.maxActiveMinutes - sumDurations(visits) - sumDurations(fixedStops)
   );
+  const [startWalkMinutes, endWalkMinutes] = [day.start, day.end].map(({ point }) => calculateWalkMinutes(day.network.getGapKm(point)));
   let best: Schedule | null = null;
 
   function completeSchedule(partial: PartialSchedule): void {
     const finalMinutes = day.network.getDriveMinutes(partial.position, day.end.point);
     const driveMinutes = partial.driveMinutes + finalMinutes;
     const cost = partial.cost + finalMinutes;
-    const arrival = partial.endTime + addDriveMargin(finalMinutes, day.date);
+    const arrival = partial.endTime + addDriveMargin(finalMinutes, day.date) + endWalkMinutes;
     const isLate = arrival > limits.latestArrival && partial.hasVisitSinceTimedStop;
     if (isLate || driveMinutes > maxDriveMinutes || cost >= (best?.cost ?? Infinity)) return;
     best = { stops: partial.stops, driveMinutes, cost };
@@ -64,7 +66,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
   const emptySchedule: PartialSchedule = {
     stops: [],
     position: day.start.point,
-    endTime: limits.earliestDeparture,
+    endTime: limits.earliestDeparture + startWalkMinutes,
     driveMinutes: 0,
     cost: 0,
     fixedStopCount: 0,

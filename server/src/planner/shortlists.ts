@@ -106,7 +106,7 @@ function reserveAlternatives(allDays: DayState[], day: DayState, requiredDraft: 
   for (const option of day.options) {
     if (option.gain <= 0 || day.draft.visits.length + alternatives.length >= MAX_SHORTLIST_LENGTH)
       break;
-    const visit = createVisit(option.sight, requiredDraft.day.date);
+    const visit = createVisit(option.sight, requiredDraft.day);
     if (!day.options.includes(option) || !addVisit(requiredDraft, visit)) continue;
     alternatives.push(visit);
     reservePlace(allDays, visit.place);

@@ -54,7 +54,7 @@ export async function addBestVisit(allDays: DayState[], query: VisitQuery): Prom
   await setImmediate();
 
   const { day, option } = best;
-  const draft = addVisit(day.draft, createVisit(option.sight, day.draft.day.date));
+  const draft = addVisit(day.draft, createVisit(option.sight, day.draft.day));
   const estimatedMinutes = day.draft.schedule.driveMinutes + option.detourMinutes;
   if (!draft || draft.schedule.driveMinutes > estimatedMinutes + MAX_BACKTRACK_MINUTES) {
     day.options = day.options.filter((other) => other !== option);

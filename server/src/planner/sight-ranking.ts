@@ -1,5 +1,6 @@
 import type { Interest, Place } from '@varda/core/places/place';
 import type { PlanRequest } from '@varda/core/planner/plan';
+import { calculateWalkMinutes } from '@varda/core/roads/walk';
 import { countDays } from '@varda/core/trips/date-range';
 import { isWinter } from './seasons.ts';
 import { isMustSee, servesInterest, type Sight } from './sights.ts';
@@ -20,8 +21,6 @@ const HIGHLAND_FACTOR = 2;
 const SAME_TOWN_DECAY = { factor: 0.92, minFactor: 0.4 };
 /** The Westfjords are a detour of several days, which only a long summer trip can afford. */
 const WESTFJORDS = { minDayCount: 18, factor: 1.7 };
-/** Minutes per straight-line kilometre between road and place, there and back. */
-const WALK_MINUTES_PER_KM = 35;
 
 function isUnmanagedPool({ bathing, category, kind }: Place): boolean {
   return bathing === 'unchecked' && (category === 'hot_spring' || kind === 'hot_pool');
@@ -49,8 +48,8 @@ function calculateScore(place: Place, interests: readonly Interest[]): number {
 }
 
 function calculateDurationMinutes({ visitMinutes = 0, access }: Place): number {
-  const walkMinutes = (access?.walkKm ?? 0) * WALK_MINUTES_PER_KM;
-  return Math.ceil(Math.max(visitMinutes, walkMinutes) / 5) * 5;
+  const returnWalkMinutes = 2 * calculateWalkMinutes(access?.walkKm ?? 0);
+  return Math.ceil(Math.max(visitMinutes, returnWalkMinutes) / 5) * 5;
 }
 
 function applyTownDecay(rankedSights: Sight[]): Sight[] {

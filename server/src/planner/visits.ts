@@ -1,8 +1,10 @@
 import { isOutdoorPlace } from '@varda/content/outdoor';
 import type { Place } from '@varda/core/places/place';
+import { calculateWalkMinutes } from '@varda/core/roads/walk';
 import { calculateDaylight, MINUTES_PER_DAY } from '@varda/core/trips/daylight';
 import { minutesOfTime } from '@varda/core/wall-time';
 import { findOpenWindows, type TimeWindow } from './opening-hours.ts';
+import type { DayInput } from './plan-input.ts';
 import { isBath, type Sight } from './sights.ts';
 
 /** A sight on one date. The whole visit must lie inside one of `windows`. */
@@ -53,8 +55,15 @@ function getSuitableTimes(place: Place, date: string): TimeWindow[] {
   return [{ start: dawn + TWILIGHT_MARGIN_MINUTES, end: dusk - TWILIGHT_MARGIN_MINUTES }];
 }
 
-export function createVisit(sight: Sight, date: string): Visit {
-  const { place } = sight;
+/** The visit lasts at least the return walk from the road that `network` permits. */
+export function createVisit(sight: Sight, { date, network }: DayInput): Visit {
+  const { place, score } = sight;
   const openWindows = findOpenWindows(place, date) ?? getAssumedHours(place);
-  return { ...sight, windows: intersectWindows(openWindows, getSuitableTimes(place, date)) };
+  const returnWalkMinutes = 2 * calculateWalkMinutes(network.getGapKm(place));
+  return {
+    place,
+    score,
+    durationMinutes: Math.max(sight.durationMinutes, returnWalkMinutes),
+    windows: intersectWindows(openWindows, getSuitableTimes(place, date)),
+  };
 }

@@ -35,6 +35,10 @@ function getLengthKm({ section, startFraction, endFraction }: Traversal): number
   return (section.lengthM / 1000) * Math.abs(endFraction - startFraction);
 }
 
+export function getRoundedGapKm({ gapKm }: Snap): number {
+  return roundToDigits(gapKm, 2);
+}
+
 export function toRouteResponse(path: Traversal[], origin: Snap, destination: Snap): Route {
   const driven = path.filter(({ startFraction, endFraction }) => startFraction !== endFraction);
   const startPosition = getPositionAt(path[0].section.line, path[0].startFraction);
@@ -46,7 +50,7 @@ export function toRouteResponse(path: Traversal[], origin: Snap, destination: Sn
     fRoads: listRoadNumbers(driven, 'mountain'),
     fords: sumValues(driven.map(({ section }) => section.fordCount)),
     needs4x4: driven.some(({ section }) => section.accessLevel === ACCESS_LEVEL.highland),
-    startGapKm: roundToDigits(origin.gapKm, 2),
-    endGapKm: roundToDigits(destination.gapKm, 2),
+    startGapKm: getRoundedGapKm(origin),
+    endGapKm: getRoundedGapKm(destination),
   };
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@varda/core/clock';
 import { bearingDegrees, compassPoint, distanceKm, type Point } from '@varda/core/geo';
 import Car from 'lucide-react-native/icons/car';
 import Copy from 'lucide-react-native/icons/copy';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Locate from 'lucide-react-native/icons/locate';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
@@ -90,6 +91,15 @@ function RouteRow({ progress, noRouteReason }: NavigationRoute): ReactNode {
   if (!progress) return <MissingRouteRow />;
 
   const { route, remaining } = progress;
+  if (remaining?.mode === 'walk') {
+    return (
+      <Row
+        icon={Footprints}
+        title={t('navigate.onFoot', { duration: format.duration(remaining.minutes) })}
+        detail={t('navigate.onFootDetail')}
+      />
+    );
+  }
   const { km, minutes } = remaining ?? route;
   const title = t(remaining ? 'navigate.byRoad' : 'navigate.savedRoute', {
     distance: format.distance(km),

@@ -31,7 +31,7 @@ export function useNavigationRoute({ lat, lng }: Point, position: Point | null):
   const { data: routes } = useStored(['routes-to', lat, lng], [LEGS_TOPIC], () =>
     trips.legs.listRoutesTo({ lat, lng })
   );
-  const progress = useMemo(() => findRouteProgress(routes ?? [], position), [routes, position]);
+  const progress = useMemo(() => findRouteProgress(routes ?? [], position, { lat, lng }), [routes, position, lat, lng]);
   const isOffRoute = routes !== undefined && position !== null && !progress?.remaining;
 
   async function fetchLeg(): Promise<LegResult | null> {

@@ -1,7 +1,8 @@
 import { latSchema, lngSchema, type Point } from '@varda/core/geo';
 import { toLngLat } from '@varda/core/roads/section';
 import { z } from 'zod';
-import type { MapLine, MapOverlay } from './overlay';
+import type { MapOverlay } from './overlay';
+import { listRouteLines } from './route-lines';
 import type { RouteProgress } from './route-progress';
 
 export interface Destination extends Point {
@@ -38,7 +39,7 @@ export function buildNavigationOverlay(
   position: Point | null,
   progress: RouteProgress | null
 ): MapOverlay {
-  const lines: MapLine[] = progress ? [{ coordinates: progress.route.line }] : [];
+  const lines = progress ? listRouteLines(progress.route, destination) : [];
   if (position && !progress?.remaining) {
     lines.push({ coordinates: [toLngLat(position), toLngLat(destination)], dashed: true });
   }

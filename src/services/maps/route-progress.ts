@@ -2,14 +2,16 @@ import { distanceKm, type Point } from '@varda/core/geo';
 import { projectOntoSegment } from '@varda/core/planar';
 import type { Route } from '@varda/core/roads/route';
 import { toPoint } from '@varda/core/roads/section';
+import { requiresWalk, WALK_MINUTES_PER_KM } from '@varda/core/roads/walk';
 
 /** Covers the generalization of the bundled roads plus the error of a fix. */
 const MAX_DEVIATION_KM = 0.5;
+const CAR_PARK_RADIUS_KM = 0.1;
 
 export interface RouteProgress {
   route: Route;
   /** Null if the position is unknown or off the route. */
-  remaining: { km: number; minutes: number } | null;
+  remaining: { mode: 'drive' | 'walk'; km: number; minutes: number } | null;
 }
 
 interface RouteMatch {
@@ -45,23 +47,36 @@ function isOnRoute({ route, deviationKm, fraction }: RouteMatch): boolean {
   return deviationKm <= MAX_DEVIATION_KM + (isAtStart ? route.startGapKm : 0);
 }
 
+function calculateRemaining(
+  match: RouteMatch,
+  destinationDistanceKm: number
+): RouteProgress['remaining'] {
+  const { route, fraction } = match;
+  const roadKm = route.km * (1 - fraction);
+  const hasRoadAhead = isOnRoute(match) && roadKm > CAR_PARK_RADIUS_KM;
+  const isInEndGap =
+    requiresWalk(route.endGapKm) && destinationDistanceKm <= route.endGapKm + MAX_DEVIATION_KM;
+  if (isInEndGap && !hasRoadAhead) {
+    const minutes = destinationDistanceKm * WALK_MINUTES_PER_KM;
+    return { mode: 'walk', km: destinationDistanceKm, minutes };
+  }
+  if (!isOnRoute(match)) return null;
+  return { mode: 'drive', km: roadKm, minutes: route.minutes * (1 - fraction) };
+}
+
 /** Selects the route that passes nearest to `position`. Among routes through it, the first wins. */
 export function findRouteProgress(
   routes: readonly Route[],
-  position: Point | null
+  position: Point | null,
+  destination: Point
 ): RouteProgress | null {
   if (routes.length === 0) return null;
   if (!position) return { route: routes[0], remaining: null };
 
   const matches = routes.map((route) => matchRoute(route, position));
-  const currentMatch = matches.find(isOnRoute);
-  if (!currentMatch) {
-    const [nearestMatch] = matches.sort((a, b) => a.deviationKm - b.deviationKm);
-    return { route: nearestMatch.route, remaining: null };
-  }
-  const { route, fraction } = currentMatch;
+  const match = matches.find(isOnRoute) ?? matches.sort((a, b) => a.deviationKm - b.deviationKm)[0];
   return {
-    route,
-    remaining: { km: route.km * (1 - fraction), minutes: route.minutes * (1 - fraction) },
+    route: match.route,
+    remaining: calculateRemaining(match, distanceKm(position, destination)),
   };
 }

@@ -1,6 +1,6 @@
 import { isStop, listLegs, type TripDay } from '@varda/core/trips/days';
 import type { MapMarker, MapOverlay } from '@/services/maps/overlay';
-import { toLegLine } from '@/services/trips/day-overlay';
+import { listLegLines } from '@/services/trips/day-overlay';
 
 function listDayMarkers({ date, dayNumber, entries }: TripDay): MapMarker[] {
   const stops = entries.filter(isStop);
@@ -12,5 +12,5 @@ function listDayMarkers({ date, dayNumber, entries }: TripDay): MapMarker[] {
 
 /** Returns the whole route with one marker per day. A marker's id is the date. */
 export function createPlanOverlay(days: readonly TripDay[]): MapOverlay {
-  return { markers: days.flatMap(listDayMarkers), lines: listLegs(days).map(toLegLine) };
+  return { markers: days.flatMap(listDayMarkers), lines: listLegs(days).flatMap(listLegLines) };
 }

@@ -8,19 +8,20 @@ import {
 } from '@varda/core/trips/days';
 import type { Leg } from '@varda/core/trips/legs';
 import type { MapLine, MapMarker, MapOverlay } from '@/services/maps/overlay';
+import { listRouteLines } from '@/services/maps/route-lines';
 
 /** A leg without a cached route is drawn as a dashed straight line. */
-export function toLegLine(leg: Leg): MapLine {
-  if (leg.status === 'routed') return { coordinates: leg.route.line };
+export function listLegLines(leg: Leg): MapLine[] {
   const { from, to } = leg.request;
-  return { coordinates: [from, to].map(toLngLat), dashed: true };
+  if (leg.status === 'routed') return listRouteLines(leg.route, to);
+  return [{ coordinates: [from, to].map(toLngLat), dashed: true }];
 }
 
 function toStopMarker({ item, point, stopNumber }: Stop): MapMarker {
   return { id: item.id, ...point, kind: 'stop', badge: stopNumber?.toString(), label: item.title };
 }
 
-/** Returns one marker per stop, with the item's id, and one line per leg. */
+/** Returns one marker per stop, with the item's id, and the lines of each leg. */
 export function createDayOverlay(day: TripDay): MapOverlay {
   const departureStop = getDepartureStop(day);
   const stops = [
@@ -28,5 +29,5 @@ export function createDayOverlay(day: TripDay): MapOverlay {
     ...day.entries.filter(isStop),
   ];
   const markersById = new Map(stops.map((stop) => [stop.item.id, toStopMarker(stop)]));
-  return { markers: [...markersById.values()], lines: listLegs([day]).map(toLegLine) };
+  return { markers: [...markersById.values()], lines: listLegs([day]).flatMap(listLegLines) };
 }

@@ -22,6 +22,11 @@ function calculateDistanceKm(a: Point, b: Point) {
   return Math.hypot(a.lat - b.lat, (a.lng - b.lng) * Math.cos((a.lat * Math.PI) / 180)) * 111.2;
 }
 
+/** 4 km/h in a straight line. A gap under 1 km may be a street that the road table omits. */
+function getMinReturnWalkMinutes(gapKm: number) {
+  return gapKm < 1 ? 0 : gapKm * 30;
+}
+
 function servesInterest(place: Place, interest: Interest) {
   return interest === 'hot_springs'
     ? place.bathing === 'managed'
@@ -52,6 +57,8 @@ export function createPlanChecker(
         'drive time differs from the router': item.driveMinutesFromPrev !== legs[index].minutes,
         'no time for the drive': parseMinutes(item.startTime) < arrivals[index],
         'too far from a usable road': legs[index].endGapKm > MAX_ROAD_GAP_KM,
+        'no time for the walk':
+ parseMinutes(item.endTime) - parseMinutes(item.startTime) < getMinReturnWalkMinutes(legs[index].endGapKm),
         'needs a 4x4': vehicle === '2wd' && stops[index].access?.by === '4x4',
       })
         .concat(listVisitViolations(stops[index], date, item))

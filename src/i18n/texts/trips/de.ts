@@ -98,7 +98,7 @@ export const de = {
   leg: {
     ferry: 'Fähre: %{names}',
     fords: { one: '%{count} Furt', other: '%{count} Furten' },
-    gap: 'Straße endet %{distance} entfernt',
+    gap: 'Straße endet laut Karte %{distance} entfernt: etwa %{duration} zu Fuß je Richtung',
     slowRoad: 'Hochlandpiste: Plane viel mehr Zeit ein',
     leaveBy: 'Abfahrt bis %{time}',
   },

@@ -97,7 +97,7 @@ export const en = {
   leg: {
     ferry: 'Ferry: %{names}',
     fords: { one: '%{count} ford', other: '%{count} fords' },
-    gap: 'Road ends %{distance} away',
+    gap: 'Mapped road ends %{distance} away: about %{duration} on foot each way',
     slowRoad: 'Mountain road: allow much longer',
     leaveBy: 'Leave by %{time}',
   },

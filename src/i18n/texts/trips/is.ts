@@ -97,7 +97,7 @@ export const is = {
   leg: {
     ferry: 'Ferja: %{names}',
     fords: { one: '%{count} vað', other: '%{count} vöð' },
-    gap: 'Vegurinn endar í %{distance} fjarlægð',
+    gap: 'Kortlagður vegur endar í %{distance} fjarlægð: um %{duration} ganga hvora leið',
     slowRoad: 'Fjallvegur: gerðu ráð fyrir mun lengri tíma',
     leaveBy: 'Brottför fyrir %{time}',
   },
