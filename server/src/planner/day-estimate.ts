@@ -43,6 +43,8 @@ export interface Insertion {
 /** Driving and indoor stops can use this much time outside daylight. */
 const ACTIVE_MINUTES_IN_DARKNESS = 45;
 const SCORE_PER_OFF_HOURS_MINUTE = 1;
+/** Driving above this share of the limit counts twice, which spreads it evenly over the days. */
+const LONG_DRIVE_RATIO = 0.7;
 /** Outweighs every sight of a route, so the limit is exceeded only where it cannot be met. */
 const SCORE_PER_EXCESS_MINUTE = 100_000;
 
@@ -142,6 +144,8 @@ export function getExcessMinutes({ budget, driveMinutes }: DayEstimate): number 
 }
 
 export function calculateEstimateValue(estimate: DayEstimate): number {
+  const { budget, score, driveMinutes } = estimate;
   const excessPenalty = getExcessMinutes(estimate) * SCORE_PER_EXCESS_MINUTE;
-  return estimate.score - estimate.driveMinutes * SCORE_PER_DRIVE_MINUTE - excessPenalty;
+  const longDriveMinutes = getOverrun(driveMinutes, budget.maxDriveMinutes * LONG_DRIVE_RATIO);
+  return score - (driveMinutes + longDriveMinutes) * SCORE_PER_DRIVE_MINUTE - excessPenalty;
 }

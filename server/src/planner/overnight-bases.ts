@@ -16,9 +16,9 @@ const MIN_RURAL_SPACING_KM = 35;
 
 const basesByCatalogue = new WeakMap<readonly Place[], OvernightBase[]>();
 
-function isYearRoundLodging({ kind = '', season, region, access }: Place): boolean {
+function isYearRoundLodging({ kind = '', season, access }: Place): boolean {
   const isReachable = access?.by === 'car' || access?.by === 'ferry';
-  return LODGING_KINDS.includes(kind) && isReachable && !season && region !== 'Highlands';
+  return LODGING_KINDS.includes(kind) && isReachable && !season;
 }
 
 function selectBases(places: readonly Place[]): OvernightBase[] {

@@ -3,7 +3,7 @@ import { inLanguage } from '@varda/core/language';
 import { INTERESTS, listPlaceNames, type Place } from '@varda/core/places/place';
 import { createSearch } from '@varda/core/places/search';
 import { isStartPlace, type PlanRequest } from '@varda/core/planner/plan';
-import { getAccessLevel } from '@varda/core/roads/access-level';
+import { ACCESS_LEVEL, getAccessLevel } from '@varda/core/roads/access-level';
 import { getItemPoint, type Item } from '@varda/core/trips/items';
 import { datesFromTo, shiftDate } from '@varda/core/wall-time';
 import { Refusal } from '../http/refusal.ts';
@@ -126,6 +126,7 @@ export async function loadPlanInput(
   const newPlaces = places.filter(
     (place) => !excludedIds.has(place.id) && needsNoExtraFerry(place)
   );
+  const allowsHighlands = days.every(({ network }) => network.accessLevel === ACCESS_LEVEL.highland);
 
   return {
     request,
@@ -134,7 +135,9 @@ export async function loadPlanInput(
     origin,
     requiredPoints,
     days,
-    sights: rankSights(newPlaces, request),
-    bases: listOvernightBases(places).filter(({ place }) => needsNoExtraFerry(place)),
+    sights: rankSights(newPlaces, request, startPlace),
+    bases: listOvernightBases(places).filter(
+      ({ place }) => needsNoExtraFerry(place) && (allowsHighlands || place.region !== 'Highlands')
+    ),
   };
 }

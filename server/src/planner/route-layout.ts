@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { bearingDegrees, type Point } from '@varda/core/geo';
+import type { Place } from '@varda/core/places/place';
 import type { Pace } from '@varda/core/planner/plan';
 import { Refusal } from '../http/refusal.ts';
 import type { Waypoint } from './bookings.ts';
@@ -27,8 +28,12 @@ export interface DayLayout {
 const ICELAND_CENTRE = { lat: 64.9, lng: -18.6 };
 const MIN_RING_ROAD_DAYS: Record<Pace, number> = { relaxed: 10, normal: 8, packed: 7 };
 const EXTRA_RING_ROAD_DAYS_IN_WINTER = 2;
-/** A route stays within this drive of a required point, per day of the plan. */
+/** A regional route stays within this drive of a required point, per day of the plan. */
 const RADIUS_MINUTES_PER_DAY = 55;
+/** Multiples of the daily driving limit. Beyond `max`, the way there and back fills the plan. */
+const RADIUS_IN_DRIVING_DAYS = { min: 0.5, max: 2.2 };
+/** Highland roads are slow, so a near highland destination takes longer than the radius allows. */
+const EXTRA_HIGHLAND_RADIUS_MINUTES = 90;
 /** The direct drive between two bases leaves this much of the limit for detours to sights. */
 const MIN_DETOUR_MINUTES = 15;
 const HIGHLIGHT_COUNT = { base: 30, perDay: 10, max: 170 };
@@ -39,22 +44,29 @@ function hasTimeForRingRoad({ days, request }: PlanInput): boolean {
   return days.length >= MIN_RING_ROAD_DAYS[request.pace] + extraDays;
 }
 
-/** Returns the candidates within the plan's radius of a required point. */
-async function findPointsInRange(input: PlanInput, candidates: Point[]): Promise<Set<Point>> {
-  if (hasTimeForRingRoad(input)) return new Set(candidates);
-  const { days, limits, requiredPoints } = input;
-  const radiusMinutes = Math.max(limits.maxDriveMinutes / 2, days.length * RADIUS_MINUTES_PER_DAY);
+function calculateRadiusMinutes({ days, limits: { maxDriveMinutes } }: PlanInput): number {
+  const { min, max } = RADIUS_IN_DRIVING_DAYS;
+  const radiusMinutes = Math.min(days.length * RADIUS_MINUTES_PER_DAY, max * maxDriveMinutes);
+  return Math.max(radiusMinutes, min * maxDriveMinutes);
+}
+
+/** Returns the candidates within `radiusMinutes` of a required point. */
+async function findPointsInRange({ days, requiredPoints }: PlanInput, candidates: Place[], radiusMinutes: number): Promise<Set<Point>> {
+  if (radiusMinutes === Infinity) return new Set(candidates);
   const { getDriveMinutes } = days[0].network;
+  const getMaxMinutes = ({ region }: Place): number =>
+    radiusMinutes + (region === 'Highlands' ? EXTRA_HIGHLAND_RADIUS_MINUTES : 0);
   const points: Point[] = [];
   for (const from of requiredPoints) {
-    points.push(...candidates.filter((to) => getDriveMinutes(from, to) <= radiusMinutes));
+    points.push(...candidates.filter((to) => getDriveMinutes(from, to) <= getMaxMinutes(to)));
     await setImmediate();
   }
   return new Set(points);
 }
 
 async function selectCandidates(
-  input: PlanInput
+  input: PlanInput,
+  radiusMinutes: number
 ): Promise<{ highlights: Sight[]; bases: OvernightBase[] }> {
   const { days } = input;
   const sights = input.sights.filter(
@@ -66,7 +78,7 @@ async function selectCandidates(
   const pointsInRange = await findPointsInRange(input, [
     ...sights.map(({ place }) => place),
     ...input.bases.map(({ place }) => place),
-  ]);
+  ], radiusMinutes);
   const { base, perDay, max } = HIGHLIGHT_COUNT;
   return {
     highlights: sights
@@ -118,38 +130,38 @@ async function loadSearchDays(
   });
 }
 
-/** Returns the better direction around the island, unless bookings rule both out. */
-async function searchRingRoute(
-  origin: RouteNode,
-  days: SearchDay[]
-): Promise<RouteStage[] | undefined> {
-  return [
+/** Returns the better direction around the island, unless bookings or the driving limit rule both out. */
+async function searchRingRoute(origin: RouteNode, days: SearchDay[]): Promise<RouteStage[] | null> {
+  const routes = [
     await searchRoute(origin, days, DIRECTION.anticlockwise),
     await searchRoute(origin, days, DIRECTION.clockwise),
   ]
     .filter((stages) => stages !== null)
     .filter((stages) => stages.every(({ estimate }) => getExcessMinutes(estimate) === 0))
-    .sort((a, b) => calculateRouteValue(b) - calculateRouteValue(a))
-    .at(0);
+    .sort((a, b) => calculateRouteValue(b) - calculateRouteValue(a));
+  return routes.at(0) ?? null;
 }
 
-export async function layOutRoute(input: PlanInput): Promise<DayLayout[]> {
-  const { highlights, bases } = await selectCandidates(input);
+async function findLayout(input: PlanInput, shape: 'ring' | 'regional'): Promise<DayLayout[] | null> {
+  const isRing = shape === 'ring';
+  const radiusMinutes = isRing ? Infinity : calculateRadiusMinutes(input);
+  const { highlights, bases } = await selectCandidates(input, radiusMinutes);
   const places = [...highlights, ...bases].map(({ place }) => place);
   const area = { highlights, points: [...new Set([...places, ...input.requiredPoints])] };
   const days = await loadSearchDays(input, area, bases);
   const origin = createNode(area, input.origin);
 
-  const ringRoute = hasTimeForRingRoad(input) ? await searchRingRoute(origin, days) : undefined;
-  const route = ringRoute ?? (await searchRoute(origin, days, DIRECTION.any));
-  if (!route)
-    throw new Refusal(
-      422,
-      'hotel_unreachable',
-      'No permitted road connects the bookings of tripId.'
-    );
+  const route = isRing ? await searchRingRoute(origin, days) : await searchRoute(origin, days, DIRECTION.any);
+  if (!route) return null;
   return (await refineRoute(route, days)).map(({ end, estimate }) => ({
     end: end.waypoint,
     highlights: estimate.sightIndexes.map((sightIndex) => highlights[sightIndex]),
   }));
+}
+
+export async function layOutRoute(input: PlanInput): Promise<DayLayout[]> {
+  const ringLayout = hasTimeForRingRoad(input) ? await findLayout(input, 'ring') : null;
+  const layout = ringLayout ?? (await findLayout(input, 'regional'));
+  if (layout) return layout;
+  throw new Refusal(422, 'hotel_unreachable', 'No permitted road connects the bookings of tripId.');
 }

@@ -17,6 +17,8 @@ export interface PartialSchedule {
   position: Point;
   endTime: number;
   driveMinutes: number;
+  /** The longest wait between two visits for a place to open. A wait for a meal is free time. */
+  maxWaitMinutes: number;
   /** Driving minutes plus penalties for an awkward order. */
   cost: number;
   fixedStopCount: number;
@@ -65,14 +67,15 @@ export function appendVisit(
   const start = findVisitStart(visit, arrival);
   if (start === null) return null;
 
-  const waitCost = partial.hasVisitSinceTimedStop ? (start - arrival) * COST_PER_WAIT_MINUTE : 0;
+  const waitMinutes = partial.hasVisitSinceTimedStop ? start - arrival : 0;
   const bathCost = isBath(place) ? laterVisitCount * COST_PER_VISIT_AFTER_BATH : 0;
   return {
     stops: [...partial.stops, { point: place, visit, start, driveMinutes }],
     position: place,
     endTime: start + visit.durationMinutes,
     driveMinutes: partial.driveMinutes + driveMinutes,
-    cost: partial.cost + driveMinutes + waitCost + bathCost,
+    maxWaitMinutes: Math.max(partial.maxWaitMinutes, isMeal(place) ? 0 : waitMinutes),
+    cost: partial.cost + driveMinutes + waitMinutes * COST_PER_WAIT_MINUTE + bathCost,
     fixedStopCount: partial.fixedStopCount,
     hasVisitSinceTimedStop: true,
     hasHadLunch: partial.hasHadLunch || isLunchDue || isMeal(place),
@@ -118,6 +121,7 @@ export function appendFixedStop(
     position: point,
     endTime: endTime + fixedStop.approachMinutes,
     driveMinutes: partial.driveMinutes + driveMinutes,
+    maxWaitMinutes: partial.maxWaitMinutes,
     cost: partial.cost + driveMinutes,
     fixedStopCount: partial.fixedStopCount + 1,
     hasVisitSinceTimedStop: partial.hasVisitSinceTimedStop && fixedStop.start === null,

@@ -18,7 +18,7 @@ export interface RoutedDay extends DayInput {
 }
 
 /** `driveMinutes` and `cost` include the drive to the day's end. */
-export type Schedule = Pick<PartialSchedule, 'stops' | 'driveMinutes' | 'cost'>;
+export type Schedule = Pick<PartialSchedule, 'stops' | 'driveMinutes' | 'maxWaitMinutes' | 'cost'>;
 
 export function sumDurations(stops: readonly { durationMinutes: number }[]): number {
   return stops.reduce((sum, { durationMinutes }) => sum + durationMinutes, 0);
@@ -44,7 +44,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
     const arrival = partial.endTime + addDriveMargin(finalMinutes, day.date) + endWalkMinutes;
     const isLate = arrival > limits.latestArrival && partial.hasVisitSinceTimedStop;
     if (isLate || driveMinutes > maxDriveMinutes || cost >= (best?.cost ?? Infinity)) return;
-    best = { stops: partial.stops, driveMinutes, cost };
+    best = { stops: partial.stops, driveMinutes, maxWaitMinutes: partial.maxWaitMinutes, cost };
   }
 
   function extendSchedule(partial: PartialSchedule | null, remaining: readonly Visit[]): void {
@@ -68,6 +68,7 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
     position: day.start.point,
     endTime: limits.earliestDeparture + startWalkMinutes,
     driveMinutes: 0,
+    maxWaitMinutes: 0,
     cost: 0,
     fixedStopCount: 0,
     hasVisitSinceTimedStop: false,

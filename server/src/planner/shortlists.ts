@@ -6,7 +6,7 @@ import type { DayLayout } from './route-layout.ts';
 import { addBestVisit, hasMatchingVisit, reservePlace, type DayState } from './sight-assignment.ts';
 import { rankOptions } from './sight-options.ts';
 import { compareByScore } from './sight-ranking.ts';
-import { isMustSee, servesInterest } from './sights.ts';
+import { isMustSee, servesInterest, type Sight } from './sights.ts';
 import { createVisit, type Visit } from './visits.ts';
 
 /** What the model may choose for one day. No sight is on two shortlists. */
@@ -21,6 +21,8 @@ export interface Shortlist {
 interface Goal {
   isMatch: PlacePredicate;
   intervalDays: number;
+  /** 2 if the goal may displace the best highlight of a day, otherwise 1. */
+  maxRetryCount: number;
 }
 
 /** Keeps the prompt within a context of 4,096 tokens. */
@@ -29,12 +31,14 @@ const INTERESTS_PER_DAY = 2;
 const HIDDEN_GEM_GOAL: Goal = {
   isMatch: ({ category }) => category === 'hidden_gem',
   intervalDays: 3,
+  maxRetryCount: 1,
 };
 
 function listGoals({ request: { interests }, days }: PlanInput): Goal[] {
   const goals = interests.map((interest): Goal => ({
     isMatch: (place) => servesInterest(place, interest),
     intervalDays: interest === 'food' ? 1 : Math.ceil(interests.length / INTERESTS_PER_DAY),
+    maxRetryCount: 2,
   }));
   return days.length > 1 ? [...goals, HIDDEN_GEM_GOAL] : goals;
 }
@@ -57,28 +61,51 @@ async function repeatGoals(allDays: DayState[], goals: Goal[]): Promise<void> {
   }
 }
 
-/** Adds the layout's highlights and meets each goal. A goal that they crowd out is retried first. */
-async function assignHighlights(
-  emptyDays: DayState[],
-  layout: DayLayout[],
-  goals: Goal[],
-  priorityGoals: Goal[] = []
-): Promise<DayState[]> {
-  const allDays = emptyDays.map((day) => ({ ...day }));
-  await meetGoalsOnce(allDays, priorityGoals);
-  for (const [dayIndex, { highlights }] of layout.entries()) {
-    for (const highlight of [...highlights].sort(compareByScore)) {
-      const isMatch: PlacePredicate = (place) => place === highlight.place;
+/** `sightsByDay` is indexed like `allDays`. A sight that does not fit is skipped. */
+async function addSights(allDays: DayState[], sightsByDay: Sight[][]): Promise<void> {
+  for (const [dayIndex, sights] of sightsByDay.entries()) {
+    for (const sight of sights) {
+      const isMatch: PlacePredicate = (place) => place === sight.place;
       await addBestVisit(allDays, { days: [allDays[dayIndex]], isMatch, isForced: true });
     }
   }
-  await meetGoalsOnce(allDays, goals);
+}
 
-  const unmetGoals = goals.filter(
-    (goal) => !priorityGoals.includes(goal) && !hasMatchingVisit(allDays, goal.isMatch)
-  );
-  if (unmetGoals.length === 0) return allDays;
-  return assignHighlights(emptyDays, layout, goals, [...priorityGoals, ...unmetGoals]);
+function hasMatchingOption(days: DayState[], isMatch: PlacePredicate): boolean {
+  return days.some(({ options }) => options.some(({ sight }) => isMatch(sight.place)));
+}
+
+/**
+ * Adds the layout's highlights and meets each goal. A goal that they crowd out is retried before
+ * the secondary highlights, and if that fails, before the best highlight of each day too.
+ */
+async function assignHighlights(
+  emptyDays: DayState[],
+  layout: DayLayout[],
+  goals: Goal[]
+): Promise<DayState[]> {
+  const highlightsByDay = layout.map(({ highlights }) => [...highlights].sort(compareByScore));
+  const retryCounts = new Map<Goal, number>();
+  const getRetryCount = (goal: Goal): number => retryCounts.get(goal) ?? 0;
+  const listGoalsByRetryCount = (count: number): Goal[] => goals.filter((goal) => getRetryCount(goal) === count);
+
+  for (;;) {
+    const allDays = emptyDays.map((day) => ({ ...day }));
+    await meetGoalsOnce(allDays, listGoalsByRetryCount(2));
+    await addSights(allDays, highlightsByDay.map((highlights) => highlights.slice(0, 1)));
+    await meetGoalsOnce(allDays, listGoalsByRetryCount(1));
+    await addSights(allDays, highlightsByDay.map((highlights) => highlights.slice(1)));
+    await meetGoalsOnce(allDays, goals);
+
+    const retriedGoals = goals.filter(
+      (goal) =>
+        getRetryCount(goal) < goal.maxRetryCount &&
+        !hasMatchingVisit(allDays, goal.isMatch) &&
+        hasMatchingOption(emptyDays, goal.isMatch)
+    );
+    if (retriedGoals.length === 0) return allDays;
+    for (const goal of retriedGoals) retryCounts.set(goal, getRetryCount(goal) + 1);
+  }
 }
 
 async function fillDays(allDays: DayState[]): Promise<void> {

@@ -21,6 +21,8 @@ export interface VisitQuery {
 
 /** The extra driving that opening hours or daylight may cause by forcing another order. */
 const MAX_BACKTRACK_MINUTES = 20;
+/** Only a forced visit may cause a longer wait for its opening hours. */
+const MAX_WAIT_MINUTES = 45;
 
 export function hasMatchingVisit(days: DayState[], isMatch: PlacePredicate): boolean {
   return days.some(({ draft }) => draft.visits.some(({ place }) => isMatch(place)));
@@ -46,6 +48,15 @@ function findBestOption(
     .at(0);
 }
 
+function causesBacktrack(before: DayDraft, after: DayDraft, option: SightOption): boolean {
+  const addedMinutes = after.schedule.driveMinutes - before.schedule.driveMinutes;
+  return addedMinutes > option.detourMinutes + MAX_BACKTRACK_MINUTES;
+}
+
+function causesWait(before: DayDraft, after: DayDraft): boolean {
+  return after.schedule.maxWaitMinutes > Math.max(MAX_WAIT_MINUTES, before.schedule.maxWaitMinutes);
+}
+
 /** Adds the feasible match with the highest gain to its day. Returns false if there is none. */
 export async function addBestVisit(allDays: DayState[], query: VisitQuery): Promise<boolean> {
   const { days = allDays, isMatch = () => true, isForced = false } = query;
@@ -55,8 +66,7 @@ export async function addBestVisit(allDays: DayState[], query: VisitQuery): Prom
 
   const { day, option } = best;
   const draft = addVisit(day.draft, createVisit(option.sight, day.draft.day));
-  const estimatedMinutes = day.draft.schedule.driveMinutes + option.detourMinutes;
-  if (!draft || draft.schedule.driveMinutes > estimatedMinutes + MAX_BACKTRACK_MINUTES) {
+  if (!draft || causesBacktrack(day.draft, draft, option) || (!isForced && causesWait(day.draft, draft))) {
     day.options = day.options.filter((other) => other !== option);
     return addBestVisit(allDays, query);
   }

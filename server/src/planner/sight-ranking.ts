@@ -13,13 +13,17 @@ const HIDDEN_GEM_BONUS = 3;
 const KNOWN_HOURS_BONUS = 1;
 const MAX_SHORT_STOP_MINUTES = 30;
 const SHORT_STOP_FACTOR = 0.75;
+/** An exhibition about nature is no substitute for it. */
+const EXHIBITION_FACTOR = 0.5;
 /** Many sights have a footpath, but the `hiking` interest asks for real hikes. */
-const HIKE_FACTOR = 1.5;
-/** Highland sights are far from every base, and they are the reason to rent a 4x4. */
-const HIGHLAND_FACTOR = 2;
+const MIN_HIKE_FACTOR = 1.5;
+/** A long outing displaces several ordinary stops, so it scores as that many. */
+const OUTING = { minutesPerStop: 100, maxStopCount: 3 };
+/** Notable highland sights are far from every base, and they are the reason to rent a 4x4. */
+const HIGHLANDS = { minNotability: 3, factor: 2 };
 /** Each further sight near one town counts less, so that a long trip does not stay in the city. */
 const SAME_TOWN_DECAY = { factor: 0.92, minFactor: 0.4 };
-/** The Westfjords are a detour of several days, which only a long summer trip can afford. */
+/** The Westfjords take several days, which a long summer trip or one that starts there can afford. */
 const WESTFJORDS = { minDayCount: 18, factor: 1.7 };
 
 function isUnmanagedPool({ bathing, category, kind }: Place): boolean {
@@ -34,17 +38,38 @@ export function isProposable(place: Place, interests: readonly Interest[]): bool
   return notability > 0 || (kind === 'restaurant' && interests.includes('food'));
 }
 
+function isHighlandSight({ access, notability }: Place): boolean {
+  return access?.by === '4x4' && notability >= HIGHLANDS.minNotability;
+}
+
+function servesAnyInterest(place: Place, interests: readonly Interest[]): boolean {
+  return interests.some((interest) => servesInterest(place, interest));
+}
+
+/** True for a requested hike or highland visit, whose length is its attraction. */
+function isOuting(place: Place, interests: readonly Interest[]): boolean {
+  if (isHighlandSight(place)) return servesAnyInterest(place, interests);
+  return interests.includes('hiking') && servesInterest(place, 'hiking');
+}
+
+function calculateDurationFactor(place: Place, interests: readonly Interest[]): number {
+  const { category, visitMinutes = 0 } = place;
+  if (visitMinutes <= MAX_SHORT_STOP_MINUTES) return SHORT_STOP_FACTOR;
+  if (!isOuting(place, interests)) return 1;
+  const stopCount = Math.min(visitMinutes / OUTING.minutesPerStop, OUTING.maxStopCount);
+  return Math.max(stopCount, category === 'hike' ? MIN_HIKE_FACTOR : 1);
+}
+
 function calculateScore(place: Place, interests: readonly Interest[]): number {
-  const { access, category, notability, openingHours, visitMinutes = 0 } = place;
-  const isOfInterest = interests.some((interest) => servesInterest(place, interest));
+  const { category, kind, notability, openingHours } = place;
   const score =
-    SCORES_BY_NOTABILITY[isOfInterest ? 'ofInterest' : 'other'][notability] +
+    SCORES_BY_NOTABILITY[servesAnyInterest(place, interests) ? 'ofInterest' : 'other'][notability] +
     (category === 'hidden_gem' ? HIDDEN_GEM_BONUS : 0) +
     (openingHours ? KNOWN_HOURS_BONUS : 0);
-  const durationFactor = visitMinutes <= MAX_SHORT_STOP_MINUTES ? SHORT_STOP_FACTOR : 1;
-  const hikeFactor = category === 'hike' && interests.includes('hiking') ? HIKE_FACTOR : 1;
-  const highlandFactor = access?.by === '4x4' ? HIGHLAND_FACTOR : 1;
-  return score * durationFactor * Math.max(hikeFactor, highlandFactor);
+  const isExhibition = category === 'museum' || kind === 'indoor_attraction';
+  const exhibitionFactor = isExhibition && !interests.includes('culture') ? EXHIBITION_FACTOR : 1;
+  const highlandFactor = isHighlandSight(place) ? HIGHLANDS.factor : 1;
+  return score * calculateDurationFactor(place, interests) * exhibitionFactor * highlandFactor;
 }
 
 function calculateDurationMinutes({ visitMinutes = 0, access }: Place): number {
@@ -69,12 +94,13 @@ export function compareByScore(a: Sight, b: Sight): number {
 }
 
 /** Returns the proposable places by descending score. */
-export function rankSights(places: readonly Place[], request: PlanRequest): Sight[] {
+export function rankSights(places: readonly Place[], request: PlanRequest, startPlace: Place): Sight[] {
   const { interests } = request;
   const isLongSummerTrip =
     countDays(request) >= WESTFJORDS.minDayCount && !isWinter(request.startDate);
+  const includesWestfjords = isLongSummerTrip || startPlace.region === 'Westfjords';
   const getRegionFactor = ({ region }: Place): number =>
-    isLongSummerTrip && region === 'Westfjords' ? WESTFJORDS.factor : 1;
+    includesWestfjords && region === 'Westfjords' ? WESTFJORDS.factor : 1;
   const sights = places
     .filter((place) => isProposable(place, interests))
     .map((place) => ({
