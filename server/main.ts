@@ -20,5 +20,6 @@ runUntilSignalled(async () => {
   });
   await server.listen();
   await server.startJobs();
+  server.startPreload();
   return server;
 });

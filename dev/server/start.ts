@@ -9,6 +9,7 @@ export async function startDevServer(environment: Environment): Promise<Server> 
   await addSampleTravellers(server);
   await server.listen();
   await server.startJobs();
+  server.startPreload();
 
   const { PUBLIC_URL, HOST, SMTP_IN_PORT } = server.context.settings;
   console.log(`API          ${PUBLIC_URL}`);

@@ -18,7 +18,14 @@ export interface Server {
   /** Opens the port and gives its address. */
   listen(): Promise<string>;
   startJobs(): Promise<void>;
+  /** Runs each feature's `preload` in the background. A failure is only logged. */
+  startPreload(): void;
   close(): Promise<void>;
+}
+
+async function preloadFeatures(context: Context): Promise<void> {
+  for (const feature of FEATURES) await feature.preload?.(context);
+  context.log.info('preload complete');
 }
 
 /** Migrates the database and builds the server around the outside services it is handed. */
@@ -45,6 +52,9 @@ export async function createServer(
     listen: () => api.listen({ host: settings.HOST, port: settings.PORT }),
     async startJobs() {
       runner = await startJobRunner(context, sweeps);
+    },
+    startPreload() {
+      preloadFeatures(context).catch((err) => log.warn({ err }, 'preload failed'));
     },
     async close() {
       await api.close();

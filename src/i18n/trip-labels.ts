@@ -59,7 +59,11 @@ export function formatRouteNotes(route: Route, { t, format }: Wording): string {
     ferries.length > 0 && t('trips.leg.ferry', { names: ferries.join(', ') }),
     fRoads.join(', '),
     fords > 0 && t('trips.leg.fords', { count: fords }),
-    requiresWalk(endGapKm) && t('trips.leg.gap', { distance: format.distance(endGapKm), duration: format.duration(calculateWalkMinutes(endGapKm)) })
+    requiresWalk(endGapKm) &&
+      t('trips.leg.gap', {
+        distance: format.distance(endGapKm),
+        duration: format.duration(calculateWalkMinutes(endGapKm)),
+      })
   );
 }
 

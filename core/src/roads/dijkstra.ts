@@ -17,7 +17,10 @@ export interface ShortestPathTree {
   getIncomingArc(junction: number): Arc | undefined;
 }
 
-/** A junction that costs more than `maxCost` counts as unreachable. */
+/**
+ * A junction that costs more than `maxCost` counts as unreachable. The next call overwrites the
+ * returned tree.
+ */
 export type Dijkstra = (
   sources: SearchSource[],
   accessLevel: AccessLevel,
@@ -27,8 +30,7 @@ export type Dijkstra = (
 const NO_ARC = -1;
 
 /** Creates a one-to-many search. ngraph.path only searches between two nodes. */
-export function createDijkstra(arcs: Arc[]): Dijkstra {
-  const isBranch = markBranchJunctions(arcs);
+export function createDijkstra(arcs: Arc[], isBranch = markBranchJunctions(arcs)): Dijkstra {
   const junctionCount = isBranch.length;
 
   // Adjacency lists in typed arrays, because one plan runs hundreds of searches.
@@ -43,11 +45,14 @@ export function createDijkstra(arcs: Arc[]): Dijkstra {
   const arcMinutes = new Float64Array(arcs.map(({ minutes }) => minutes));
   const arcLevels = new Uint8Array(arcs.map(({ section }) => section.accessLevel));
 
+  const costs = new Float64Array(junctionCount);
+  const minutes = new Float64Array(junctionCount);
+  const incomingArcIndexes = new Int32Array(junctionCount);
+  const queue = new FlatQueue<number>();
+
   return (sources, accessLevel, maxCost = Infinity) => {
-    const costs = new Float64Array(junctionCount).fill(Infinity);
-    const minutes = new Float64Array(junctionCount);
-    const incomingArcIndexes = new Int32Array(junctionCount).fill(NO_ARC);
-    const queue = new FlatQueue<number>();
+    costs.fill(Infinity);
+    incomingArcIndexes.fill(NO_ARC);
     // Only branch junctions need the priority queue. Any other is expanded immediately, and again
     // if its cost drops.
     const stack: number[] = [];

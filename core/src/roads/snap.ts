@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import type { Point } from '../geo.ts';
+import { sumValues } from '../math.ts';
 import { getKmPerLngDegree, KM_PER_LAT_DEGREE, projectOntoSegment } from '../planar.ts';
 import type { AccessLevel } from './access-level.ts';
 import { toPoint, type RoadSection } from './section.ts';
@@ -36,15 +37,26 @@ function snapToSegment(point: Point, section: RoadSection, segmentIndex: number)
 }
 
 export function createSnapper(sections: RoadSection[]): Snapper {
-  const segments = sections
-    .filter(({ roadClass }) => roadClass !== 'ferry')
-    .flatMap((section) => section.line.slice(1).map((_, index) => ({ section, index })));
-  const spatialIndex = new Flatbush(segments.length);
-  for (const { section, index } of segments) {
-    const [x1, y1] = section.line[index];
-    const [x2, y2] = section.line[index + 1];
-    spatialIndex.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
-  }
+  const roads = sections.filter(({ roadClass }) => roadClass !== 'ferry');
+  const segmentCount = sumValues(roads.map(({ line }) => line.length - 1));
+  const spatialIndex = new Flatbush(segmentCount);
+  // Indexed by segment id. An object per segment would take several megabytes.
+  const roadIndexes = new Uint32Array(segmentCount);
+  const segmentIndexes = new Uint32Array(segmentCount);
+  roads.forEach(({ line }, roadIndex) => {
+    for (let index = 0; index < line.length - 1; index++) {
+      const start = toPoint(line[index]);
+      const end = toPoint(line[index + 1]);
+      const segmentId = spatialIndex.add(
+        Math.min(start.lng, end.lng),
+        Math.min(start.lat, end.lat),
+        Math.max(start.lng, end.lng),
+        Math.max(start.lat, end.lat)
+      );
+      roadIndexes[segmentId] = roadIndex;
+      segmentIndexes[segmentId] = index;
+    }
+  });
   spatialIndex.finish();
 
   function findSnapsInRadius(point: Point, radiusKm: number, accessLevel: AccessLevel): Snap[] {
@@ -53,9 +65,8 @@ export function createSnapper(sections: RoadSection[]): Snapper {
     const latRadius = radiusKm / KM_PER_LAT_DEGREE;
     return spatialIndex
       .search(lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius)
-      .map((segmentId) => segments[segmentId])
-      .filter(({ section }) => section.accessLevel <= accessLevel)
-      .map(({ section, index }) => snapToSegment(point, section, index))
+      .filter((id) => roads[roadIndexes[id]].accessLevel <= accessLevel)
+      .map((id) => snapToSegment(point, roads[roadIndexes[id]], segmentIndexes[id]))
       .filter(({ gapKm }) => gapKm <= MAX_GAP_KM)
       .sort((a, b) => getPenalisedGapKm(a) - getPenalisedGapKm(b));
   }

@@ -83,7 +83,8 @@ export function decodeRoadTable(table: RoadTable): RoadSection[] {
       isOneWay: (flags & ONE_WAY_FLAG) > 0,
       isUrban: (flags & URBAN_FLAG) > 0,
       fordCount,
-      line: [junctions[start], ...decodeDeltas(junctions[start], deltas), junctions[end]],
+      // Unlike array spread, `concat` allocates no spare capacity.
+      line: [junctions[start]].concat(decodeDeltas(junctions[start], deltas), [junctions[end]]),
     };
   });
 }

@@ -41,24 +41,37 @@ function isDirectionAllowed({ section, startFraction, endFraction }: Traversal):
   return !section.isOneWay || endFraction >= startFraction;
 }
 
+// Arcs and connectors are built without object spread, which is slower and uses more memory.
+
+function toArc(traversal: Traversal, tail: number, head: number): Arc {
+  const { section, startFraction, endFraction, minutes, cost } = traversal;
+  return { section, startFraction, endFraction, minutes, cost, tail, head };
+}
+
 export function createArcs(sections: RoadSection[]): Arc[] {
-  return sections
-    .flatMap((section) => [
-      { tail: section.startJunction, head: section.endJunction, ...createTraversal(section, 0, 1) },
-      { tail: section.endJunction, head: section.startJunction, ...createTraversal(section, 1, 0) },
-    ])
-    .filter(isDirectionAllowed);
+  const arcs: Arc[] = [];
+  for (const section of sections) {
+    const { startJunction, endJunction } = section;
+    arcs.push(toArc(createTraversal(section, 0, 1), startJunction, endJunction));
+    arcs.push(toArc(createTraversal(section, 1, 0), endJunction, startJunction));
+  }
+  return arcs.filter(isDirectionAllowed);
 }
 
 export function reverseArcs(arcs: Arc[]): Arc[] {
-  return arcs.map((arc) => ({ ...arc, tail: arc.head, head: arc.tail }));
+  return arcs.map((arc) => toArc(arc, arc.head, arc.tail));
+}
+
+function toConnector(traversal: Traversal, junction: number): Connector {
+  const { section, startFraction, endFraction, minutes, cost } = traversal;
+  return { section, startFraction, endFraction, minutes, cost, junction };
 }
 
 export function createOriginConnectors(origins: Snap[]): Connector[] {
   return origins
     .flatMap(({ section, fraction }) => [
-      { junction: section.startJunction, ...createTraversal(section, fraction, 0) },
-      { junction: section.endJunction, ...createTraversal(section, fraction, 1) },
+      toConnector(createTraversal(section, fraction, 0), section.startJunction),
+      toConnector(createTraversal(section, fraction, 1), section.endJunction),
     ])
     .filter(isDirectionAllowed);
 }
@@ -66,8 +79,8 @@ export function createOriginConnectors(origins: Snap[]): Connector[] {
 export function createDestinationConnectors(destinations: Snap[]): Connector[] {
   return destinations
     .flatMap(({ section, fraction }) => [
-      { junction: section.startJunction, ...createTraversal(section, 0, fraction) },
-      { junction: section.endJunction, ...createTraversal(section, 1, fraction) },
+      toConnector(createTraversal(section, 0, fraction), section.startJunction),
+      toConnector(createTraversal(section, 1, fraction), section.endJunction),
     ])
     .filter(isDirectionAllowed);
 }

@@ -70,9 +70,17 @@ describe('schedule', () => {
 describe('a stop 3 km from the road', () => {
   const getGapKm = ({ lat }) => (lat === GULLFOSS.lat ? 3 : 0);
   const getResult = (request) =>
-    buildRoutedResult(request, { startGapKm: getGapKm(request.from), endGapKm: getGapKm(request.to) });
+    buildRoutedResult(request, {
+      startGapKm: getGapKm(request.from),
+      endGapKm: getGapKm(request.to),
+    });
   const firstVisit = buildVisit('museum', { startTime: '09:00', endTime: '10:00' });
-  const tour = buildItem('tour', { kind: 'tour', startTime: '11:30', endTime: '13:00', ...GULLFOSS });
+  const tour = buildItem('tour', {
+    kind: 'tour',
+    startTime: '11:30',
+    endTime: '13:00',
+    ...GULLFOSS,
+  });
   const buildPlanVia = (item) => buildPlan([firstVisit, item, buildVisit('hike')], { getResult });
 
   test('lasts at least the return walk if it is a visit', () => {

@@ -29,6 +29,8 @@ export function calculateMinDurationMinutes({ item, leg }: RoutedEntry): number 
 export function calculateTravelMinutes({ item, leg }: RoutedEntry, previousItem?: Item): number {
   if (leg?.status !== 'routed') return leg?.minutes ?? 0;
   const { startGapKm, endGapKm } = leg.route;
-  const startMinutes = previousItem ? calculateItemWalk(previousItem, startGapKm).approachMinutes : 0;
+  const startMinutes = previousItem
+    ? calculateItemWalk(previousItem, startGapKm).approachMinutes
+    : 0;
   return startMinutes + leg.minutes + calculateItemWalk(item, endGapKm).approachMinutes;
 }

@@ -54,10 +54,7 @@ function listShortDaylightWarnings(date: string, entries: readonly PlannedEntry[
   const firstStop = stops[0];
   const requiredMinutes = entries
     .slice(entries.indexOf(firstStop) + 1, entries.indexOf(stops[stops.length - 1]) + 1)
-    .reduce(
-      (sum, entry) => sum + entry.travelMinutes + entry.visitMinutes,
-      firstStop.visitMinutes
-    );
+    .reduce((sum, entry) => sum + entry.travelMinutes + entry.visitMinutes, firstStop.visitMinutes);
   const { dawn, dusk } = calculateDaylight(date, firstStop.point);
   const availableMinutes = dusk - dawn;
   if (requiredMinutes <= availableMinutes) return [];

@@ -26,11 +26,16 @@ type ModelSettings = Pick<
   'MODEL_URL' | 'MODEL_NAME' | 'MODEL_API_KEY' | 'MODEL_TIMEOUT_SECONDS'
 >;
 
+export async function preloadModelLibraries(): Promise<void> {
+  await import('ai');
+  await import('@ai-sdk/openai-compatible');
+}
+
 async function complete<Answer>(
   settings: ModelSettings,
   question: Question<Answer>
 ): Promise<Answer> {
-  // Loaded at the first question, which keeps them out of the server's start.
+  // Imported dynamically to keep server start-up short.
   const { generateText, Output } = await import('ai');
   const { createOpenAICompatible } = await import('@ai-sdk/openai-compatible');
 

@@ -111,6 +111,10 @@ export function findInsertion(estimate: DayEstimate, sightIndex: number): Insert
   if (spareMinutes < 0 || (estimate.hasBath && budget.isBath[sightIndex])) return null;
 
   const { minutes } = budget.matrix;
+  // Rules out most sights before the loop.
+  const minutesVia = minutes[path[0]][sightIndex] + minutes[sightIndex][path[path.length - 1]];
+  if (minutesVia > driveMinutes + spareMinutes) return null;
+
   let pathIndex = 0;
   let addedMinutes = Infinity;
   for (let index = 1; index < path.length; index++) {

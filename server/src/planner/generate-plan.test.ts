@@ -2,6 +2,7 @@ import { loadBundledPlaces } from '@varda/content/catalogue';
 import { isInside } from '@varda/core/geo';
 import { INTERESTS } from '@varda/core/places/place';
 import { PACES } from '@varda/core/planner/plan';
+import { minutesOfTime } from '@varda/core/wall-time';
 import { describe, expect, test } from 'vitest';
 import { seededRandom } from '../../../bench/measure.ts';
 import { devModel } from '../../../dev/server/model/dev-model.ts';
@@ -14,6 +15,7 @@ import { createPlanChecker } from '../../../test/support/planner/plan-checker.ts
 import { createRandomRequests } from '../../../test/support/planner/random-requests.ts';
 import { loadRouter } from '../roads/roads.service.ts';
 import { generatePlan } from './generate-plan.ts';
+import { warmUpPlanner } from './warm-up.ts';
 
 const REQUEST = {
   startDate: '2027-07-05',
@@ -103,6 +105,70 @@ describe('route', () => {
     );
     expect(regions).toEqual(expect.arrayContaining(['South', 'East', 'North', 'West']));
   });
+});
+
+describe('ten relaxed days from Ísafjörður, too few for a lap,', async () => {
+  const stops = listStops(
+    await createPlan({ startTown: 'isafjordur', pace: 'relaxed', endDate: '2027-07-14' })
+  );
+
+  test('include the major sight of the Westfjords', () => {
+    expect(stops.map(({ id }) => id)).toContain('dynjandi');
+  });
+
+  test('stay in the western half of the island', () => {
+    expect(stops.filter(({ lng }) => lng > -19.9)).toEqual([]);
+  });
+});
+
+describe('a 4x4 in July', () => {
+  const hikingRequest = { vehicle: '4x4', interests: ['hiking', 'hot_springs'] };
+  const listStopIds = async (overrides) =>
+    listStops(await createPlan({ ...hikingRequest, ...overrides })).map(({ id }) => id);
+
+  test.each(['normal', 'packed'])('reaches Landmannalaugar in two %s days', async (pace) => {
+    expect(await listStopIds({ pace, endDate: '2027-07-06' })).toContain('landmannalaugar');
+  });
+
+  test.each([
+    ['hvolsvollur', ['thorsmork', 'valahnukur', 'stakkholtsgja', 'maelifell']],
+    ['thingeyri', ['svalvogar']],
+    ['reykjahlid', ['herdubreidarlindir']],
+  ])('from %s is offered no place that needs a large 4x4', async (startTown, excludedIds) => {
+    const offeredIds = [];
+    const model = createDayModel(({ candidates }) => {
+      offeredIds.push(...candidates.map(({ placeId }) => placeId));
+      return [];
+    });
+    const promotedPlaces = places.map((place) =>
+      excludedIds.includes(place.id) ? { ...place, notability: 5 } : place
+    );
+    const request = { ...REQUEST, vehicle: '4x4', pace: 'packed', startTown };
+    await generatePlan(request, { model, places: promotedPlaces, items: [] });
+    expect(offeredIds.filter((id) => excludedIds.includes(id))).toEqual([]);
+  });
+});
+
+test('a visit lasts at least the return walk from the road, whatever the catalogue says', async () => {
+  const editedPlaces = places.map((place) =>
+    place.id === 'stokksnes' ? { ...place, visitMinutes: 40 } : place
+  );
+  const request = { ...REQUEST, startTown: 'hofn' };
+  const { days } = await generatePlan(request, {
+    model: devModel,
+    places: editedPlaces,
+    items: [],
+  });
+  const { startTime, endTime } = days
+    .flatMap(({ items }) => items)
+    .find(({ placeId }) => placeId === 'stokksnes');
+  expect(minutesOfTime(endTime) - minutesOfTime(startTime)).toBe(80);
+});
+
+test('the warm-up does not change a plan', async () => {
+  const expectedPlan = await createPlan();
+  await warmUpPlanner(places, async () => {});
+  expect(await createPlan()).toEqual(expectedPlan);
 });
 
 describe('ten days with every interest and a model that chooses nothing', async () => {

@@ -126,7 +126,9 @@ export async function loadPlanInput(
   const newPlaces = places.filter(
     (place) => !excludedIds.has(place.id) && needsNoExtraFerry(place)
   );
-  const allowsHighlands = days.every(({ network }) => network.accessLevel === ACCESS_LEVEL.highland);
+  const allowsHighlands = days.every(
+    ({ network }) => network.accessLevel === ACCESS_LEVEL.highland
+  );
 
   return {
     request,

@@ -1,7 +1,7 @@
 import { planRequestSchema, planSchema } from '@varda/core/planner/plan';
 import type { Feature } from '../feature.ts';
 import { createCloseSignal } from '../http/close-signal.ts';
-import { createPlan } from './planner.service.ts';
+import { createPlan, preloadPlanner } from './planner.service.ts';
 
 export const planner: Feature = {
   routes(api, context) {
@@ -14,4 +14,5 @@ export const planner: Feature = {
       ({ userId, body }, reply) => createPlan(context, userId, body, createCloseSignal(reply))
     );
   },
+  preload: preloadPlanner,
 };

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { distanceKm, type Point } from '@varda/core/geo';
 import { ACCESS_LEVEL, type AccessLevel } from '@varda/core/roads/access-level';
 import type { Snap } from '@varda/core/roads/snap';
-import type { DriveTimeCalculator } from '../roads/drive-times.ts';
+import { UNREACHABLE_MINUTES, type DriveTimeCalculator } from '../roads/drive-times.ts';
 import { loadRouter } from '../roads/roads.service.ts';
 import { getRoundedGapKm } from '../roads/route-response.ts';
 
@@ -13,15 +13,19 @@ export interface RoadNetwork {
   getGapKm(point: Point): number;
   /** Returns how much closer a summer road would lead to `point`. */
   getSeasonalGapKm(point: Point): number;
+  /** True if the drive to `point` ends on a road that needs a 4x4. */
+  needs4x4(point: Point): boolean;
+  /** See `Router.needsLarge4x4`. `point` must have a road. */
+  needsLarge4x4(point: Point): boolean;
   /** Returns `Infinity` if either point has no usable road. */
   getDriveMinutes(from: Point, to: Point): number;
   /** For matrices: computes whole rows, and uses the opposite direction where that saves one. */
   estimateDriveMinutes(from: Point, to: Point): number;
 }
 
-/** Drive times from one origin. A destination beyond `maxCost` has `Infinity`. */
+/** Drive times from one origin. A destination beyond `maxCost` has `UNREACHABLE_MINUTES`. */
 interface DriveRow {
-  minutes: Float32Array;
+  minutes: Uint16Array;
   maxCost: number;
 }
 
@@ -38,6 +42,8 @@ interface Site {
   snaps: Snap[];
   /** Computed on first use. */
   summerGapKm?: number;
+  /** Computed on first use. */
+  needsLarge4x4?: boolean;
   table: DriveTable;
   columnIndex: number;
 }
@@ -101,9 +107,8 @@ function loadCatalogueTable(
 function getMinutesBetween(origin: Site, destination: Site, minCostLimit = 0): number {
   const { table, columnIndex } = destination;
   const row = table.rowsByOrigin.get(origin);
-  if (row && (row.minutes[columnIndex] < Infinity || row.maxCost === Infinity)) {
-    return row.minutes[columnIndex];
-  }
+  if (row && row.minutes[columnIndex] !== UNREACHABLE_MINUTES) return row.minutes[columnIndex];
+  if (row?.maxCost === Infinity) return Infinity;
   const expectedCost = distanceKm(origin.point, destination.point) * EXPECTED_COST_PER_KM;
   const requiredCost = Math.max(minCostLimit, expectedCost, row?.maxCost ?? 0);
   const maxCost = ROW_COST_LIMITS.find((limit) => limit > requiredCost) ?? Infinity;
@@ -118,7 +123,7 @@ export async function loadRoadNetwork(
 ): Promise<RoadNetwork> {
   const catalogueTable = await loadCatalogueTable(cataloguePoints, accessLevel);
   const tripTable = await buildDriveTable(tripPoints, accessLevel);
-  const { findUsableSnaps } = await loadRouter();
+  const { findUsableSnaps, needsLarge4x4 } = await loadRouter();
   const sitesByPoint = new Map<Point, Site>();
 
   function getSite(point: Point): Site {
@@ -139,6 +144,12 @@ export async function loadRoadNetwork(
       const site = getSite(point);
       site.summerGapKm ??= getGapKm(findUsableSnaps(point, ACCESS_LEVEL.summer));
       return getGapKm(site.snaps) - site.summerGapKm;
+    },
+    needs4x4: (point) =>
+      getSite(point).snaps.some(({ section }) => section.accessLevel === ACCESS_LEVEL.highland),
+    needsLarge4x4(point) {
+      const site = getSite(point);
+      return (site.needsLarge4x4 ??= needsLarge4x4(site.snaps));
     },
     getDriveMinutes: (from, to) => getMinutesBetween(getSite(from), getSite(to)),
     estimateDriveMinutes(from, to) {

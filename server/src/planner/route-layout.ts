@@ -25,13 +25,15 @@ export interface DayLayout {
   highlights: Sight[];
 }
 
+type RouteShape = 'ring' | 'regional';
+
 const ICELAND_CENTRE = { lat: 64.9, lng: -18.6 };
 const MIN_RING_ROAD_DAYS: Record<Pace, number> = { relaxed: 10, normal: 8, packed: 7 };
 const EXTRA_RING_ROAD_DAYS_IN_WINTER = 2;
 /** A regional route stays within this drive of a required point, per day of the plan. */
 const RADIUS_MINUTES_PER_DAY = 55;
-/** Multiples of the daily driving limit. Beyond `max`, the way there and back fills the plan. */
-const RADIUS_IN_DRIVING_DAYS = { min: 0.5, max: 2.2 };
+/** With a farther base, the way there and back would fill a regional plan. */
+const MAX_DRIVING_DAYS_TO_BASE = 2.2;
 /** Highland roads are slow, so a near highland destination takes longer than the radius allows. */
 const EXTRA_HIGHLAND_RADIUS_MINUTES = 90;
 /** The direct drive between two bases leaves this much of the limit for detours to sights. */
@@ -39,19 +41,31 @@ const MIN_DETOUR_MINUTES = 15;
 const HIGHLIGHT_COUNT = { base: 30, perDay: 10, max: 170 };
 const MIN_LAYOUT_NOTABILITY = 2;
 
+export function isHighlightCandidate(place: Place): boolean {
+  return place.notability >= MIN_LAYOUT_NOTABILITY && !isMeal(place);
+}
+
 function hasTimeForRingRoad({ days, request }: PlanInput): boolean {
   const extraDays = isWinter(request.startDate) ? EXTRA_RING_ROAD_DAYS_IN_WINTER : 0;
   return days.length >= MIN_RING_ROAD_DAYS[request.pace] + extraDays;
 }
 
-function calculateRadiusMinutes({ days, limits: { maxDriveMinutes } }: PlanInput): number {
-  const { min, max } = RADIUS_IN_DRIVING_DAYS;
-  const radiusMinutes = Math.min(days.length * RADIUS_MINUTES_PER_DAY, max * maxDriveMinutes);
-  return Math.max(radiusMinutes, min * maxDriveMinutes);
+function calculateRadius(
+  { days, limits: { maxDriveMinutes } }: PlanInput,
+  shape: RouteShape
+): { sightMinutes: number; baseMinutes: number } {
+  if (shape === 'ring') return { sightMinutes: Infinity, baseMinutes: Infinity };
+  const sightMinutes = Math.max(maxDriveMinutes / 2, days.length * RADIUS_MINUTES_PER_DAY);
+  const baseMinutes = Math.min(sightMinutes, MAX_DRIVING_DAYS_TO_BASE * maxDriveMinutes);
+  return { sightMinutes, baseMinutes };
 }
 
 /** Returns the candidates within `radiusMinutes` of a required point. */
-async function findPointsInRange({ days, requiredPoints }: PlanInput, candidates: Place[], radiusMinutes: number): Promise<Set<Point>> {
+async function findPointsInRange(
+  { days, requiredPoints }: PlanInput,
+  candidates: Place[],
+  radiusMinutes: number
+): Promise<Set<Point>> {
   if (radiusMinutes === Infinity) return new Set(candidates);
   const { getDriveMinutes } = days[0].network;
   const getMaxMinutes = ({ region }: Place): number =>
@@ -66,25 +80,31 @@ async function findPointsInRange({ days, requiredPoints }: PlanInput, candidates
 
 async function selectCandidates(
   input: PlanInput,
-  radiusMinutes: number
+  shape: RouteShape
 ): Promise<{ highlights: Sight[]; bases: OvernightBase[] }> {
   const { days } = input;
   const sights = input.sights.filter(
     ({ place }) =>
-      place.notability >= MIN_LAYOUT_NOTABILITY &&
-      !isMeal(place) &&
+      isHighlightCandidate(place) &&
       days.some(({ date, network }) => isAccessible(place, date, network))
   );
-  const pointsInRange = await findPointsInRange(input, [
-    ...sights.map(({ place }) => place),
-    ...input.bases.map(({ place }) => place),
-  ], radiusMinutes);
+  const { sightMinutes, baseMinutes } = calculateRadius(input, shape);
+  const sightsInRange = await findPointsInRange(
+    input,
+    sights.map(({ place }) => place),
+    sightMinutes
+  );
+  const basesInRange = await findPointsInRange(
+    input,
+    input.bases.map(({ place }) => place),
+    baseMinutes
+  );
   const { base, perDay, max } = HIGHLIGHT_COUNT;
   return {
     highlights: sights
-      .filter(({ place }) => pointsInRange.has(place))
+      .filter(({ place }) => sightsInRange.has(place))
       .slice(0, Math.min(max, base + perDay * days.length)),
-    bases: input.bases.filter(({ place }) => pointsInRange.has(place)),
+    bases: input.bases.filter(({ place }) => basesInRange.has(place)),
   };
 }
 
@@ -142,16 +162,17 @@ async function searchRingRoute(origin: RouteNode, days: SearchDay[]): Promise<Ro
   return routes.at(0) ?? null;
 }
 
-async function findLayout(input: PlanInput, shape: 'ring' | 'regional'): Promise<DayLayout[] | null> {
-  const isRing = shape === 'ring';
-  const radiusMinutes = isRing ? Infinity : calculateRadiusMinutes(input);
-  const { highlights, bases } = await selectCandidates(input, radiusMinutes);
+async function findLayout(input: PlanInput, shape: RouteShape): Promise<DayLayout[] | null> {
+  const { highlights, bases } = await selectCandidates(input, shape);
   const places = [...highlights, ...bases].map(({ place }) => place);
   const area = { highlights, points: [...new Set([...places, ...input.requiredPoints])] };
   const days = await loadSearchDays(input, area, bases);
   const origin = createNode(area, input.origin);
 
-  const route = isRing ? await searchRingRoute(origin, days) : await searchRoute(origin, days, DIRECTION.any);
+  const route =
+    shape === 'ring'
+      ? await searchRingRoute(origin, days)
+      : await searchRoute(origin, days, DIRECTION.any);
   if (!route) return null;
   return (await refineRoute(route, days)).map(({ end, estimate }) => ({
     end: end.waypoint,

@@ -109,10 +109,12 @@ function createNeighbour(
   const extraDayIndex = drawInteger(days.length, random);
   const neighbour = [...stages];
   const emptyStages: RouteStage[] = [];
-  for (const [dayIndex, { budget, listEndNodes }] of days.entries()) {
+  for (let dayIndex = 0; dayIndex < days.length; dayIndex++) {
     const isAffected = dayIndex >= firstNight - 1 && dayIndex <= lastNight;
     if (!isAffected && dayIndex !== extraDayIndex) continue;
-    const [start, end] = [nodes[dayIndex], nodes[dayIndex + 1]];
+    const { budget, listEndNodes } = days[dayIndex];
+    const start = nodes[dayIndex];
+    const end = nodes[dayIndex + 1];
     if (!listEndNodes(start).includes(end)) return null;
     neighbour[dayIndex] = {
       start,

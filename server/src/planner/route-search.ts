@@ -55,7 +55,25 @@ function createGreedyStage(
   return { start, end, estimate };
 }
 
-/** Keeps the best state per node. The start and the end of a lap count as different nodes. */
+/** Returns the value that a stage would have if its best highlights all fitted without a detour. */
+function calculateOptimisticValue(
+  { matrix, highlights, maxStopCount }: DayBudget,
+  start: RouteNode,
+  end: RouteNode,
+  isVisited: boolean[]
+): number {
+  let value = end.score - matrix.minutes[start.index][end.index] * SCORE_PER_DRIVE_MINUTE;
+  let stopCount = 0;
+  for (const sightIndex of matrix.listHighlightsBetween(start.index, end.index)) {
+    if (stopCount >= maxStopCount) break;
+    if (isVisited[sightIndex]) continue;
+    value += highlights[sightIndex].score;
+    stopCount++;
+  }
+  return value;
+}
+
+/** Returns the best state per node, best first. The start and the end of a lap count as different nodes. */
 function advanceStates(states: SearchState[], day: SearchDay, direction: Direction): SearchState[] {
   const bestByKey = new Map<number, SearchState>();
   for (const state of states) {
@@ -65,15 +83,19 @@ function advanceStates(states: SearchState[], day: SearchDay, direction: Directi
       if (progress < state.maxProgress - MAX_BACKTRACK_DEGREES) continue;
       if (progress > 360 + MAX_BACKTRACK_DEGREES) continue;
 
+      const key = node.index * 2 + (progress > 180 ? 1 : 0);
+      const bestValue = bestByKey.get(key)?.value ?? -Infinity;
+      const optimisticValue = calculateOptimisticValue(day.budget, state.node, node, isVisited);
+      if (state.value + optimisticValue <= bestValue) continue;
+
       const stage = createGreedyStage(day.budget, state.node, node, isVisited);
       const value = state.value + calculateStageValue(stage);
-      const key = node.index * 2 + (progress > 180 ? 1 : 0);
-      if (value <= (bestByKey.get(key)?.value ?? -Infinity)) continue;
+      if (value <= bestValue) continue;
       const maxProgress = Math.max(progress, state.maxProgress);
       bestByKey.set(key, { stages: [...state.stages, stage], node, value, progress, maxProgress });
     }
   }
-  return [...bestByKey.values()];
+  return [...bestByKey.values()].sort((a, b) => b.value - a.value);
 }
 
 /** Beam search over overnight bases. Returns null if no route fits `days` and `direction`. */
@@ -90,5 +112,5 @@ export async function searchRoute(
   const completeStates = states.filter(
     ({ progress }) => direction === DIRECTION.any || progress > 180
   );
-  return completeStates.sort((a, b) => b.value - a.value).at(0)?.stages ?? null;
+  return completeStates.at(0)?.stages ?? null;
 }

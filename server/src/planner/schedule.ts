@@ -34,7 +34,9 @@ export function scheduleDay(day: RoutedDay, visits: readonly Visit[]): Schedule 
     limits.maxDriveMinutes,
     limits.maxActiveMinutes - sumDurations(visits) - sumDurations(fixedStops)
   );
-  const [startWalkMinutes, endWalkMinutes] = [day.start, day.end].map(({ point }) => calculateWalkMinutes(day.network.getGapKm(point)));
+  const [startWalkMinutes, endWalkMinutes] = [day.start, day.end].map(({ point }) =>
+    calculateWalkMinutes(day.network.getGapKm(point))
+  );
   let best: Schedule | null = null;
 
   function completeSchedule(partial: PartialSchedule): void {

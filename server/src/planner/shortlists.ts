@@ -87,14 +87,21 @@ async function assignHighlights(
   const highlightsByDay = layout.map(({ highlights }) => [...highlights].sort(compareByScore));
   const retryCounts = new Map<Goal, number>();
   const getRetryCount = (goal: Goal): number => retryCounts.get(goal) ?? 0;
-  const listGoalsByRetryCount = (count: number): Goal[] => goals.filter((goal) => getRetryCount(goal) === count);
+  const listGoalsByRetryCount = (count: number): Goal[] =>
+    goals.filter((goal) => getRetryCount(goal) === count);
 
   for (;;) {
     const allDays = emptyDays.map((day) => ({ ...day }));
     await meetGoalsOnce(allDays, listGoalsByRetryCount(2));
-    await addSights(allDays, highlightsByDay.map((highlights) => highlights.slice(0, 1)));
+    await addSights(
+      allDays,
+      highlightsByDay.map((highlights) => highlights.slice(0, 1))
+    );
     await meetGoalsOnce(allDays, listGoalsByRetryCount(1));
-    await addSights(allDays, highlightsByDay.map((highlights) => highlights.slice(1)));
+    await addSights(
+      allDays,
+      highlightsByDay.map((highlights) => highlights.slice(1))
+    );
     await meetGoalsOnce(allDays, goals);
 
     const retriedGoals = goals.filter(

@@ -66,7 +66,11 @@ export async function addBestVisit(allDays: DayState[], query: VisitQuery): Prom
 
   const { day, option } = best;
   const draft = addVisit(day.draft, createVisit(option.sight, day.draft.day));
-  if (!draft || causesBacktrack(day.draft, draft, option) || (!isForced && causesWait(day.draft, draft))) {
+  if (
+    !draft ||
+    causesBacktrack(day.draft, draft, option) ||
+    (!isForced && causesWait(day.draft, draft))
+  ) {
     day.options = day.options.filter((other) => other !== option);
     return addBestVisit(allDays, query);
   }

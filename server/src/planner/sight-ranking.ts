@@ -20,7 +20,7 @@ const MIN_HIKE_FACTOR = 1.5;
 /** A long outing displaces several ordinary stops, so it scores as that many. */
 const OUTING = { minutesPerStop: 100, maxStopCount: 3 };
 /** Notable highland sights are far from every base, and they are the reason to rent a 4x4. */
-const HIGHLANDS = { minNotability: 3, factor: 2 };
+const HIGHLANDS = { minNotability: 3, factor: 1.5 };
 /** Each further sight near one town counts less, so that a long trip does not stay in the city. */
 const SAME_TOWN_DECAY = { factor: 0.92, minFactor: 0.4 };
 /** The Westfjords take several days, which a long summer trip or one that starts there can afford. */
@@ -52,15 +52,18 @@ function isOuting(place: Place, interests: readonly Interest[]): boolean {
   return interests.includes('hiking') && servesInterest(place, 'hiking');
 }
 
-function calculateDurationFactor(place: Place, interests: readonly Interest[]): number {
+function calculateDurationFactor(place: Place, { interests, startDate }: PlanRequest): number {
   const { category, visitMinutes = 0 } = place;
   if (visitMinutes <= MAX_SHORT_STOP_MINUTES) return SHORT_STOP_FACTOR;
   if (!isOuting(place, interests)) return 1;
-  const stopCount = Math.min(visitMinutes / OUTING.minutesPerStop, OUTING.maxStopCount);
+  // Snow and ice often rule out a long hike, so none justifies a long drive in winter.
+  const maxStopCount = isWinter(startDate) ? 1 : OUTING.maxStopCount;
+  const stopCount = Math.min(visitMinutes / OUTING.minutesPerStop, maxStopCount);
   return Math.max(stopCount, category === 'hike' ? MIN_HIKE_FACTOR : 1);
 }
 
-function calculateScore(place: Place, interests: readonly Interest[]): number {
+function calculateScore(place: Place, request: PlanRequest): number {
+  const { interests } = request;
   const { category, kind, notability, openingHours } = place;
   const score =
     SCORES_BY_NOTABILITY[servesAnyInterest(place, interests) ? 'ofInterest' : 'other'][notability] +
@@ -69,7 +72,7 @@ function calculateScore(place: Place, interests: readonly Interest[]): number {
   const isExhibition = category === 'museum' || kind === 'indoor_attraction';
   const exhibitionFactor = isExhibition && !interests.includes('culture') ? EXHIBITION_FACTOR : 1;
   const highlandFactor = isHighlandSight(place) ? HIGHLANDS.factor : 1;
-  return score * calculateDurationFactor(place, interests) * exhibitionFactor * highlandFactor;
+  return score * calculateDurationFactor(place, request) * exhibitionFactor * highlandFactor;
 }
 
 function calculateDurationMinutes({ visitMinutes = 0, access }: Place): number {
@@ -94,7 +97,11 @@ export function compareByScore(a: Sight, b: Sight): number {
 }
 
 /** Returns the proposable places by descending score. */
-export function rankSights(places: readonly Place[], request: PlanRequest, startPlace: Place): Sight[] {
+export function rankSights(
+  places: readonly Place[],
+  request: PlanRequest,
+  startPlace: Place
+): Sight[] {
   const { interests } = request;
   const isLongSummerTrip =
     countDays(request) >= WESTFJORDS.minDayCount && !isWinter(request.startDate);
@@ -105,7 +112,7 @@ export function rankSights(places: readonly Place[], request: PlanRequest, start
     .filter((place) => isProposable(place, interests))
     .map((place) => ({
       place,
-      score: calculateScore(place, interests) * getRegionFactor(place),
+      score: calculateScore(place, request) * getRegionFactor(place),
       durationMinutes: calculateDurationMinutes(place),
     }));
   return applyTownDecay(sights.sort(compareByScore)).sort(compareByScore);

@@ -39,6 +39,12 @@ export function servesInterest(place: Place, interest: Interest): boolean {
   return place.interests?.includes(interest) ?? false;
 }
 
+/** A 4x4 approach must suit a rental vehicle, and the guide must describe the place. */
+function hasSuitableApproach(place: Place, network: RoadNetwork): boolean {
+  if (network.accessLevel < ACCESS_LEVEL.highland || !network.needs4x4(place)) return true;
+  return place.tip !== undefined && !network.needsLarge4x4(place);
+}
+
 /** True if `place` is in season on `date` and `network` leads close enough to it. */
 export function isAccessible(place: Place, date: string, network: RoadNetwork): boolean {
   const { access, region, season } = place;
@@ -47,5 +53,6 @@ export function isAccessible(place: Place, date: string, network: RoadNetwork): 
   if (region === 'Highlands' && network.accessLevel < ACCESS_LEVEL.summer) return false;
   const maxWalkKm = isWinter(date) ? MAX_WINTER_WALK_KM : MAX_WALK_KM;
   if ((access?.walkKm ?? 0) > maxWalkKm || network.getGapKm(place) > MAX_WALK_KM) return false;
-  return network.getSeasonalGapKm(place) <= MAX_SEASONAL_GAP_KM;
+  if (network.getSeasonalGapKm(place) > MAX_SEASONAL_GAP_KM) return false;
+  return hasSuitableApproach(place, network);
 }

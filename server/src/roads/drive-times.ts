@@ -8,11 +8,13 @@ import {
   createOriginConnectors,
 } from '@varda/core/roads/traversal';
 
+export const UNREACHABLE_MINUTES = 0xffff;
+
 /**
  * Returns the route `minutes` from `origin` to each of a fixed list of destinations. A destination
- * that costs more than `maxCost` yields `Infinity`.
+ * that costs more than `maxCost` yields `UNREACHABLE_MINUTES`.
  */
-export type DriveTimeCalculator = (origin: Snap[], maxCost?: number) => Float32Array;
+export type DriveTimeCalculator = (origin: Snap[], maxCost?: number) => Uint16Array;
 
 function indexDestinationsBySection(destinations: Snap[][]): Map<RoadSection, number[]> {
   const indexesBySection = new Map<RoadSection, number[]>();
@@ -24,7 +26,7 @@ function indexDestinationsBySection(destinations: Snap[][]): Map<RoadSection, nu
   return indexesBySection;
 }
 
-/** Each call runs one search. An origin or destination without snaps yields `Infinity`. */
+/** Each call runs one search. An origin or destination without snaps yields `UNREACHABLE_MINUTES`. */
 export function createDriveTimeCalculator(
   search: Dijkstra,
   destinations: Snap[][],
@@ -42,10 +44,12 @@ export function createDriveTimeCalculator(
     connectorLists.flatMap((list, destinationIndex) => list.map(() => destinationIndex))
   );
 
+  const bestCosts = new Float64Array(destinations.length);
+
   return (origin, maxCost = Infinity) => {
     const tree = search(createOriginConnectors(origin), accessLevel, maxCost);
-    const bestCosts = new Float64Array(destinations.length).fill(Infinity);
-    const bestMinutes = new Float32Array(destinations.length).fill(Infinity);
+    const bestMinutes = new Uint16Array(destinations.length).fill(UNREACHABLE_MINUTES);
+    bestCosts.fill(Infinity);
 
     function relaxDestination(index: number, cost: number, minutes: number): void {
       if (cost >= bestCosts[index] || cost > maxCost) return;

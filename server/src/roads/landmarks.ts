@@ -1,4 +1,5 @@
-import type { AccessLevel } from '@varda/core/roads/access-level';
+import { setImmediate } from 'node:timers/promises';
+import { ACCESS_LEVEL } from '@varda/core/roads/access-level';
 import type { Dijkstra } from '@varda/core/roads/dijkstra';
 import type { Connector } from '@varda/core/roads/traversal';
 
@@ -18,24 +19,27 @@ function findFarthestJunction(costs: Float64Array): number {
   return costs.indexOf(maxCost);
 }
 
-/** Selects each landmark as the junction farthest from those already selected. */
-export function selectLandmarks(
+/**
+ * Selects each landmark as the junction farthest from those already selected. The costs are those
+ * of the whole network, so they give a lower bound at every access level.
+ */
+export async function selectLandmarks(
   searchForward: Dijkstra,
   searchBackward: Dijkstra,
-  firstJunction: number,
-  accessLevel: AccessLevel
-): Landmark[] {
+  firstJunction: number
+): Promise<Landmark[]> {
   function createLandmark(junction: number): Landmark {
     const sources = [{ junction, cost: 0, minutes: 0 }];
     return {
-      costsTo: searchBackward(sources, accessLevel).costs,
-      costsFrom: searchForward(sources, accessLevel).costs,
+      costsTo: searchBackward(sources, ACCESS_LEVEL.highland).costs.slice(),
+      costsFrom: searchForward(sources, ACCESS_LEVEL.highland).costs.slice(),
     };
   }
 
   const landmarks = [createLandmark(firstJunction)];
   let costsToNearest = landmarks[0].costsTo;
   while (landmarks.length < LANDMARK_COUNT) {
+    await setImmediate();
     const landmark = createLandmark(findFarthestJunction(costsToNearest));
     landmarks.push(landmark);
     costsToNearest = costsToNearest.map((cost, junction) =>

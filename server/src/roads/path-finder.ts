@@ -1,5 +1,5 @@
-import type { AccessLevel } from '@varda/core/roads/access-level';
-import { markBranchJunctions } from '@varda/core/roads/branch-junctions';
+import { setImmediate } from 'node:timers/promises';
+import { ACCESS_LEVELS, type AccessLevel } from '@varda/core/roads/access-level';
 import { createDijkstra, type Dijkstra } from '@varda/core/roads/dijkstra';
 import type { Snap } from '@varda/core/roads/snap';
 import {
@@ -13,8 +13,8 @@ import {
 } from '@varda/core/roads/traversal';
 import createGraph, { type Graph, type Node } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
-import { createHeuristic, selectLandmarks, type Landmark } from './landmarks.ts';
-import { createShortcutFinder, type Shortcut } from './shortcuts.ts';
+import { createHeuristic, selectLandmarks } from './landmarks.ts';
+import { createShortcutFinder, type Shortcut, type ShortcutFinder } from './shortcuts.ts';
 
 /** Returns the cheapest path in driving order. */
 export type PathFinder = (
@@ -28,54 +28,58 @@ type ShortcutGraph = Graph<undefined, Shortcut>;
 const ORIGIN_NODE = -1;
 const DESTINATION_NODE = -2;
 
-function findCheapestShortcut(from: Node, to: Node): Shortcut {
+function findCheapestShortcut(from: Node, to: Node, accessLevel: AccessLevel): Shortcut {
   return [...(from.links ?? [])]
-    .filter(({ toId }) => toId === to.id)
+    .filter(({ toId, data }) => toId === to.id && data.accessLevel <= accessLevel)
     .map(({ data }) => data)
     .reduce((cheapest, shortcut) => (shortcut.cost < cheapest.cost ? shortcut : cheapest));
 }
 
 function toShortcut(traversal: Traversal): Shortcut {
-  return { cost: traversal.cost, traversals: [traversal] };
+  const { cost, section } = traversal;
+  return { cost, accessLevel: section.accessLevel, traversals: [traversal] };
+}
+
+/** The graph's nodes are the branch junctions. It has the cheapest links of every access level. */
+async function buildGraph(
+  isBranch: Uint8Array,
+  findShortcutsFrom: ShortcutFinder
+): Promise<ShortcutGraph> {
+  const graph: ShortcutGraph = createGraph({ multigraph: true });
+  const branchJunctions = [...isBranch.keys()].filter((junction) => isBranch[junction]);
+  for (const accessLevel of ACCESS_LEVELS) {
+    await setImmediate();
+    for (const tail of branchJunctions) {
+      for (const [head, shortcut] of findShortcutsFrom(tail, accessLevel)) {
+        if (isBranch[head] && shortcut.accessLevel === accessLevel)
+          graph.addLink(tail, head, shortcut);
+      }
+    }
+  }
+  return graph;
 }
 
 /**
- * `arcs` must be strongly connected at every access level, as the road table is. `searchForward`
- * must search the same arcs.
+ * `arcs` must be strongly connected at every access level, as the road table is. `isBranch` and
+ * `searchForward` must be built from the same arcs.
  */
-export function createPathFinder(arcs: Arc[], searchForward: Dijkstra): PathFinder {
-  const isBranch = markBranchJunctions(arcs);
-  const reversedArcs = reverseArcs(arcs);
-  const searchBackward = createDijkstra(reversedArcs);
-  const findShortcutsFrom = createShortcutFinder(arcs, isBranch);
-  const findReversedShortcutsTo = createShortcutFinder(reversedArcs, isBranch);
-  const graphsByLevel: ShortcutGraph[] = [];
-  const landmarksByLevel: Landmark[][] = [];
-
-  /** The graph's nodes are the branch junctions. */
-  function buildGraph(accessLevel: AccessLevel): ShortcutGraph {
-    const graph: ShortcutGraph = createGraph({ multigraph: true });
-    for (const tail of isBranch.keys()) {
-      if (!isBranch[tail]) continue;
-      for (const [head, shortcut] of findShortcutsFrom(tail, accessLevel)) {
-        if (isBranch[head]) graph.addLink(tail, head, shortcut);
-      }
-    }
-    return graph;
-  }
-
-  function buildLandmarks(accessLevel: AccessLevel): Landmark[] {
-    const [firstArc] = arcs.filter(({ section }) => section.accessLevel <= accessLevel);
-    return selectLandmarks(searchForward, searchBackward, firstArc.tail, accessLevel);
-  }
+export async function createPathFinder(
+  arcs: Arc[],
+  isBranch: Uint8Array,
+  searchForward: Dijkstra
+): Promise<PathFinder> {
+  const searchBackward = createDijkstra(reverseArcs(arcs), isBranch);
+  const landmarks = await selectLandmarks(searchForward, searchBackward, arcs[0].tail);
+  await setImmediate();
+  const findShortcutsFrom = createShortcutFinder(arcs, isBranch, 'forward');
+  const findReversedShortcutsTo = createShortcutFinder(arcs, isBranch, 'backward');
+  const graph = await buildGraph(isBranch, findShortcutsFrom);
 
   function listNonBranchJunctions(connectors: Connector[]): number[] {
     return connectors.map(({ junction }) => junction).filter((junction) => !isBranch[junction]);
   }
 
   return (origins, destinations, accessLevel) => {
-    const graph = (graphsByLevel[accessLevel] ??= buildGraph(accessLevel));
-    const landmarks = (landmarksByLevel[accessLevel] ??= buildLandmarks(accessLevel));
     const originConnectors = createOriginConnectors(origins);
     const destinationConnectors = createDestinationConnectors(destinations);
     const estimateCost = createHeuristic(landmarks, destinationConnectors);
@@ -93,8 +97,10 @@ export function createPathFinder(arcs: Arc[], searchForward: Dijkstra): PathFind
       }
     }
     for (const head of endJunctions) {
-      for (const [tail, { cost, traversals }] of findReversedShortcutsTo(head, accessLevel)) {
-        if (isBranch[tail]) graph.addLink(tail, head, { cost, traversals: traversals.reverse() });
+      for (const [tail, shortcut] of findReversedShortcutsTo(head, accessLevel)) {
+        if (!isBranch[tail]) continue;
+        shortcut.traversals.reverse();
+        graph.addLink(tail, head, shortcut);
       }
     }
     for (const connector of destinationConnectors) {
@@ -106,13 +112,14 @@ export function createPathFinder(arcs: Arc[], searchForward: Dijkstra): PathFind
     try {
       const search = aStar(graph, {
         oriented: true,
+        blocked: (_from, _to, { data }) => data.accessLevel > accessLevel,
         distance: (_from, _to, { data }) => data.cost,
         heuristic: ({ id }) => (Number(id) < 0 ? 0 : estimateCost(Number(id))),
       });
       const nodes = [...search.find(ORIGIN_NODE, DESTINATION_NODE)].reverse();
       return nodes
         .slice(1)
-        .flatMap((node, index) => findCheapestShortcut(nodes[index], node).traversals);
+        .flatMap((node, index) => findCheapestShortcut(nodes[index], node, accessLevel).traversals);
     } finally {
       for (const node of temporaryNodes) graph.removeNode(node);
     }

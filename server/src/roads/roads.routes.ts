@@ -1,7 +1,7 @@
 import { errorReplySchema } from '@varda/core/errors';
 import { routeRequestSchema, routeSchema } from '@varda/core/roads/route';
 import type { Feature } from '../feature.ts';
-import { findRoute, loadRoadsDocument } from './roads.service.ts';
+import { findRoute, loadRoadsDocument, loadRouter } from './roads.service.ts';
 
 export const roads: Feature = {
   routes(api, context) {
@@ -21,4 +21,5 @@ export const roads: Feature = {
       return reply.type('application/json').send(json);
     });
   },
+  preload: loadRouter,
 };

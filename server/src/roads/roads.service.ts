@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Route, RouteRequest } from '@varda/core/roads/route';
 import { wallDateOf } from '@varda/core/wall-time';
 import type { Context } from '../context.ts';
 import type { Router } from './router.ts';
 
-// The road table and the graph libraries are imported on first use to keep server start-up short.
+// The road table and the graph libraries are imported dynamically to keep server start-up short.
 
 interface RoadsDocument {
   json: string;
@@ -17,7 +18,9 @@ let roadsDocument: Promise<RoadsDocument> | undefined;
 async function buildRouter(): Promise<Router> {
   const { loadRoadSections } = await import('@varda/content/roads');
   const { createRouter } = await import('./router.ts');
-  return createRouter(loadRoadSections());
+  const sections = loadRoadSections();
+  await setImmediate();
+  return createRouter(sections);
 }
 
 async function buildRoadsDocument(): Promise<RoadsDocument> {

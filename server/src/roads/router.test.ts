@@ -6,6 +6,7 @@ import { toPoint } from '@varda/core/roads/section';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createSection } from '../../../test/support/road-section.ts';
+import { UNREACHABLE_MINUTES } from './drive-times.ts';
 import { loadRouter } from './roads.service.ts';
 import { createRouter } from './router.ts';
 
@@ -122,8 +123,8 @@ describe('route details', () => {
     expect(findRoute(GEYSIR, GEYSIR)).toMatchObject({ minutes: 0, km: 0 });
   });
 
-  test('a one-way section is not driven backwards', () => {
-    const loop = createRouter([
+  test('a one-way section is not driven backwards', async () => {
+    const loop = await createRouter([
       createSection(0, 4, { isOneWay: true }),
       createSection(4, 0, {
         lengthM: 10_000,
@@ -200,12 +201,12 @@ describe('properties of random routes', () => {
     });
   });
 
-  test('Dijkstra with maxCost returns the exact minutes or Infinity', () => {
+  test('Dijkstra with maxCost returns the exact minutes or UNREACHABLE_MINUTES', () => {
     assertForRandomRoutes(({ minutes }, request) => {
       const [origin, destination] = snapEndpoints(request);
       const accessLevel = getAccessLevel(request.vehicle, request.date);
       const calculateRow = router.createDriveTimeCalculator([destination], accessLevel);
-      expect([...calculateRow(origin, minutes - 1)]).toEqual([Infinity]);
+      expect([...calculateRow(origin, minutes - 1)]).toEqual([UNREACHABLE_MINUTES]);
       expect([...calculateRow(origin, minutes * 2 + 300)]).toEqual([minutes]);
     });
   });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isInIceland, type Point } from '@varda/core/geo';
 import {
   ACCESS_LEVEL,
@@ -5,6 +6,7 @@ import {
   getAccessLevel,
   type AccessLevel,
 } from '@varda/core/roads/access-level';
+import { markBranchJunctions } from '@varda/core/roads/branch-junctions';
 import { createDijkstra } from '@varda/core/roads/dijkstra';
 import type { NoRouteReason, Route, RouteRequest, Vehicle } from '@varda/core/roads/route';
 import type { RoadSection } from '@varda/core/roads/section';
@@ -20,6 +22,8 @@ export interface Router {
   findRoute(request: Required<RouteRequest>): Route;
   /** Returns the road positions that serve `point`, best first; empty if it has no route. */
   findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[];
+  /** True if the approach to `destinations` is beyond an ordinary rental 4x4. */
+  needsLarge4x4(destinations: Snap[]): boolean;
   createDriveTimeCalculator(destinations: Snap[][], accessLevel: AccessLevel): DriveTimeCalculator;
 }
 
@@ -29,6 +33,10 @@ export interface Router {
  */
 const ADJACENT_GAP_KM = 1;
 const DISTANT_GAP_KM = 5;
+
+/** Roads with deep fords or, on 622, a tidal stretch. The list is model-labelled. */
+const LARGE_4X4_ROADS = ['F88', 'F206', 'F210', 'F249', 'F261', 'F752', '622'];
+const REYKJAVIK: Point = { lat: 64.146, lng: -21.942 };
 
 function createNoRouteError(
   parameter: 'from' | 'to',
@@ -44,11 +52,16 @@ function createNoRouteError(
   return new Refusal(422, reason, `"${parameter}" ${messages[reason]}.`);
 }
 
-export function createRouter(sections: RoadSection[]): Router {
+/** Yields to the event loop between its steps. */
+export async function createRouter(sections: RoadSection[]): Promise<Router> {
   const snapPoint = createSnapper(sections);
+  await setImmediate();
   const arcs = createArcs(sections);
-  const searchAll = createDijkstra(arcs);
-  const findPath = createPathFinder(arcs, searchAll);
+  await setImmediate();
+  const isBranch = markBranchJunctions(arcs);
+  await setImmediate();
+  const searchAll = createDijkstra(arcs, isBranch);
+  const findPath = await createPathFinder(arcs, isBranch, searchAll);
 
   function findUsableSnaps(point: Point, accessLevel: AccessLevel): Snap[] {
     if (!isInIceland(point)) return [];
@@ -79,8 +92,15 @@ export function createRouter(sections: RoadSection[]): Router {
     return toRouteResponse(path, origins[0], destinations[0]);
   }
 
+  function needsLarge4x4(destinations: Snap[]): boolean {
+    const origins = snapPoint(REYKJAVIK, ACCESS_LEVEL.highland);
+    const path = findPath(origins, destinations, ACCESS_LEVEL.highland);
+    return path.some(({ section }) => LARGE_4X4_ROADS.includes(section.roadNumber));
+  }
+
   return {
     findRoute,
+    needsLarge4x4,
     findUsableSnaps,
     createDriveTimeCalculator: (destinations, accessLevel) =>
       createDriveTimeCalculator(searchAll, destinations, accessLevel),

@@ -31,7 +31,10 @@ export function useNavigationRoute({ lat, lng }: Point, position: Point | null):
   const { data: routes } = useStored(['routes-to', lat, lng], [LEGS_TOPIC], () =>
     trips.legs.listRoutesTo({ lat, lng })
   );
-  const progress = useMemo(() => findRouteProgress(routes ?? [], position, { lat, lng }), [routes, position, lat, lng]);
+  const progress = useMemo(
+    () => findRouteProgress(routes ?? [], position, { lat, lng }),
+    [routes, position, lat, lng]
+  );
   const isOffRoute = routes !== undefined && position !== null && !progress?.remaining;
 
   async function fetchLeg(): Promise<LegResult | null> {

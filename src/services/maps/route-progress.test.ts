@@ -26,18 +26,22 @@ test('remaining is proportional to the part of the line ahead of the position', 
 });
 
 test('remaining is null for a position 2 km off the line', () => {
-  expect(findRouteProgress([NORTHBOUND], { lat: 64.5, lng: -20.04 }, DESTINATION).remaining).toBeNull();
+  expect(
+    findRouteProgress([NORTHBOUND], { lat: 64.5, lng: -20.04 }, DESTINATION).remaining
+  ).toBeNull();
 });
 
 test('a position within startGapKm of the start is on the route', () => {
   const route = { ...NORTHBOUND, startGapKm: 2 };
-  expect(findRouteProgress([route], { lat: 64, lng: -20.04 }, DESTINATION).remaining.km).toBeCloseTo(120);
+  expect(
+    findRouteProgress([route], { lat: 64, lng: -20.04 }, DESTINATION).remaining.km
+  ).toBeCloseTo(120);
 });
 
 test('the route nearest to the position is selected', () => {
-  expect(findRouteProgress([NORTHBOUND, EASTBOUND], { lat: 65.1, lng: -21.5 }, DESTINATION).route).toBe(
-    EASTBOUND
-  );
+  expect(
+    findRouteProgress([NORTHBOUND, EASTBOUND], { lat: 65.1, lng: -21.5 }, DESTINATION).route
+  ).toBe(EASTBOUND);
 });
 
 test('without a position the first route is selected', () => {
@@ -52,7 +56,7 @@ test('a zero-length line yields finite values', () => {
     km: 0,
     minutes: 0,
     startGapKm: 0,
-  endGapKm: 0,
+    endGapKm: 0,
     line: [
       [-20, 64],
       [-20, 64],
@@ -68,7 +72,8 @@ test('a zero-length line yields finite values', () => {
 describe('a route that ends 4 km before its destination', () => {
   const route = { ...NORTHBOUND, endGapKm: 4 };
   const destination = { lat: 65.036, lng: -20 };
-  const getRemaining = (lat) => findRouteProgress([route], { lat, lng: -20 }, destination).remaining;
+  const getRemaining = (lat) =>
+    findRouteProgress([route], { lat, lng: -20 }, destination).remaining;
 
   test('counts only the road as the remaining drive', () => {
     expect(getRemaining(64.5)).toMatchObject({ mode: 'drive', km: expect.closeTo(60) });

@@ -13,6 +13,7 @@ import {
 // limit. Its inputs are those of any API client: the places and the route between two points.
 
 const MAX_DRIVE_MINUTES = { relaxed: 180, normal: 270, packed: 360 };
+const DEEP_FORD_ROADS = ['F88', 'F206', 'F210', 'F249', 'F261', 'F752'];
 const MAX_LODGING_KM = 5;
 const MAX_ROAD_GAP_KM = 5;
 /** An interest is within reach if a place that serves it is this close to the start or a night. */
@@ -58,7 +59,8 @@ export function createPlanChecker(
         'no time for the drive': parseMinutes(item.startTime) < arrivals[index],
         'too far from a usable road': legs[index].endGapKm > MAX_ROAD_GAP_KM,
         'no time for the walk':
- parseMinutes(item.endTime) - parseMinutes(item.startTime) < getMinReturnWalkMinutes(legs[index].endGapKm),
+          parseMinutes(item.endTime) - parseMinutes(item.startTime) <
+          getMinReturnWalkMinutes(legs[index].endGapKm),
         'needs a 4x4': vehicle === '2wd' && stops[index].access?.by === '4x4',
       })
         .concat(listVisitViolations(stops[index], date, item))
@@ -68,6 +70,9 @@ export function createPlanChecker(
       'item count outside 1 to 6': items.length < 1 || items.length > 6,
       'too much driving':
         legs.reduce((sum, { minutes }) => sum + minutes, 0) > MAX_DRIVE_MINUTES[pace],
+      'drives through a deep ford': legs.some(({ fRoads }) =>
+        fRoads.some((road) => DEEP_FORD_ROADS.includes(road))
+      ),
       'ends after midnight': arrivals[items.length] >= 24 * 60,
     })
       .concat(itemViolations)
