@@ -115,7 +115,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { reactCompiler: true, typedRoutes: true },
+  experiments: { typedRoutes: true },
 };
 
 export default config;

@@ -16,6 +16,7 @@ const ESBUILD_PACKAGES = [
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const babelOptions = {
+    configFile: false,
     presets: ['babel-preset-expo'],
     caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
   };
