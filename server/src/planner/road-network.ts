@@ -51,7 +51,7 @@ interface Site {
 /** Shared between requests, and replaced when a catalogue point is added, moved or removed. */
 const catalogueTablesByLevel: { key: string; table: Promise<DriveTable> }[] = [];
 
-const SNAPS_PER_YIELD = 100;
+const SNAPS_PER_YIELD = 25;
 /** Most origins only need the other stops of one day, so a row is extended in these steps. */
 const ROW_COST_LIMITS = [60, 180];
 /** Few drives cost more per straight-line kilometre. Only selects the first limit to try. */

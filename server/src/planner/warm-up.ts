@@ -1,13 +1,15 @@
 import { INTERESTS, type Place } from '@varda/core/places/place';
 import { AIRPORT_PLACE_ID, type PlanRequest } from '@varda/core/planner/plan';
+import { loadRouter } from '../roads/roads.service.ts';
 import { loadPlanInput, type PlanInput } from './plan-input.ts';
+import { toPlanDay } from './plan-response.ts';
 import { isHighlightCandidate, layOutRoute } from './route-layout.ts';
 import { createShortlists } from './shortlists.ts';
 import { isAccessible } from './sights.ts';
 
 const SUMMER_REQUEST: PlanRequest = {
   startDate: '2027-07-01',
-  endDate: '2027-07-14',
+  endDate: '2027-07-21',
   interests: [...INTERESTS],
   pace: 'normal',
   startTown: AIRPORT_PLACE_ID,
@@ -43,6 +45,21 @@ async function cacheDriveTimes(
   }
 }
 
+/** Runs every stage except the model call, so that V8 optimizes them. Discards the result. */
+async function runSamplePlan(
+  places: readonly Place[],
+  yieldToRequests: () => Promise<void>
+): Promise<void> {
+  const router = await loadRouter();
+  const input = await loadPlanInput(SUMMER_REQUEST, places, []);
+  const layout = await layOutRoute(input);
+  await yieldToRequests();
+  for (const { requiredDraft } of await createShortlists(input, layout)) {
+    await yieldToRequests();
+    toPlanDay(requiredDraft, { stops: [] }, SUMMER_REQUEST, router);
+  }
+}
+
 /** Computes the drive times that all plans share. Awaits `yieldToRequests` between steps. */
 export async function warmUpPlanner(
   places: readonly Place[],
@@ -54,9 +71,5 @@ export async function warmUpPlanner(
     await cacheAccessChecks(input, yieldToRequests);
     await cacheDriveTimes(input, yieldToRequests);
   }
-
-  // The result is discarded. V8 needs one run to optimize the searches.
-  await yieldToRequests();
-  const input = await loadPlanInput(SUMMER_REQUEST, places, []);
-  await createShortlists(input, await layOutRoute(input));
+  await runSamplePlan(places, yieldToRequests);
 }
