@@ -1,5 +1,6 @@
 import { DAY_MS } from '@varda/core/clock';
 import { PHOTO_EDGE_PX, type UploadedMedia } from '@varda/core/media/media';
+import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
 import type { Sweep } from '../jobs/sweeps.ts';
@@ -17,6 +18,7 @@ const UPLOAD_LIMIT = { name: 'image_uploads', max: 600, windowSeconds: 3600 };
 const USER_QUOTA_BYTES = 1024 ** 3;
 const UNATTACHED_RETENTION_MS = 7 * DAY_MS;
 const DELETION_BATCH_SIZE = 500;
+const CONCURRENT_UNLINKS = 8;
 
 interface StoreOptions {
   userId: string;
@@ -118,7 +120,7 @@ export async function readPublicImage(
 /** Returns the ids that were unlinked. A failure is logged and stays queued for the next sweep. */
 async function unlinkFiles({ db, log, settings }: Context, mediaIds: string[]): Promise<string[]> {
   const unlinkedIds: string[] = [];
-  for (const mediaId of mediaIds) {
+  async function unlinkMedia(mediaId: string): Promise<void> {
     try {
       await deleteMediaFiles(settings.MEDIA_DIR, mediaId);
       unlinkedIds.push(mediaId);
@@ -126,6 +128,9 @@ async function unlinkFiles({ db, log, settings }: Context, mediaIds: string[]): 
       log.error({ err: error }, 'unlink in MEDIA_DIR failed');
     }
   }
+
+  const limitConcurrency = pLimit(CONCURRENT_UNLINKS);
+  await Promise.all(mediaIds.map((mediaId) => limitConcurrency(unlinkMedia, mediaId)));
   await repo.completeDeletions(db, unlinkedIds);
   return unlinkedIds;
 }
