@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import type { Pool } from 'pg';
 
-const MAX_BATCH_SIZE = 64;
+const DEFAULT_MAX_BATCH_SIZE = 64;
 
 /**
  * Combines the calls of one event loop iteration into one query, because the round trip is most of
@@ -9,14 +9,15 @@ const MAX_BATCH_SIZE = 64;
  * `Error` rejects only that key's call.
  */
 export function createBatchLoader<Key, Result>(
-  runBatch: (pool: Pool, keys: readonly Key[]) => Promise<(Result | Error)[]>
+  runBatch: (pool: Pool, keys: readonly Key[]) => Promise<(Result | Error)[]>,
+  maxBatchSize = DEFAULT_MAX_BATCH_SIZE
 ): (pool: Pool, key: Key) => Promise<Result> {
   const loadersByPool = new WeakMap<Pool, DataLoader<Key, Result>>();
 
   function createLoader(pool: Pool): DataLoader<Key, Result> {
     const loader = new DataLoader<Key, Result>((keys) => runBatch(pool, keys), {
       cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
+      maxBatchSize,
       batchScheduleFn: (dispatch) => setImmediate(dispatch),
     });
     loadersByPool.set(pool, loader);

@@ -186,3 +186,15 @@ test('getTripWithItems returns the parsed trip and its items', async () => {
   const result = await getTripWithItems(server.context, user.id, trip.id);
   expect(result).toMatchObject({ trip, items: [item] });
 });
+
+test('a trip read in one batch with other users is returned only to its owner', async () => {
+  const otherUser = await server.signIn();
+  await pushEdits(createPut('trip', trip));
+  const results = await Promise.allSettled(
+    [otherUser, user].map(({ id }) => getTripWithItems(server.context, id, trip.id))
+  );
+  expect(results).toMatchObject([
+    { reason: { code: 'not_found' } },
+    { value: { trip, items: [] } },
+  ]);
+});

@@ -17,7 +17,7 @@ export async function getTripJson(
   userId: string,
   tripId: string
 ): Promise<string> {
-  const json = await selectTripJson(pool, userId, tripId);
+  const json = await selectTripJson(pool, { userId, tripId });
   if (!json) throw notFound('trip');
   return json;
 }
