@@ -1,3 +1,4 @@
+import { calculateBackoffMs } from '@varda/core/backoff';
 import { HOUR_MS, SECOND_MS } from '@varda/core/clock';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/connect.ts';
@@ -17,8 +18,7 @@ import type { SocialIdentity } from './social-identity.ts';
 
 const CONCURRENT_REQUESTS = 20;
 /** Allows about four attempts in the five minutes for which Apple accepts a code. */
-const FIRST_RETRY_DELAY_MS = 10 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = HOUR_MS;
+const BACKOFF = { firstDelayMs: 10 * SECOND_MS, maxDelayMs: HOUR_MS };
 
 function computeGrantId(settings: Settings, clientId: string, subject?: string): string {
   return computeHmac(settings, 'apple', `${clientId}:${subject}`);
@@ -82,7 +82,7 @@ async function processGrant(context: Context, grant: AppleGrant): Promise<void> 
     }
   } catch (err) {
     log.warn({ err, attemptCount }, 'Apple token request failed');
-    const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** attemptCount);
+    const delayMs = calculateBackoffMs(attemptCount, BACKOFF);
     await scheduleGrantRetry(db, grant, new Date(clock.now().getTime() + delayMs));
   }
 }
