@@ -8,13 +8,13 @@ const client = createQueryCache();
 afterEach(() => client.clear());
 
 /** Each page is its own index. Resolves when page 0 is loaded. */
-async function renderPages() {
+async function renderPages({ pageCount = Infinity } = {}) {
   const fetchPage = jest.fn(async ({ pageParam }) => pageParam);
   const options = {
     queryKey: ['pages'],
     queryFn: fetchPage,
     initialPageParam: 0,
-    getNextPageParam: (page) => page + 1,
+    getNextPageParam: (page) => (page + 1 < pageCount ? page + 1 : null),
     gcTime: Infinity,
   };
   const { result } = renderHook(() => {
@@ -25,6 +25,7 @@ async function renderPages() {
   return {
     fetchPage,
     getPages: () => result.current.query.data.pages,
+    getError: () => result.current.query.error,
     loadNextPage: () => act(async () => result.current.loadNextPage()),
     refetch: () => act(async () => void result.current.query.refetch()),
   };
@@ -52,4 +53,12 @@ test('a failed request is repeated only on the next call', async () => {
 
   await loadNextPage();
   expect(getPages()).toEqual([0, 1]);
+});
+
+test('a request on the last page keeps the error of a failed refetch', async () => {
+  const { fetchPage, getError, loadNextPage, refetch } = await renderPages({ pageCount: 1 });
+  fetchPage.mockRejectedValueOnce(new Error('Network Error'));
+  await refetch();
+  await loadNextPage();
+  expect(getError()?.message).toBe('Network Error');
 });

@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
  * its end only once, so the request waits for a running refetch and is repeated if one cancels it.
  */
 export function useLoadNextPage(
-  { hasNextPage, isFetching, isError, fetchNextPage }: UseInfiniteQueryResult,
+  { data, hasNextPage, isFetching, isError, fetchNextPage }: UseInfiniteQueryResult,
   loadedCount: number
 ): () => void {
   const [countAtRequest, setCountAtRequest] = useState<number>();
@@ -18,6 +18,7 @@ export function useLoadNextPage(
 
   return () => {
     setCountAtRequest(loadedCount);
-    if (isError && !isFetching) void fetchNextPage();
+    // On the last page `fetchNextPage` would clear the error without a request.
+    if (isError && !isFetching && (hasNextPage || !data)) void fetchNextPage();
   };
 }
