@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { OBSERVED_PROPERTIES } from '@/stores/query-cache';
 import { useUserId } from './use-user';
 
 type Options<T> = Pick<UseQueryOptions<T>, 'enabled' | 'refetchInterval' | 'placeholderData'>;
@@ -21,6 +22,7 @@ export function useRemote<T>(
     queryKey: [...key, { userId }],
     queryFn: ({ signal }) => load(signal),
     subscribed: useIsFocused(),
+    notifyOnChangeProps: OBSERVED_PROPERTIES,
     ...options,
   });
 }

@@ -1,5 +1,17 @@
-import { focusManager, notifyManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  notifyManager,
+  onlineManager,
+  QueryClient,
+  type NotifyOnChangeProps,
+} from '@tanstack/react-query';
 import type { Foundation } from '@/services/foundation';
+
+/**
+ * The result properties whose change re-renders a caller of `useStored` or `useRemote`. By default
+ * only those already read would, and `Screen` mounts the `Loaded` that reads `error` a frame late.
+ */
+export const OBSERVED_PROPERTIES: NotifyOnChangeProps = ['data', 'error', 'isPending', 'isLoading'];
 
 export function createQueryCache(): QueryClient {
   // The default scheduler is a timer, which delays each result by up to a frame.

@@ -2,7 +2,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/use-wording';
 import { failureText, isUnauthorizedError } from '@/lib/failure-text';
-import { NoConnection } from '@/services/api/api-client';
 import { openSignIn } from '@/stores/sign-in-store';
 import { Spinner } from './spinner';
 import { StatusRow } from './status-row';
@@ -19,8 +18,8 @@ export function Loaded<T>({ from: { data, error, refetch }, children }: Props<T>
   if (data !== undefined) return children(data);
   if (!error) return <Spinner className="p-8" />;
 
-  const isOffline = error instanceof NoConnection;
   const textKey = failureText(error);
+  const isOffline = textKey === 'common.needsConnection';
   const action = isUnauthorizedError(error)
     ? { label: t('common.signIn'), onPress: () => openSignIn() }
     : { label: t('common.retry'), onPress: refetch };
