@@ -4,7 +4,7 @@ import { expect, expectAccessible, test } from '../support/journey.ts';
 test('the app starts again with the network off, and says that it is offline', async ({
   openApp,
 }) => {
-  const page = await openApp();
+  const page = await openApp({ path: '/trips' });
   await expect(page.getByRole('tab')).toHaveText(['Map', 'Trips', 'Safety', 'Community']);
   await expectAccessible(page);
 
@@ -18,7 +18,7 @@ test('the app starts again with the network off, and says that it is offline', a
 });
 
 test('a second tab says that the app is open elsewhere', async ({ openApp }) => {
-  const second = await (await openApp()).context().newPage();
+  const second = await (await openApp({ path: '/trips' })).context().newPage();
   await second.goto('/');
   await expect(second.getByText('Varða is open in another tab')).toBeVisible();
 });

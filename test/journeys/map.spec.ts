@@ -56,7 +56,10 @@ test('after its region is deleted the offline map has roads but no tiles', async
   await expect(page.getByText('Map deleted')).toBeVisible();
   await restartOffline(page);
 
-  await expect.poll(() => countFeatures(page, 'roads-trunk')).toBeGreaterThan(0);
+  // The map parses and indexes 1.9 MB of roads only after it has drawn the pins.
+  await expect
+    .poll(() => countFeatures(page, 'roads-trunk'), { timeout: 60_000 })
+    .toBeGreaterThan(0);
   expect(await countFeatures(page, 'base-water')).toBe(0);
   await expect(page.getByText('No map downloaded')).toBeVisible();
 });

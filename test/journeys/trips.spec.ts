@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { shiftDate, wallDateOf } from '@varda/core/wall-time';
 import type { Client } from '../support/client.ts';
+import { getButton } from '../support/controls.ts';
 import { expect, expectAccessible, handedOver, test } from '../support/journey.ts';
 import { jumpMapTo, listRenderedFeatures } from '../support/map.ts';
 import { createItem, createTrip } from '../support/sync/fixtures.ts';
@@ -34,11 +35,11 @@ async function seedTrip(server: Client, firstDayItems: object[], startDate?: str
 const getEntryTitles = (page: Page) => page.getByTestId('entry-title');
 
 function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getButton(page, name).last().click();
 }
 
 function pressInSheet(page: Page, name: string | RegExp) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  return getButton(page.getByRole('dialog'), name).click();
 }
 
 async function runEntryAction(page: Page, title: string, action: string) {
@@ -105,12 +106,15 @@ test('dragging an entry by its handle reorders the day', async ({ openApp, serve
   const page = await openApp(await seedTrip(server, STOPS));
   await expect(page.getByTestId('leg')).toHaveText([/^\d/, /^\d/]);
   const handles = page.getByTestId('drag-handle');
-  const target = (await handles.first().boundingBox())!;
+  const getFirstHandleBox = async () => (await handles.first().boundingBox())!;
 
   await handles.last().hover();
+  const target = await getFirstHandleBox();
   await page.mouse.down();
   await page.getByTestId('dragged-entry').waitFor();
   await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 20 });
+  // The list computes the drop index in a later animation frame, and then shifts the other rows.
+  await expect.poll(async () => (await getFirstHandleBox()).y).toBeGreaterThan(target.y);
   await page.mouse.up();
 
   await expect(page.getByTestId('entry')).toHaveText([/^1Vík/, /^2Reykjavík/, /^3Gullfoss/]);

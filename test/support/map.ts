@@ -23,10 +23,13 @@ export function listRenderedFeatures(page: Page, layerId: string) {
 /** Waits until the app's sources are added, the camera has stopped and all tiles have settled. */
 export function waitForMapIdle(page: Page) {
   return getMap(page).evaluate(async ({ map }: MapElement) => {
+    // MapLibre emits 'idle' only after a frame, and a tile that fails offline schedules none.
+    const errorSubscription = map.on('error', () => map.triggerRepaint());
     do {
       map.triggerRepaint();
       await map.once('idle');
     } while (!map.getSource('places'));
+    errorSubscription.unsubscribe();
   });
 }
 
