@@ -6,7 +6,7 @@ const ESBUILD_PACKAGES = [
   '@rnmapbox',
   '@shopify',
   '@swmansion',
-  'expo-router',
+  'expo-(?!modules-core)[^/]+',
   'lucide-react-native',
   'react-native-(calendars|draggable-flatlist|gesture-handler|reanimated|screens|svg)',
   'standard-navigation',
@@ -46,6 +46,8 @@ function createProject(platform) {
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
+      // React's prebuilt renderers are plain JavaScript.
+      '/react-native/Libraries/Renderer/implementations/',
     ],
   };
 }

@@ -1,14 +1,7 @@
-import { existsSync } from 'node:fs';
-import { extname, join } from 'node:path';
 import type { Browser, BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import type { Point } from '@varda/core/geo';
 import which from 'which';
-import { ROOT } from '../../scripts/expo-cli.ts';
-
-export const WEB_EXPORT = join(ROOT, 'dev/dist');
-
-/** No server listens here: as on a phone, the app's own files are there with the network off. */
-export const APP_ORIGIN = 'http://localhost:8099';
+import { installWebExport, serveWebExport } from './web-export.ts';
 
 export const VIEWPORT = { width: 360, height: 740 };
 
@@ -26,7 +19,7 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
-export const chromiumOptions: LaunchOptions = {
+export const chromiumOptions = {
   executablePath:
     process.env.CHROMIUM_PATH ??
     ['chromium', 'chromium-browser', 'google-chrome'].flatMap(
@@ -37,7 +30,7 @@ export const chromiumOptions: LaunchOptions = {
     '--use-fake-ui-for-media-stream',
     `--disable-features=${DISABLED_FEATURES.join(',')}`,
   ],
-};
+} satisfies LaunchOptions;
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Grants location and puts the phone there. */
@@ -50,8 +43,9 @@ export async function openBrowserPhone(
   apiUrl: string,
   { at, ...options }: PhoneOptions = {}
 ) {
+  const appUrl = await serveWebExport();
   const context = await browser.newContext({
-    baseURL: APP_ORIGIN,
+    baseURL: appUrl,
     viewport: VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Atlantic/Reykjavik',
@@ -64,13 +58,9 @@ export async function openBrowserPhone(
   });
   await context.addInitScript(
     ([origin, url]) => location.origin === origin && localStorage.setItem('varda.dev.api', url),
-    [APP_ORIGIN, apiUrl]
+    [appUrl, apiUrl]
   );
-  await context.route(`${APP_ORIGIN}/**`, (route) => {
-    const file = join(WEB_EXPORT, decodeURIComponent(new URL(route.request().url()).pathname));
-    return route.fulfill({
-      path: extname(file) && existsSync(file) ? file : join(WEB_EXPORT, 'index.html'),
-    });
-  });
-  return context.newPage();
+  const page = await context.newPage();
+  await installWebExport(page);
+  return page;
 }

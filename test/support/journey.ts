@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Point } from '@varda/core/geo';
-import { APP_ORIGIN, type PhoneOptions } from './browser.ts';
+import type { PhoneOptions } from './browser.ts';
 import { skipMidnight } from './midnight.ts';
 import { createPhonePool, type PhonePool } from './phone-pool.ts';
 import { startServerProcess, type ServerProcess } from './server-process.ts';
@@ -63,7 +63,7 @@ export const test = base.extend<
           faults.push(request.url());
       });
 
-      const url = new URL(path, APP_ORIGIN);
+      const url = new URL(path, page.url());
       if (as !== 'newcomer') url.searchParams.set('as', as === 'guest' ? as : as.email);
       await page.goto(url.href);
       await page.getByTestId('app').waitFor();

@@ -1,8 +1,20 @@
 import type { Browser, Page } from '@playwright/test';
-import { APP_ORIGIN, openBrowserPhone, VIEWPORT, type PhoneOptions } from './browser.ts';
+import { openBrowserPhone, VIEWPORT, type PhoneOptions } from './browser.ts';
+import { EXPORT_CACHE_NAME, IDLE_PATH } from './web-export.ts';
 
-/** A document without scripts on the app's origin. Navigating to it keeps the renderer process. */
-const IDLE_PATH = '/metadata.json';
+/** Keeps only the installed web export and its service worker. */
+async function clearStorage(page: Page) {
+  await page.evaluate(async (exportCacheName) => {
+    for (const name of await caches.keys()) if (name !== exportCacheName) await caches.delete(name);
+  }, EXPORT_CACHE_NAME);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(page.url()).origin,
+    storageTypes: 'cookies,file_systems,indexeddb,local_storage',
+  });
+  await session.send('Page.resetNavigationHistory');
+  await session.detach();
+}
 
 async function resetPhone(page: Page) {
   const context = page.context();
@@ -17,11 +29,8 @@ async function resetPhone(page: Page) {
     page.setViewportSize(VIEWPORT),
     page.mouse.up(),
     context.clearPermissions(),
+    clearStorage(page),
   ]);
-  const session = await context.newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin: APP_ORIGIN, storageTypes: 'all' });
-  await session.send('Page.resetNavigationHistory');
-  await session.detach();
 }
 
 /** Reuses pages between journeys, so that each renderer compiles the app's bundle only once. */
@@ -29,17 +38,14 @@ export function createPhonePool(browser: Browser, apiUrl: string) {
   const idlePages: Page[] = [];
   const reusablePages = new WeakSet<Page>();
 
-  async function createPhone(contextOptions: PhoneOptions) {
-    const page = await openBrowserPhone(browser, apiUrl, contextOptions);
-    await page.goto(IDLE_PATH);
-    return page;
-  }
-
   return {
     /** Returns a page with empty storage. Any of `contextOptions` requires a new context. */
-    async acquirePhone({ at, permissions, offline = false, ...contextOptions }: PhoneOptions) {
+    async acquirePhone(options: PhoneOptions) {
+      const { at, permissions, offline = false, viewport, ...contextOptions } = options;
       const isReusable = Object.keys(contextOptions).length === 0;
-      const page = (isReusable && idlePages.pop()) || (await createPhone(contextOptions));
+      const page =
+        (isReusable && idlePages.pop()) ||
+        (await openBrowserPhone(browser, apiUrl, contextOptions));
       if (isReusable) reusablePages.add(page);
 
       const context = page.context();
@@ -49,6 +55,7 @@ export function createPhonePool(browser: Browser, apiUrl: string) {
       );
       if (at) await context.grantPermissions(['geolocation']);
       if (permissions) await context.grantPermissions(permissions);
+      if (viewport) await page.setViewportSize(viewport);
       return page;
     },
 
