@@ -18,7 +18,7 @@ function StackRoute({ children }: Props): ReactNode {
 /** Phones detach an unfocused tab. A browser keeps it, within reach of the keyboard. */
 function TabRoute({ children }: Props): ReactNode {
   return (
-    <View className={cn('flex-1', !useIsFocused() && 'web:invisible')}>
+    <View className={cn('flex-1', !useIsFocused() && 'web:[content-visibility:hidden]')}>
       <StackRoute>{children}</StackRoute>
     </View>
   );

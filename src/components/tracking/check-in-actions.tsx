@@ -12,6 +12,7 @@ import { confirm } from '@/stores/confirm-store';
 export function CheckInActions({ trip, now }: { trip: LocalTrip; now: Date }): ReactNode {
   const { t } = useWording();
   const checkIn = useAction(useApp().tracking.checkIn);
+  const pendingAction = checkIn.pendingArgs?.[0];
 
   async function confirmCancel(): Promise<void> {
     const isConfirmed = await confirm({
@@ -27,12 +28,13 @@ export function CheckInActions({ trip, now }: { trip: LocalTrip; now: Date }): R
   // "I've arrived" is not where "Start tracking" was, so a double tap cannot end the trip.
   return (
     <>
-      <Button icon={Check} label={t('tracking.arrive')} onPress={() => checkIn.run('arrive')} />
+      <Button icon={Check} label={t('tracking.arrive')} busy={pendingAction === 'arrive'} onPress={() => checkIn.run('arrive')} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           className="grow"
           label={t('tracking.extend')}
+          busy={pendingAction === 'extend'}
           disabled={!canExtend(new Date(trip.expectedArrival), now)}
           onPress={() => checkIn.run('extend')}
         />
@@ -40,6 +42,7 @@ export function CheckInActions({ trip, now }: { trip: LocalTrip; now: Date }): R
           variant="outline"
           className="grow"
           label={t('common.cancel')}
+          busy={pendingAction === 'cancel'}
           onPress={confirmCancel}
         />
       </View>
