@@ -54,7 +54,10 @@ export function OwnRating({ place }: { place: Place }): ReactNode {
           <Text variant="label" className="text-center">
             {t(place.ratingCount > 0 ? 'ratings.prompt' : 'ratings.promptFirst')}
           </Text>
-          <StarInput value={0} onChange={(stars) => requireSignIn(() => openSheet.run(stars))} />
+          <StarInput
+            value={openSheet.pendingArgs?.[0] ?? 0}
+            onChange={(stars) => requireSignIn(() => openSheet.run(stars))}
+          />
         </View>
       )}
       <RatingSheet

@@ -28,7 +28,12 @@ export function CheckInActions({ trip, now }: { trip: LocalTrip; now: Date }): R
   // "I've arrived" is not where "Start tracking" was, so a double tap cannot end the trip.
   return (
     <>
-      <Button icon={Check} label={t('tracking.arrive')} busy={pendingAction === 'arrive'} onPress={() => checkIn.run('arrive')} />
+      <Button
+        icon={Check}
+        label={t('tracking.arrive')}
+        busy={pendingAction === 'arrive'}
+        onPress={() => checkIn.run('arrive')}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"

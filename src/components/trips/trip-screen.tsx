@@ -1,5 +1,4 @@
-import { isStop, selectDay } from '@varda/core/trips/days';
-import type { PlannedEntry } from '@varda/core/trips/warnings';
+import { isStop } from '@varda/core/trips/days';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -11,18 +10,13 @@ import { Button } from '@/components/ui/button';
 import { Deferred } from '@/components/ui/deferred';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useEntryOrder } from '@/hooks/use-entry-order';
-import { useNextFrameValue } from '@/hooks/use-next-frame-value';
-import { useToday } from '@/hooks/use-today';
-import { useDayPlan, useSelectedDay } from '@/hooks/use-trips';
+import { useSelectedDay } from '@/hooks/use-trips';
 import { useWording } from '@/hooks/use-wording';
 import type { RoutedItinerary } from '@/services/trips/trips.service';
 import { setActiveTripId } from '@/stores/active-trip-store';
 import { AddItemSheet } from './add-item-sheet';
+import { DayContent } from './day-content';
 import { DayStrip } from './day-strip';
-import { DaySuggestions } from './day-suggestions';
-import { DayTimeline } from './day-timeline';
-import { EntrySheet } from './entry-sheet';
 import { ItineraryLoader } from './itinerary-loader';
 import { OfflineButton } from './offline-button';
 import { TripMenu } from './trip-menu';
@@ -49,14 +43,8 @@ function CalendarButton({ tripId, date }: { tripId: string; date: string }): Rea
 function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
   const { t } = useWording();
   const { trip, days } = itinerary;
-  const selectedDate = useSelectedDay(days).date;
-  // The day strip shows the selection before the timeline is replaced.
-  const plan = useDayPlan(selectDay(days, useToday(), useNextFrameValue(selectedDate)), days);
-  const order = useEntryOrder(plan);
-  const [openSheet, setOpenSheet] = useState<'add' | 'entry' | null>(null);
-  const [pressedEntry, setPressedEntry] = useState<PlannedEntry>();
-  const currentEntry = plan.entries.find((entry) => entry.key === pressedEntry?.key);
-  const closeSheet = (): void => setOpenSheet(null);
+  const selectedDay = useSelectedDay(days);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   useEffect(() => setActiveTripId(trip.id), [trip.id]);
 
@@ -77,55 +65,36 @@ function DayView({ itinerary }: { itinerary: RoutedItinerary }): ReactNode {
       }
       footer={
         <View className="flex-row flex-wrap gap-2">
-          {plan.entries.some(isStop) && (
+          {selectedDay.entries.some(isStop) && (
             <Button
               variant="outline"
               icon={MapIcon}
               label={t('trips.day.showOnMap')}
               className="grow px-2.5"
-              onPress={() => router.push(`/trip/${trip.id}/map?date=${plan.date}`)}
+              onPress={() => router.push(`/trip/${trip.id}/map?date=${selectedDay.date}`)}
             />
           )}
           <Button
             icon={Plus}
             label={t('trips.item.add')}
             className="grow px-2.5"
-            onPress={() => setOpenSheet('add')}
+            onPress={() => setIsAddSheetOpen(true)}
           />
         </View>
       }>
       <DayStrip
         days={days}
-        selectedDate={selectedDate}
+        selectedDate={selectedDay.date}
         onSelect={selectDate}
-        trailing={<CalendarButton tripId={trip.id} date={plan.date} />}
+        trailing={<CalendarButton tripId={trip.id} date={selectedDay.date} />}
       />
-      <DayTimeline
-        key={plan.date}
-        plan={plan}
-        order={order}
-        footer={<DaySuggestions itinerary={itinerary} day={plan} />}
-        onPressEntry={(entry) => {
-          setPressedEntry(entry);
-          setOpenSheet('entry');
-        }}
-      />
+      <DayContent itinerary={itinerary} date={selectedDay.date} />
       <AddItemSheet
-        open={openSheet === 'add'}
-        onClose={closeSheet}
+        open={isAddSheetOpen}
+        onClose={() => setIsAddSheetOpen(false)}
         tripId={trip.id}
-        date={plan.date}
+        date={selectedDay.date}
       />
-      {/* `pressedEntry` keeps the content of a moved or deleted entry while the sheet closes. */}
-      {pressedEntry && (
-        <EntrySheet
-          open={openSheet === 'entry' && currentEntry !== undefined}
-          onClose={closeSheet}
-          entry={currentEntry ?? pressedEntry}
-          order={order}
-          days={days}
-        />
-      )}
     </Screen>
   );
 }

@@ -15,17 +15,9 @@ interface DateProps extends Labelling {
   /** `YYYY-MM-DD`. */
   value?: string | null;
   onChange(date: string): void;
-  minDate?: string;
-  maxDate?: string;
 }
 
-export function DateField({
-  value,
-  onChange,
-  minDate,
-  maxDate,
-  ...labelling
-}: DateProps): ReactNode {
+export function DateField({ value, onChange, ...labelling }: DateProps): ReactNode {
   const { t, format } = useWording();
   const [open, setOpen] = useState(false);
 
@@ -43,10 +35,9 @@ export function DateField({
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={labelling.label}>
         <MonthGrid
-          initialDate={value || minDate}
+          initialDate={value || undefined}
           getDayState={(date) => ({
             selected: date === value,
-            disabled: date < (minDate ?? date) || date > (maxDate ?? date),
             description: date === value ? t('trips.picker.selected') : undefined,
           })}
           onPress={(date) => {
