@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@varda/core/clock';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import type { CachedResource } from '@/services/safety/cached-resource';
+import { useRouteActiveEffect } from './use-route-activity';
 import { useStored } from './use-stored';
 
 /** `data` is null until the first download. */
@@ -12,7 +12,7 @@ export function useCachedResource<T>(resource: CachedResource<T>): UseQueryResul
 
 /** Checks for a new version when the screen gains focus, and every minute while it has it. */
 export function useRefreshWhileFocused({ refreshCache }: CachedResource<unknown>): void {
-  useFocusEffect(
+  useRouteActiveEffect(
     useCallback(() => {
       void refreshCache();
       const timer = setInterval(refreshCache, MINUTE_MS);

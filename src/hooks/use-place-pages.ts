@@ -1,8 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { PageSource } from '@/services/places/page-source';
 import { useLoadNextPage } from './use-load-next-page';
+import { useIsRouteActive } from './use-route-activity';
 import { useStored } from './use-stored';
 import { useUserId } from './use-user';
 
@@ -34,7 +34,7 @@ export function usePlacePages<Page extends { next: string | null }>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     meta: { topics: [topic] },
-    subscribed: useIsFocused(),
+    subscribed: useIsRouteActive(),
   });
   const { data, error, refetch } = query;
   const pages = useMemo(

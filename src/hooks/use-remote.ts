@@ -5,8 +5,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { OBSERVED_PROPERTIES } from '@/stores/query-cache';
+import { useIsRouteActive } from './use-route-activity';
 import { useUserId } from './use-user';
 
 type Options<T> = Pick<UseQueryOptions<T>, 'enabled' | 'refetchInterval' | 'placeholderData'>;
@@ -21,7 +21,7 @@ export function useRemote<T>(
   return useQuery({
     queryKey: [...key, { userId }],
     queryFn: ({ signal }) => load(signal),
-    subscribed: useIsFocused(),
+    subscribed: useIsRouteActive(),
     notifyOnChangeProps: OBSERVED_PROPERTIES,
     ...options,
   });
@@ -45,6 +45,6 @@ export function useRemotePages<T>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    subscribed: useIsFocused(),
+    subscribed: useIsRouteActive(),
   });
 }

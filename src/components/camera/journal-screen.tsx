@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { HISTORY_DAYS, type Identification } from '@varda/core/identify/identification';
 import { wallDateOf } from '@varda/core/wall-time';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
 import { useCallback, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useIdentifications } from '@/hooks/use-journal';
+import { useRouteActiveEffect } from '@/hooks/use-route-activity';
 import { useWording } from '@/hooks/use-wording';
 import { getIdentificationLabels } from '@/i18n/identification-labels';
 import { JournalImage } from './journal-image';
@@ -58,7 +59,7 @@ export function JournalScreen(): ReactNode {
   const { t } = useWording();
   const { journal } = useApp();
   const query = useIdentifications();
-  useFocusEffect(useCallback(() => void journal.refresh(), [journal]));
+  useRouteActiveEffect(useCallback(() => void journal.refresh(), [journal]));
 
   const identifications = query.data ?? [];
   const items = [

@@ -1,9 +1,9 @@
 import type { ViewToken } from '@shopify/flash-list';
 import { getFeedItemKey, type FeedItem } from '@varda/core/community/feed';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/hooks/use-app';
+import { useIsRouteActive } from '@/hooks/use-route-activity';
 import { report } from '@/lib/report';
 
 type ViewabilityHandler = (event: { viewableItems: ViewToken<FeedItem>[] }) => void;
@@ -11,7 +11,7 @@ type ViewabilityHandler = (event: { viewableItems: ViewToken<FeedItem>[] }) => v
 /** Marks the visible `items` read while the user can see the list. Returns the list's handler. */
 export function useReadMarks(items: FeedItem[] | undefined): ViewabilityHandler {
   const { conditions, feed } = useApp();
-  const isFocused = useIsFocused();
+  const isFocused = useIsRouteActive();
   const isActive = useStore(conditions, ({ online, foreground }) => online && foreground);
   // Indexes, because FlashList sends no event when a refresh puts another item in a visible row.
   const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);

@@ -1,18 +1,25 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasPainted } from '@/hooks/use-next-frame-value';
+import { useHasPainted, useNextFrameValue } from '@/hooks/use-next-frame-value';
+import { IsRouteActiveContext } from '@/hooks/use-route-activity';
 import { cn } from '@/lib/cn';
 
 interface Props {
   children: ReactNode;
 }
 
-/** False in a route's first frame, in which `Screen` renders only its top bar. */
+/** False in a route's first frame, in which `Screen` renders only its title and navigation buttons. */
 export const HasRoutePaintedContext = createContext(true);
 
 function StackRoute({ children }: Props): ReactNode {
-  return <HasRoutePaintedContext value={useHasPainted()}>{children}</HasRoutePaintedContext>;
+  const hasPainted = useHasPainted();
+  const isActive = useNextFrameValue(useIsFocused());
+  return (
+    <HasRoutePaintedContext value={hasPainted}>
+      <IsRouteActiveContext value={isActive}>{children}</IsRouteActiveContext>
+    </HasRoutePaintedContext>
+  );
 }
 
 /** Phones detach an unfocused tab. A browser keeps it, within reach of the keyboard. */

@@ -63,7 +63,7 @@ function ScrollingBody({ footer, children }: BodyProps): ReactNode {
   );
 }
 
-export function Screen({ fill, footer, children, ...topBarProps }: Props): ReactNode {
+export function Screen({ fill, footer, actions, children, ...topBarProps }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   // The navigator starts its transition after the first render, so the body renders during it.
   const hasRoutePainted = use(HasRoutePaintedContext);
@@ -73,7 +73,7 @@ export function Screen({ fill, footer, children, ...topBarProps }: Props): React
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: topBarProps.tab ? 0 : insets.bottom }}>
-      <TopBar {...topBarProps} />
+      <TopBar {...topBarProps} actions={hasRoutePainted && actions} />
       <AlarmBanner />
       {hasRoutePainted && <Body footer={footer}>{children}</Body>}
     </View>

@@ -31,7 +31,7 @@ function openPlace(placeId: string): void {
   router.push(`/place/${placeId}`);
 }
 
-export function MapScreen(): ReactNode {
+function PlaceMap(): ReactNode {
   const { t, language } = useWording();
   const catalogue = useCatalogue();
   // The filter's controls respond before the pins are rebuilt.
@@ -69,7 +69,7 @@ export function MapScreen(): ReactNode {
   }
 
   return (
-    <Screen tab fill title={t('common.tabs.map')}>
+    <>
       <MapCanvas
         label={t('maps.label')}
         focus={camera.focus}
@@ -107,6 +107,15 @@ export function MapScreen(): ReactNode {
         )}
         {!isSearching && !searchResult && <MapStatus placeCount={places.length} />}
       </View>
+    </>
+  );
+}
+
+export function MapScreen(): ReactNode {
+  const { t } = useWording();
+  return (
+    <Screen tab fill title={t('common.tabs.map')}>
+      <PlaceMap />
     </Screen>
   );
 }

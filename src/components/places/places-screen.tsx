@@ -34,7 +34,7 @@ function ResultsHeader({ placeCount, order }: HeaderProps): ReactNode {
   );
 }
 
-export function PlacesScreen(): ReactNode {
+function PlaceList(): ReactNode {
   const { t } = useWording();
   const { focus } = useLocalSearchParams<{ focus?: 'search' }>();
   const [inputText, setInputText] = useState('');
@@ -53,7 +53,7 @@ export function PlacesScreen(): ReactNode {
   }, [query, filter]);
 
   return (
-    <Screen fill title={t('places.title')}>
+    <>
       <View className="flex-row gap-2 p-3">
         <SearchField
           className="flex-1"
@@ -80,6 +80,15 @@ export function PlacesScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 24 }}
       />
+    </>
+  );
+}
+
+export function PlacesScreen(): ReactNode {
+  const { t } = useWording();
+  return (
+    <Screen fill title={t('places.title')}>
+      <PlaceList />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { GatewayError, NoConnection } from '@/services/api/api-client';
 import { createQueryCache } from '@/stores/query-cache';
 import { Loaded } from './loaded';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router', () => ({}));
 jest.mock('@/hooks/use-user', () => ({ useUserId: () => 'user-id' }));
 jest.mock('@/hooks/use-wording', () => ({ useWording: () => ({ t: (key) => key }) }));
 

@@ -1,3 +1,4 @@
+import { calculateBackoffMs } from '@varda/core/backoff';
 import { SECOND_MS } from '@varda/core/clock';
 import { report } from '@/lib/report';
 
@@ -13,7 +14,11 @@ export interface Lane {
 
 /** Doubles from one second, and is spread so that phones don't all return at once. */
 export function backoffMs(failures: number, longestMs: number): number {
-  return Math.min(longestMs, SECOND_MS * 2 ** (failures - 1)) * (1 - Math.random() / 4);
+  const delayMs = calculateBackoffMs(failures - 1, {
+    firstDelayMs: SECOND_MS,
+    maxDelayMs: longestMs,
+  });
+  return delayMs * (1 - Math.random() / 4);
 }
 
 export function createLane(

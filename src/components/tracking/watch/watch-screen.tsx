@@ -3,7 +3,7 @@ import { EMERGENCY_NUMBER_FROM_ABROAD } from '@varda/core/emergency';
 import { formatCoordinates } from '@varda/core/format-coordinates';
 import { getDestinationPoint } from '@varda/core/tracking/arrival';
 import { isOpen, type SafetyStatus, type SafetyTrip } from '@varda/core/tracking/safety-trip';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -21,6 +21,7 @@ import { useApp } from '@/hooks/use-app';
 import { useEmergencyCall } from '@/hooks/use-emergency-call';
 import { useNow } from '@/hooks/use-now';
 import { useSortOrigin } from '@/hooks/use-places';
+import { useRouteActiveEffect } from '@/hooks/use-route-activity';
 import { useTracking } from '@/hooks/use-tracking';
 import { useWording } from '@/hooks/use-wording';
 import { goBack } from '@/lib/go-back';
@@ -72,7 +73,7 @@ function WatchedTrip({ trip, fetchedAt }: { trip: SafetyTrip; fetchedAt: string 
   const isStale = isOpen(trip) && now.getTime() - Date.parse(fetchedAt) > STALE_STATUS_AGE_MS;
   const name = trip.travellerName;
 
-  useFocusEffect(
+  useRouteActiveEffect(
     useCallback(() => {
       if (isOpen(trip) && !trip.noticeOpenedAt) tracking.markNoticeOpened(trip).catch(report);
     }, [tracking, trip])
