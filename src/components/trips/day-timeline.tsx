@@ -2,7 +2,7 @@ import type { DayPlan } from '@varda/core/trips/day-plan';
 import { getDepartureStop, type Stop } from '@varda/core/trips/days';
 import type { PlannedEntry } from '@varda/core/trips/warnings';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { Deferred } from '@/components/ui/deferred';
 import { Text } from '@/components/ui/text';
@@ -16,8 +16,11 @@ import { EntryRow } from './entry-row';
 import { LegRow } from './leg-row';
 import { StopBadge, TimelineRow } from './timeline-row';
 
-/** Exceeds the scroll threshold of iOS and Android, so that a plain swipe scrolls the list. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+/**
+ * Exceeds the scroll threshold of iOS and Android, so that a plain swipe scrolls the list. In a
+ * browser, Gesture Handler's scroll view takes the gesture after 15 px even if it is disabled.
+ */
+const DRAG_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 10 : 20;
 
 const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 24 } });
 
