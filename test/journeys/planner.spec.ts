@@ -75,7 +75,7 @@ test('the form keeps its values while offline, after a failure and after a disca
   await fillForm(page);
 
   await page.context().setOffline(true);
-  await expect(page.getByText('Needs a connection')).toBeVisible();
+  await expect(page.getByText('Needs a connection').filter({ visible: true })).toBeVisible();
   await page.context().setOffline(false);
 
   const failure = {
