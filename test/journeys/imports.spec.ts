@@ -87,7 +87,7 @@ test('a booking confirmed offline shows its reference and address in a new trip'
 
   await page.context().setOffline(true);
   await getButton(page, 'Confirm booking').click();
-  await expect(page.getByText('Needs a connection')).toBeVisible();
+  await expect(page.getByText('Needs a connection').filter({ visible: true })).toBeVisible();
   await getButton(page, 'Show').click();
   await page.getByTestId('entry-title').click();
   await expect(page.getByRole('dialog')).toContainText(/DY-48213.*Brekkur, 871 Vík/);

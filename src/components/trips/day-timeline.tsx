@@ -20,7 +20,7 @@ import { StopBadge, TimelineRow } from './timeline-row';
  * Exceeds the scroll threshold of iOS and Android, so that a plain swipe scrolls the list. In a
  * browser, Gesture Handler's scroll view takes the gesture after 15 px even if it is disabled.
  */
-const DRAG_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 10 : 20;
+const DRAG_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 5 : 20;
 
 const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: 24 } });
 
