@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@varda/core/split-into-batches';
 import type { TileStore } from '@/services/maps/map-provider';
 import { listTiles } from '@/services/maps/tiles';
 import { apiUrl } from '../api-url';
@@ -46,8 +47,8 @@ export const browserTileStore: TileStore = {
     }
     const tiles: EncodedTiles = {};
     let sizeBytes = 0;
-    for (let offset = 0; offset < tileKeys.length; offset += TILES_PER_REQUEST) {
-      const batch = await fetchTiles(tileKeys.slice(offset, offset + TILES_PER_REQUEST), signal);
+    for (const batchKeys of splitIntoBatches(tileKeys, TILES_PER_REQUEST)) {
+      const batch = await fetchTiles(batchKeys, signal);
       Object.assign(tiles, batch);
       sizeBytes += JSON.stringify(batch).length;
       onProgress({ fraction: Object.keys(tiles).length / tileKeys.length, sizeBytes });

@@ -1,15 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-/** Keeps the order of `items`. Only the last batch can be shorter than `batchSize`. */
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
-  const batches: Item[][] = [];
-  for (let index = 0; index < items.length; index += batchSize) {
-    batches.push(items.slice(index, index + batchSize));
-  }
-  return batches;
-}
-
 /**
  * True if `uuidColumn` is one of `ids`, with one index lookup per id. The subquery hides the number
  * of ids from the planner, which would otherwise scan the whole table for each batch.

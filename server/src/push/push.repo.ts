@@ -1,9 +1,10 @@
+import { splitIntoBatches } from '@varda/core/split-into-batches';
 import { randomUUID } from 'node:crypto';
 import type { Language } from '@varda/core/language';
 import type { PushPayload } from '@varda/core/push/payload';
 import { and, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { users } from '../account/account.tables.ts';
-import { buildIdCondition, splitIntoBatches } from '../db/batches.ts';
+import { buildIdCondition } from '../db/batches.ts';
 import type { Db } from '../db/connect.ts';
 import { pushes } from './push.tables.ts';
 

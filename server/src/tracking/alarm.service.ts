@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@varda/core/clock';
+import { splitIntoBatches } from '@varda/core/split-into-batches';
 import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
-import { splitIntoBatches } from '../db/batches.ts';
 import { pingDatabase, type Db } from '../db/connect.ts';
 import { wakeSweep, type Sweep } from '../jobs/sweeps.ts';
 import { wakeOutbox } from '../mail/outbox.service.ts';

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@varda/core/clock';
 import type { Point } from '@varda/core/geo';
 import { NO_ROUTE_REASONS, routeSchema, type Route } from '@varda/core/roads/route';
+import { splitIntoBatches } from '@varda/core/split-into-batches';
 import {
   createLegKey,
   createPointKey,
@@ -133,12 +134,9 @@ export function createLegCache({ api, db, clock, session }: Foundation): LegCach
       const pending = [...requestsByKey]
         .filter(([key, request]) => needsFetch(request, fetchTimes.get(key)))
         .map(([, request]) => request);
-      for (
-        let index = 0;
-        index < pending.length && session.getUserId() === userId;
-        index += BATCH_SIZE
-      ) {
-        await fetchBatch(userId, pending.slice(index, index + BATCH_SIZE));
+      for (const batch of splitIntoBatches(pending, BATCH_SIZE)) {
+        if (session.getUserId() !== userId) return;
+        await fetchBatch(userId, batch);
       }
     },
   };

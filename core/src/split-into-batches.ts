@@ -1,0 +1,8 @@
+/** Keeps the order of `items`. Only the last batch can be shorter than `batchSize`. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  const batches: Item[][] = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+}
