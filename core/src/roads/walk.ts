@@ -14,3 +14,7 @@ export function calculateWalkMinutes(gapKm: number): number {
   if (!requiresWalk(gapKm)) return 0;
   return Math.round((gapKm * WALK_MINUTES_PER_KM) / ROUNDING_MINUTES) * ROUNDING_MINUTES;
 }
+
+export function calculateReturnWalkMinutes(gapKm: number): number {
+  return 2 * calculateWalkMinutes(gapKm);
+}

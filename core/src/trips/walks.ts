@@ -1,4 +1,4 @@
-import { calculateWalkMinutes } from '../roads/walk.ts';
+import { calculateReturnWalkMinutes, calculateWalkMinutes } from '../roads/walk.ts';
 import type { RoutedEntry } from './days.ts';
 import type { Item } from './items.ts';
 
@@ -14,10 +14,9 @@ interface ItemWalk {
  * item, such as a tour or a hut, apply at its position, which is `gapKm` from the road.
  */
 export function calculateItemWalk({ kind }: Item, gapKm: number): ItemWalk {
-  const walkMinutes = calculateWalkMinutes(gapKm);
   return kind === 'place'
-    ? { approachMinutes: 0, minDurationMinutes: 2 * walkMinutes }
-    : { approachMinutes: walkMinutes, minDurationMinutes: 0 };
+    ? { approachMinutes: 0, minDurationMinutes: calculateReturnWalkMinutes(gapKm) }
+    : { approachMinutes: calculateWalkMinutes(gapKm), minDurationMinutes: 0 };
 }
 
 export function calculateMinDurationMinutes({ item, leg }: RoutedEntry): number {

@@ -1,6 +1,6 @@
 import type { Interest, Place } from '@varda/core/places/place';
 import type { PlanRequest } from '@varda/core/planner/plan';
-import { calculateWalkMinutes } from '@varda/core/roads/walk';
+import { calculateReturnWalkMinutes } from '@varda/core/roads/walk';
 import { countDays } from '@varda/core/trips/date-range';
 import { isWinter } from './seasons.ts';
 import { isMustSee, servesInterest, type Sight } from './sights.ts';
@@ -76,7 +76,7 @@ function calculateScore(place: Place, request: PlanRequest): number {
 }
 
 function calculateDurationMinutes({ visitMinutes = 0, access }: Place): number {
-  const returnWalkMinutes = 2 * calculateWalkMinutes(access?.walkKm ?? 0);
+  const returnWalkMinutes = calculateReturnWalkMinutes(access?.walkKm ?? 0);
   return Math.ceil(Math.max(visitMinutes, returnWalkMinutes) / 5) * 5;
 }
 

@@ -1,6 +1,6 @@
 import { isOutdoorPlace } from '@varda/content/outdoor';
 import type { Place } from '@varda/core/places/place';
-import { calculateWalkMinutes } from '@varda/core/roads/walk';
+import { calculateReturnWalkMinutes } from '@varda/core/roads/walk';
 import { calculateDaylight, MINUTES_PER_DAY } from '@varda/core/trips/daylight';
 import { minutesOfTime } from '@varda/core/wall-time';
 import { findOpenWindows, type TimeWindow } from './opening-hours.ts';
@@ -59,7 +59,7 @@ function getSuitableTimes(place: Place, date: string): TimeWindow[] {
 export function createVisit(sight: Sight, { date, network }: DayInput): Visit {
   const { place, score } = sight;
   const openWindows = findOpenWindows(place, date) ?? getAssumedHours(place);
-  const returnWalkMinutes = 2 * calculateWalkMinutes(network.getGapKm(place));
+  const returnWalkMinutes = calculateReturnWalkMinutes(network.getGapKm(place));
   return {
     place,
     score,
